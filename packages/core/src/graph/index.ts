@@ -1,0 +1,3 @@
+export * from './build-graph';
+export * from './road-graph';
+export * from './segment-id';

@@ -1,0 +1,109 @@
+// The road network as flat arrays indexed by segment number, so that a million segments fit in memory and cross
+// to a worker thread in one copy.
+
+/** Longitude, then latitude, in WGS84. */
+export type LonLat = [number, number];
+
+export const roadClasses = [
+  'motorway',
+  'trunk',
+  'primary',
+  'secondary',
+  'tertiary',
+  'unclassified',
+  'residential',
+  'living_street',
+] as const;
+export type RoadClass = (typeof roadClasses)[number];
+
+export const segmentFlags = {
+  /** Deleted, but kept for its history. No route or neighbour list includes it. */
+  archived: 1,
+  roundabout: 2,
+  /** A slip road. */
+  link: 4,
+  /** The same road also has a chain in the other direction. */
+  twoWay: 8,
+} as const;
+
+/** Segments by node: those of node n are `segments[start[n]]` up to `segments[start[n + 1]]`. */
+export interface Adjacency {
+  start: Uint32Array;
+  segments: Uint32Array;
+}
+
+/** Segment numbers run consecutively along each road and are never reused. A graph is never changed in place. */
+export interface RoadGraph {
+  segmentCount: number;
+  nodeCount: number;
+  fromNode: Uint32Array;
+  toNode: Uint32Array;
+  lengthM: Float32Array;
+  freeFlowKmh: Float32Array;
+  limitKmh: Uint8Array;
+  lanes: Uint8Array;
+  /** Index into `roadClasses`; lower is more important. */
+  roadClass: Uint8Array;
+  flags: Uint8Array;
+  nameIndex: Uint32Array;
+  names: string[];
+  /** The id that readings use for each segment. */
+  providerIds: string[];
+  /** Segment s has the points `pointStart[s]` up to `pointStart[s + 1]`; point p is at `coordinates[2 * p]`. */
+  pointStart: Uint32Array;
+  coordinates: Float64Array;
+  leaving: Adjacency;
+  entering: Adjacency;
+  /** 1 for each node that belongs to a signalised junction. */
+  signalled: Uint8Array;
+}
+
+/** One arm of a junction, as traffic drives in. */
+export interface Approach {
+  name: string;
+  /** Direction of travel at the stop line, clockwise from north. */
+  bearingDeg: number;
+  /** From the stop line backwards. Empty when the junction has no road geometry. */
+  segments: number[];
+}
+
+/** Where a signalised junction sits in the graph. */
+export interface JunctionSite {
+  name: string;
+  location: LonLat;
+  nodes: number[];
+  approaches: Approach[];
+}
+
+export interface RoadNetwork {
+  graph: RoadGraph;
+  junctions: JunctionSite[];
+}
+
+export const segmentsAt = ({ start, segments }: Adjacency, node: number): Uint32Array =>
+  segments.subarray(start[node], start[node + 1]);
+
+export const hasFlag = (graph: RoadGraph, segment: number, flag: keyof typeof segmentFlags): boolean =>
+  (graph.flags[segment]! & segmentFlags[flag]) !== 0;
+
+/** Whether `other` is the same stretch of road in the opposite direction. */
+export const isReverseOf = (graph: RoadGraph, segment: number, other: number): boolean =>
+  graph.fromNode[segment] === graph.toNode[other] && graph.toNode[segment] === graph.fromNode[other];
+
+/** Where traffic can go next, U-turns left out. */
+export const segmentsAfter = (graph: RoadGraph, segment: number): number[] =>
+  [...segmentsAt(graph.leaving, graph.toNode[segment]!)].filter((next) => !isReverseOf(graph, segment, next));
+
+/** Where traffic comes from, U-turns left out. */
+export const segmentsBefore = (graph: RoadGraph, segment: number): number[] =>
+  [...segmentsAt(graph.entering, graph.fromNode[segment]!)].filter((before) => !isReverseOf(graph, segment, before));
+
+export const roadNameOf = (graph: RoadGraph, segment: number): string => graph.names[graph.nameIndex[segment]!]!;
+
+export function pointsOf(graph: RoadGraph, segment: number): LonLat[] {
+  const points: LonLat[] = [];
+  for (let point = graph.pointStart[segment]!; point < graph.pointStart[segment + 1]!; point++) {
+    points.push([graph.coordinates[2 * point]!, graph.coordinates[2 * point + 1]!]);
+  }
+  return points;
+}

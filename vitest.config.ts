@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+const serviceTests = ['tests/services/**/*.test.ts'];
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{packages,apps,training,tests}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'apps/console/**', 'tests/acceptance/**', ...serviceTests],
+          testTimeout: 60_000,
+          hookTimeout: 90_000,
+          expect: { poll: { timeout: 15_000 } },
+        },
+      },
+      {
+        test: {
+          name: 'services',
+          include: serviceTests,
+          testTimeout: 300_000,
+          hookTimeout: 120_000,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+    ],
+  },
+});
