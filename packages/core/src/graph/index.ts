@@ -1,3 +1,5 @@
 export * from './build-graph';
 export * from './road-graph';
 export * from './segment-id';
+export * from './segment-search';
+export * from './walk';

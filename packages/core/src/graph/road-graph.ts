@@ -1,8 +1,8 @@
 // The road network as flat arrays indexed by segment number, so that a million segments fit in memory and cross
 // to a worker thread in one copy.
+import type { LonLat } from '../geo';
 
-/** Longitude, then latitude, in WGS84. */
-export type LonLat = [number, number];
+export type { LonLat };
 
 export const roadClasses = [
   'motorway',
@@ -106,4 +106,26 @@ export function pointsOf(graph: RoadGraph, segment: number): LonLat[] {
     points.push([graph.coordinates[2 * point]!, graph.coordinates[2 * point + 1]!]);
   }
   return points;
+}
+
+export const startOf = ({ coordinates, pointStart }: RoadGraph, segment: number): LonLat => [
+  coordinates[2 * pointStart[segment]!]!,
+  coordinates[2 * pointStart[segment]! + 1]!,
+];
+
+export const endOf = ({ coordinates, pointStart }: RoadGraph, segment: number): LonLat => [
+  coordinates[2 * pointStart[segment + 1]! - 2]!,
+  coordinates[2 * pointStart[segment + 1]! - 1]!,
+];
+
+export const segmentLevels = ['micro', 'meso', 'macro'] as const;
+export type SegmentLevel = (typeof segmentLevels)[number];
+
+export const roadClassOf = (graph: RoadGraph, segment: number): RoadClass => roadClasses[graph.roadClass[segment]!]!;
+
+/** Macro for motorways and trunk roads, meso for other main roads, micro for streets. */
+export function levelOf(graph: RoadGraph, segment: number): SegmentLevel {
+  const rank = graph.roadClass[segment]!;
+  if (rank <= roadClasses.indexOf('trunk')) return 'macro';
+  return rank <= roadClasses.indexOf('tertiary') ? 'meso' : 'micro';
 }

@@ -1,0 +1,4 @@
+export * from './bounds';
+export * from './compass';
+export * from './line';
+export * from './measure';
