@@ -1,1 +1,4 @@
+export * from './field-reports';
+export * from './plan-timing';
 export * from './signal-plan';
+export * from './validate-plan';
