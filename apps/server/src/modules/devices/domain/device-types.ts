@@ -1,0 +1,59 @@
+// What the modules above see of field devices.
+import type { DeviceKind, LinkState } from '@traffic/contract/devices';
+import type { DeviceFault, Order, RefusalReason } from '@traffic/contract/field';
+
+export interface DeviceRecord {
+  id: string;
+  kind: DeviceKind;
+  name: string;
+  protocol: string;
+  settings: Record<string, unknown>;
+  junctionId: string | null;
+  approach: number | null;
+  /** A sign stands at the start of this segment. */
+  segment: number | null;
+}
+
+export type Answer = { accepted: true } | { accepted: false; reason: RefusalReason; detail?: string };
+
+export interface DeviceHealth {
+  link: LinkState;
+  lastSeenMs: number | null;
+  faults: DeviceFault[];
+  localControl: boolean;
+  /** Online, with no major fault and nobody at the cabinet. */
+  usable: boolean;
+  /** It has accepted what the centre wants of it now. */
+  inSync: boolean;
+  /** A strategy has let go of it, and it has not confirmed that yet. Survives a restart. */
+  revertPending: boolean;
+}
+
+export interface SignView extends DeviceRecord, DeviceHealth {
+  kind: 'speed_sign' | 'message_sign';
+  segment: number;
+  /** What the winning claim asks for; both null when it is blank. */
+  limitKmh: number | null;
+  text: string | null;
+}
+
+/** Who holds a claim on a sign or junction: an applied strategy. Of two, the higher severity wins, then the newer. */
+export interface ClaimOwner {
+  id: string;
+  incidentId: string;
+  severity: number;
+}
+
+export type SignClaim = { deviceId: string; limitKmh: number } | { deviceId: string; text: string };
+
+export interface ClaimProgress {
+  deviceId: string;
+  /** The device's latest answer to a command sent since the claim was placed, or since the server started. */
+  answer: Answer | null;
+  /** Something that ranks higher is in force there. The device still answers, for that. */
+  overridden: boolean;
+  online: boolean;
+}
+
+export type ControlOrder = Extract<Order, { type: 'control' }>;
+export type PlanOrder = Extract<Order, { type: 'plan' }>;
