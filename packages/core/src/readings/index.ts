@@ -1,1 +1,3 @@
+export * from './freshness';
 export * from './minute-readings';
+export * from './packed-minute';

@@ -1,0 +1,74 @@
+// Numbers and times as people and spreadsheets write them.
+import { minuteAt, minutesShowing } from '@traffic/core/time';
+
+const ZERO = '0'.charCodeAt(0);
+const DECIMAL_MARKS = ['.'.charCodeAt(0), ','.charCodeAt(0)];
+const SCIENTIFIC = /^\+?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
+
+/**
+ * A number that is not negative, with a decimal point or comma; otherwise NaN. No column goes up to a thousand, so
+ * neither mark can be grouping digits.
+ */
+export function readNumber(text: string): number {
+  let digits = 0;
+  let scale = 0;
+  for (let at = 0; at < text.length; at++) {
+    const code = text.charCodeAt(at);
+    if (code >= ZERO && code <= ZERO + 9) {
+      digits = digits * 10 + code - ZERO;
+      scale *= 10;
+    } else if (scale === 0 && text.length > 1 && DECIMAL_MARKS.includes(code)) scale = 1;
+    else return SCIENTIFIC.test(text) ? Number(text.replace(',', '.')) : NaN;
+  }
+  return text === '' ? NaN : digits / (scale || 1);
+}
+
+/** A share from 0 to 1, or a percentage with its sign at either end. */
+export function readShare(text: string): number {
+  const share = readNumber(text);
+  return Number.isNaN(share) && text.includes('%') ? readNumber(text.replace('%', '').trim()) / 100 : share;
+}
+
+export const isBlank = (text: string): boolean => text === '' || /^(null|nan|n\/?a|#n\/a|#yok|-)$/i.test(text);
+
+const UNIX_TIME = /^\d{10}(\d{3})?$/;
+const DATE_AND_TIME =
+  /^(\d{4}|\d\d?)([-./])(\d\d?)\2(\d{4}|\d\d?)(?:T|,? +)(\d\d?):(\d\d)(?::[0-5]\d(?:[.,]\d+)?)? ?([AP]M)? ?(Z|UTC|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/i;
+
+export type MinuteFault = 'bad_minute' | 'ambiguous_minute';
+
+/** A year comes first or last. After it comes the month; before it, with dots, the day comes first. */
+function orderDate(first: string, separator: string, middle: string, last: string): number[] | MinuteFault {
+  const [a, b, c] = [Number(first), Number(middle), Number(last)];
+  if (first.length === 4) return [a, b, c];
+  if (last.length !== 4) return 'bad_minute';
+  if (separator === '.' || a > 12 || a === b) return [c, b, a];
+  return b > 12 ? [c, a, b] : 'ambiguous_minute';
+}
+
+function offsetMinutes(zone: string): number {
+  const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):?(\d\d)?/.exec(zone) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+/** Seconds are dropped. A time with no offset is on the clocks of `timezone`. */
+export function readMinute(text: string, timezone: string): number | MinuteFault {
+  if (UNIX_TIME.test(text)) return minuteAt(Number(text.padEnd(13, '0')));
+  const match = DATE_AND_TIME.exec(text.replace(/\s/g, ' '));
+  if (!match) return 'bad_minute';
+  const [, first = '', separator = '', middle = '', last = '', hourText, minuteText, half, zone] = match;
+  const date = orderDate(first, separator, middle, last);
+  if (typeof date === 'string') return date;
+
+  const [year = 0, month = 0, day = 0] = date;
+  if (half && Number(hourText) > 12) return 'bad_minute';
+  const hour = half ? (Number(hourText) % 12) + (half.toUpperCase() === 'PM' ? 12 : 0) : Number(hourText);
+  const wall = new Date(Date.UTC(year, month - 1, day, hour, Number(minuteText)));
+  const rolledOver = wall.getUTCMonth() !== month - 1 || wall.getUTCDate() !== day || wall.getUTCHours() !== hour;
+  if (rolledOver || year < 1970) return 'bad_minute';
+
+  const wallMinute = minuteAt(wall.getTime());
+  if (zone) return wallMinute - offsetMinutes(zone);
+  const candidates = minutesShowing(wallMinute, timezone);
+  return candidates.length === 1 ? candidates[0]! : 'ambiguous_minute';
+}

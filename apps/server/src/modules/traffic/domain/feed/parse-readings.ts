@@ -1,0 +1,54 @@
+// The one reader of readings files, for the live feed and for replay: CSV or JSON, gzipped or not.
+import { gunzipSync } from 'node:zlib';
+import { segmentFlags, type RoadGraph } from '@traffic/core/graph';
+import { Refusal } from '@traffic/core/text';
+import { fileMessages, places } from './messages';
+import { readCsv } from './read-csv';
+import { readJson } from './read-json';
+import { RowCollector, type CollectedRows, type RowRules } from './row-collector';
+
+const MEGABYTE = 1024 * 1024;
+/** Just under the longest string that Node can hold. */
+const MAX_TEXT_BYTES = 500 * MEGABYTE;
+
+export interface ParseOptions extends RowRules {
+  /** The most that the file may hold once gzip is undone. */
+  maxBytes?: number;
+}
+
+function unpack(file: Uint8Array, maxBytes: number): Uint8Array {
+  const tooLarge = () => new Refusal('too_large', fileMessages.tooLarge(Math.floor(maxBytes / MEGABYTE)));
+  if (file.length > maxBytes) throw tooLarge();
+  if (file[0] !== 0x1f || file[1] !== 0x8b) return file;
+  try {
+    return gunzipSync(file, { maxOutputLength: maxBytes, chunkSize: MEGABYTE });
+  } catch (error) {
+    throw error instanceof RangeError ? tooLarge() : new Refusal('invalid', fileMessages.brokenGzip);
+  }
+}
+
+/** Keeps the good rows and reports the others. Throws a Refusal when nothing in the file can be used. */
+export function parseReadings(file: Uint8Array, { maxBytes = MAX_TEXT_BYTES, ...rules }: ParseOptions): CollectedRows {
+  const text = new TextDecoder().decode(unpack(file, maxBytes));
+  if (!/\S/.test(text)) throw new Refusal('invalid', fileMessages.empty);
+
+  const isJson = /^\s*(\{|\[\s*[[\]{"\d])/.test(text);
+  const rows = new RowCollector(rules, isJson ? places.json : places.csv);
+  (isJson ? readJson : readCsv)(text, rows);
+
+  const collected = rows.finish();
+  const [firstProblem] = collected.problems;
+  if (firstProblem && collected.minutes.length === 0) {
+    throw new Refusal('invalid', fileMessages.nothingKept(firstProblem.message));
+  }
+  return collected;
+}
+
+/** Looks up the segments in use by the id that readings give them. */
+export function segmentFinder({ providerIds, flags }: Pick<RoadGraph, 'providerIds' | 'flags'>): RowRules['segmentOf'] {
+  const numbers = new Map<string, number>();
+  providerIds.forEach((id, segment) => {
+    if ((flags[segment]! & segmentFlags.archived) === 0) numbers.set(id, segment);
+  });
+  return (id) => numbers.get(id);
+}

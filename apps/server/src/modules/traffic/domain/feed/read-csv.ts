@@ -1,0 +1,120 @@
+// Finds the header of a CSV file, wherever it is and whatever separates its cells, and hands over the rows below it.
+import { Refusal } from '@traffic/core/text';
+import { CsvError, parse } from 'csv-parse/sync';
+import { columnNamed, columnNames, requiredColumns, type ColumnName } from './columns';
+import { fileMessages, rowMessages } from './messages';
+import type { RowCollector } from './row-collector';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const HEADER_WITHIN_CHARS = 64 * 1024;
+const MAX_ROW_CHARS = 64 * 1024;
+
+interface Header {
+  line: number;
+  /** Where the line after it begins in the text. */
+  end: number;
+  lineBreak: string;
+  separator: string;
+  columns: (ColumnName | undefined)[];
+}
+
+type RowHandler = (line: number, cells: string[]) => void;
+
+function findHeader(text: string): Header {
+  let line = 0;
+  let nearest: Refusal | undefined;
+  for (const match of text.slice(0, HEADER_WITHIN_CHARS).matchAll(/([^\r\n]*)(\r*\n|\r|$)/g)) {
+    line++;
+    for (const separator of SEPARATORS) {
+      // A quoted heading may hold the separator, which must not shift the columns after it.
+      const headings = match[1]!.replace(/"[^"]*"/g, (quoted) => quoted.replaceAll(separator, ' ')).split(separator);
+      const columns = headings.map(columnNamed);
+      const missing = requiredColumns.filter((name) => !columns.includes(name));
+      if (missing.length > 0) {
+        if (missing.length <= 2) nearest ??= new Refusal('invalid', fileMessages.missingColumns(line, missing));
+        continue;
+      }
+      const repeated = columns.find((name, at) => name && columns.indexOf(name) !== at);
+      if (repeated) throw new Refusal('invalid', fileMessages.repeatedColumn(line, repeated));
+      return { line, end: match.index + match[0].length, lineBreak: match[2]!.at(-1) ?? '\n', separator, columns };
+    }
+  }
+  throw nearest ?? new Refusal('invalid', fileMessages.noHeader);
+}
+
+/** With no quotation marks, CSV is only lines and separators. A feed's is, and this reads it several times faster. */
+function splitPlainRows(text: string, { line, end, lineBreak, separator }: Header, onRow: RowHandler) {
+  const find = (mark: string, from: number) => text.indexOf(mark, from) >>> 0;
+  let nextSeparator = find(separator, end);
+  for (let start = end; start < text.length;) {
+    const lineEnd = Math.min(find(lineBreak, start), text.length);
+    line++;
+    if (lineEnd > start) {
+      const cells: string[] = [];
+      while (nextSeparator < lineEnd && cells.length < MAX_ROW_CHARS) {
+        cells.push(text.slice(start, nextSeparator));
+        start = nextSeparator + 1;
+        nextSeparator = find(separator, start);
+      }
+      cells.push(text.slice(start, lineEnd));
+      if (nextSeparator < lineEnd) nextSeparator = find(separator, lineEnd);
+      onRow(line, cells);
+    }
+    start = lineEnd + 1;
+  }
+}
+
+/** Returns the line on which a quotation mark was left open, if any. */
+function splitQuotedRows(text: string, header: Header, onRow: RowHandler): number | undefined {
+  let line = header.line;
+  try {
+    parse(text.slice(header.end).replace(/\r+\n?/g, '\n'), {
+      delimiter: header.separator,
+      record_delimiter: '\n',
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+      max_record_size: MAX_ROW_CHARS,
+      on_record: (cells: string[], { lines }) => {
+        onRow(line + 1, cells);
+        line = header.line + lines;
+        return null;
+      },
+    });
+  } catch (error) {
+    if (error instanceof CsvError) return line + 1;
+    throw error;
+  }
+}
+
+const isEmpty = (cell: string) => cell.trim() === '';
+
+export function readCsv(text: string, rows: RowCollector): void {
+  const header = findHeader(text);
+  const width = header.columns.length;
+  const lastUsed = header.columns.findLastIndex(Boolean);
+  const [id = 0, minute = 0, speed = 0, coverage = 0, samples = 0] = columnNames.map((name) =>
+    header.columns.indexOf(name),
+  );
+
+  const onRow: RowHandler = (line, cells) => {
+    if (cells.every(isEmpty)) return;
+    // A cell too many or too few shifts the others, and a coverage would be read as a speed.
+    if (cells.length <= lastUsed || (cells.length > width && !cells.slice(width).every(isEmpty))) {
+      return rows.reject(line, 'malformed_row', () => rowMessages.cellCount(cells.length, width));
+    }
+    const samplesText = samples < 0 ? '' : cells[samples]!.trim();
+    rows.add(
+      line,
+      cells[id]!.trim(),
+      cells[minute]!.trim(),
+      cells[speed]!.trim(),
+      cells[coverage]!.trim(),
+      samplesText,
+    );
+  };
+
+  if (!text.includes('"', header.end)) return splitPlainRows(text, header, onRow);
+  const openOnLine = splitQuotedRows(text, header, onRow);
+  if (openOnLine) rows.reject(openOnLine, 'malformed_row', () => rowMessages.openQuote);
+}

@@ -1,0 +1,122 @@
+// Checks rows one by one, keeps the good ones by minute, and notes why each of the others was rejected.
+import type { RowFault, RowProblem } from '@traffic/contract/feed';
+import { MAX_SPEED_KMH, packReading, type PackedMinute } from '@traffic/core/readings';
+import { Refusal, type Phrase } from '@traffic/core/text';
+import { isBlank, readMinute, readNumber, readShare } from './cell-values';
+import { columnNamed } from './columns';
+import { fileMessages, rowMessages } from './messages';
+
+const PROBLEMS_SHOWN_PER_FAULT = 20;
+const MAX_REJECTED_ROWS = 3_000_000;
+const MAX_REMEMBERED_TIMES = 100_000;
+
+export interface RowRules {
+  /** The segment number for an id in the file. */
+  segmentOf: (id: string) => number | undefined;
+  /** For times written without an offset. */
+  timezone: string;
+  earliestMinute?: number;
+  latestMinute?: number;
+  maxMinutes?: number;
+}
+
+export interface CollectedRows {
+  /** Oldest first. */
+  minutes: PackedMinute[];
+  rejected: number;
+  problems: RowProblem[];
+}
+
+interface MinuteRows {
+  segments: number[];
+  values: number[];
+}
+
+type CellFault = Exclude<RowFault, 'malformed_row'>;
+
+/** Sorts by segment. Of rows for the same segment, the last one counts. */
+function inSegmentOrder(minute: number, { segments, values }: MinuteRows): PackedMinute {
+  const count = segments.length;
+  if (segments.every((segment, row) => row === 0 || segments[row - 1]! < segment)) {
+    return { minute, segments: new Uint32Array(segments), values: new Uint32Array(values) };
+  }
+  const keys = new Float64Array(segments).map((segment, row) => segment * count + row).sort();
+  const rows = new Uint32Array(keys.map((key) => key % count));
+  const kept = rows.filter((row, at) => at === count - 1 || segments[rows[at + 1]!] !== segments[row]);
+  return { minute, segments: kept.map((row) => segments[row]!), values: kept.map((row) => values[row]!) };
+}
+
+export class RowCollector {
+  private readonly byMinute = new Map<number, MinuteRows>();
+  private readonly byMinuteText = new Map<string, MinuteRows | CellFault>();
+  private readonly faultCounts = new Map<RowFault, number>();
+  private readonly problems: RowProblem[] = [];
+  private rejected = 0;
+
+  constructor(
+    private readonly rules: RowRules,
+    private readonly placeOf: (line: number) => Phrase,
+  ) {}
+
+  add(line: number, id: string, minuteText: string, speedText: string, coverageText: string, samplesText: string) {
+    const segment = this.rules.segmentOf(id);
+    if (segment === undefined) {
+      // Files joined end to end repeat their header.
+      if (minuteText.length === 'minute'.length && columnNamed(minuteText)) return;
+      return this.rejectCell(line, 'unknown_segment', id);
+    }
+    const rows = this.byMinuteText.get(minuteText) ?? this.openMinute(minuteText);
+    if (typeof rows === 'string') return this.rejectCell(line, rows, minuteText);
+    const speedKmh = readNumber(speedText);
+    if (!(speedKmh <= MAX_SPEED_KMH) && !isBlank(speedText)) return this.rejectCell(line, 'bad_speed', speedText);
+    const coverage = readShare(coverageText);
+    if (!(coverage <= 1)) return this.rejectCell(line, 'bad_coverage', coverageText);
+    const sampleCount = readNumber(samplesText);
+    if (!Number.isInteger(sampleCount) && !isBlank(samplesText)) {
+      return this.rejectCell(line, 'bad_sample_count', samplesText);
+    }
+    rows.segments.push(segment);
+    rows.values.push(packReading(speedKmh, coverage, sampleCount || 0));
+  }
+
+  reject(line: number, fault: RowFault, explain: () => Phrase) {
+    const count = (this.faultCounts.get(fault) ?? 0) + 1;
+    this.faultCounts.set(fault, count);
+    if (count <= PROBLEMS_SHOWN_PER_FAULT) {
+      const [place, cause] = [this.placeOf(line), explain()];
+      this.problems.push({ line, fault, message: { en: `${place.en}: ${cause.en}`, tr: `${place.tr}: ${cause.tr}` } });
+    }
+    if (++this.rejected > MAX_REJECTED_ROWS && this.byMinute.size === 0) {
+      throw new Refusal('invalid', fileMessages.mostlyRejected(this.problems[0]!.message));
+    }
+  }
+
+  finish(): CollectedRows {
+    const minutes = [...this.byMinute]
+      .filter(([, rows]) => rows.segments.length > 0)
+      .map(([minute, rows]) => inSegmentOrder(minute, rows))
+      .sort((a, b) => a.minute - b.minute);
+    return { minutes, rejected: this.rejected, problems: this.problems };
+  }
+
+  private rejectCell(line: number, fault: CellFault, value: string) {
+    this.reject(line, fault, () => rowMessages[fault](value));
+  }
+
+  private openMinute(text: string): MinuteRows | CellFault {
+    const rows = this.rowsOf(readMinute(text, this.rules.timezone));
+    if (this.byMinuteText.size >= MAX_REMEMBERED_TIMES) this.byMinuteText.clear();
+    this.byMinuteText.set(text, rows);
+    return rows;
+  }
+
+  private rowsOf(minute: number | CellFault): MinuteRows | CellFault {
+    const { earliestMinute = -Infinity, latestMinute = Infinity, maxMinutes = Infinity } = this.rules;
+    if (typeof minute === 'string') return minute;
+    if (minute > latestMinute) return 'future_minute';
+    if (minute < earliestMinute) return 'expired_minute';
+    if (!this.byMinute.has(minute)) this.byMinute.set(minute, { segments: [], values: [] });
+    if (this.byMinute.size > maxMinutes) throw new Refusal('too_large', fileMessages.tooManyMinutes(maxMinutes));
+    return this.byMinute.get(minute)!;
+  }
+}

@@ -1,0 +1,69 @@
+// What higher modules see of measured traffic. Whatever is not a promise is answered from memory.
+import type { EventEmitter } from 'node:events';
+import type { FeedReceipt } from '@traffic/contract/feed';
+import type { FeedHealth, SegmentReading } from '@traffic/contract/traffic';
+import type { MinuteReadings } from '@traffic/core/readings';
+
+/** The newest reading of every segment, by segment number. Replaced when the network grows, so do not keep it. */
+export interface LatestReadings {
+  /** NaN with no reading, or one without a speed. */
+  speedKmh: Float32Array;
+  coverage: Float32Array;
+  /** 0 with no reading in the hour before the server started, or since. Judge its age with `isFresh`. */
+  minute: Uint32Array;
+  /** Goes up whenever a value changes, for caches. */
+  revision: number;
+}
+
+export interface TravelTime {
+  travelSec: number;
+  lengthM: number;
+  speedKmh: number;
+  /** The share of the length that has readings. With none, the time is that of free flow. */
+  measuredShare: number;
+}
+
+export interface StoredMinute {
+  /** Within the last hour, everything known of that minute; before it, what this delivery held. */
+  readings: MinuteReadings;
+  /** At most 3 minutes old. Any other minute is history, and raises no alert by itself. */
+  fresh: boolean;
+}
+
+export interface TrafficEvents {
+  /** After the commit, oldest minute first. A minute comes again when more of it is delivered. */
+  stored: [StoredMinute];
+  /** After the last `stored` of a delivery. */
+  delivered: [];
+}
+
+export interface MinuteRange {
+  fromMinute: number;
+  /** Not included. */
+  toMinute: number;
+}
+
+/** Sums over a list of segments for each hour of a range, starting at `fromHour` (whole UTC hours since the epoch). */
+export interface HourlyTravel {
+  fromHour: number;
+  /** The length of the segments that had readings, and the time to drive them at free flow and as measured. */
+  measuredM: Float64Array;
+  freeFlowSec: Float64Array;
+  measuredSec: Float64Array;
+}
+
+export interface Traffic {
+  events: EventEmitter<TrafficEvents>;
+  /** Stores a readings file. It is committed when this resolves. */
+  deliver(file: Uint8Array): Promise<FeedReceipt>;
+  health(): FeedHealth;
+  latest(): Readonly<LatestReadings>;
+  /** The mean over the last few minutes (5 unless given), weighted by probes. Undefined with no reading. */
+  recentSpeedKmh(segment: number, windowMin?: number): number | undefined;
+  /** From recent speeds, with a floor under each. */
+  travelTime(segments: Iterable<number>, windowMin?: number): TravelTime;
+  lastHourOf(segment: number): SegmentReading[];
+  /** Stored minutes, oldest first, of the given segments or of all. It reads an hour at a time. */
+  minutesBetween(range: MinuteRange, segments?: Iterable<number>): AsyncIterable<MinuteReadings>;
+  hourlyTravel(segments: readonly number[], fromHour: number, toHour: number): Promise<HourlyTravel>;
+}
