@@ -1,0 +1,122 @@
+// The traffic of a whole city, a second at a time, on any road graph.
+import type { RoadGraph } from '@traffic/core/graph';
+import { seededRandom, type Random } from '@traffic/core/random';
+import type { MinuteReadings } from '@traffic/core/readings';
+import { fitDemand, shareOfPeak, type Demand, type Trip } from './demand';
+import { obstruct, type Mishap } from './mishaps';
+import { Probes } from './probes';
+import { Car, Roads } from './roads';
+import { NOWHERE, Router, type Way } from './routing';
+
+export interface TrafficOptions {
+  seed: number;
+  utcOffsetHours: number;
+  probeShare?: number;
+}
+
+const OBEY_LIMIT_SHARE = 0.7;
+const FOLLOW_DETOUR_SHARE = 0.4;
+const SIGN_REACH_M = 500;
+const AVOIDED_COST_SEC = 900;
+
+export class TrafficModel {
+  readonly roads: Roads;
+  readonly router: Router;
+  readonly demand: Demand;
+  /** What the signs show, by the segment that they stand on. */
+  readonly signedLimitsKmh = new Map<number, number>();
+  readonly detourSigns = new Set<number>();
+  private mishaps: readonly Mishap[] = [];
+  private readonly detours = new Map<number, Way>();
+  private readonly random: Random;
+  private readonly probes: Probes;
+  private readonly cumulativePerHour: number[];
+  private carsOwed = 0;
+  private carCount = 0;
+
+  constructor(
+    readonly graph: RoadGraph,
+    private readonly options: TrafficOptions,
+  ) {
+    this.random = seededRandom(options.seed);
+    this.router = new Router(graph);
+    this.demand = fitDemand(graph, this.router, this.random);
+    this.probes = new Probes(graph, this.random);
+    this.roads = new Roads(graph);
+    this.roads.onEnter = (car) => this.readSigns(car);
+    let sum = 0;
+    this.cumulativePerHour = this.demand.trips.map(({ peakPerHour }) => (sum += peakPerHour));
+  }
+
+  /** Replaces the obstructions on the road. */
+  setMishaps(mishaps: readonly Mishap[]): void {
+    for (const segment of this.mishaps.flatMap(({ segments }) => segments)) this.roads.reopen(segment);
+    for (const mishap of mishaps) obstruct(this.roads, mishap);
+    this.mishaps = mishaps;
+    this.detours.clear();
+  }
+
+  /** Moves everything by one second, which begins at `nowMs`. */
+  step(nowMs: number): void {
+    const localHour = (nowMs / 3_600_000 + this.options.utcOffsetHours + 24) % 24;
+    this.carsOwed += ((this.cumulativePerHour.at(-1) ?? 0) * shareOfPeak(localHour)) / 3600;
+    for (; this.carsOwed >= 1; this.carsOwed--) {
+      const { origin, end, destination } = this.drawTrip();
+      const haste = Math.min(1.15, this.random.normal(0.98, 0.06));
+      const isProbe = this.random.chance(this.options.probeShare ?? 0.3);
+      const way = this.demand.ways.get(destination)!;
+      this.roads.add(new Car(++this.carCount, way, destination, end, haste, isProbe), origin);
+    }
+    this.roads.step();
+    this.probes.watch(this.roads.cars);
+  }
+
+  /** The readings since the last call, stamped with `minute`. */
+  closeMinute(minute: number): MinuteReadings {
+    return this.probes.closeMinute(minute);
+  }
+
+  /** Puts a hurrying vehicle on a path. Undefined when there is no room to pull out. */
+  dispatch(path: readonly number[]): Car | undefined {
+    const way = new Int32Array(this.graph.segmentCount).fill(NOWHERE);
+    path.slice(1).forEach((next, index) => (way[path[index]!] = next));
+    const car = new Car(++this.carCount, way, NOWHERE, path.at(-1)!, 1.15, false);
+    return this.roads.add(car, path[0]!) ? car : undefined;
+  }
+
+  private drawTrip(): Trip {
+    const drawn = this.random.next() * this.cumulativePerHour.at(-1)!;
+    let [low, high] = [0, this.cumulativePerHour.length - 1];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.cumulativePerHour[middle]! > drawn) high = middle;
+      else low = middle + 1;
+    }
+    return this.demand.trips[low]!;
+  }
+
+  private readSigns(car: Car): void {
+    if (this.signedLimitsKmh.size + this.detourSigns.size === 0 || car.destination === NOWHERE) return;
+    const limitKmh = this.signedLimitsKmh.get(car.segment);
+    if (limitKmh && this.random.chance(OBEY_LIMIT_SHARE)) {
+      car.signedMps = limitKmh / 3.6;
+      car.signedForM = SIGN_REACH_M;
+    }
+    if (this.detourSigns.has(car.segment) && this.random.chance(FOLLOW_DETOUR_SHARE)) {
+      car.way = this.detourTo(car.destination);
+    }
+  }
+
+  private detourTo(destination: number): Way {
+    let way = this.detours.get(destination);
+    if (!way) {
+      const blocked = new Set(this.mishaps.flatMap(({ segments }) => segments));
+      const queueCostSec = (segment: number) => 3 * this.roads.carsOn(segment).filter((car) => car.speedMps < 2).length;
+      way = this.router.wayTo(destination, (segment) =>
+        blocked.has(segment) ? AVOIDED_COST_SEC : queueCostSec(segment),
+      );
+      this.detours.set(destination, way);
+    }
+    return way;
+  }
+}
