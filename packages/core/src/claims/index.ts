@@ -1,0 +1,2 @@
+export * from './junction-claims';
+export * from './sign-claims';
