@@ -1,0 +1,101 @@
+// A tile is one UTC day of 64 consecutive segments: the pooled speed of each in each hour. Segments are numbered
+// along their road, so a corridor over 90 days is a few hundred tiles.
+import { speedKmhOf, type PackedMinute } from '@traffic/core/readings';
+import { HOURS_PER_DAY } from '@traffic/core/time';
+import { probeWeightOf } from '../travel-time';
+import { compress, expand, type Chunk } from './chunk';
+import { BLOCK_SEGMENTS, decodeMinutes } from './frames';
+
+export const TILE_SEGMENTS = 64;
+const TILES_PER_BLOCK = BLOCK_SEGMENTS / TILE_SEGMENTS;
+const CELLS = TILE_SEGMENTS * HOURS_PER_DAY;
+
+export const tileOf = (segment: number): number => Math.floor(segment / TILE_SEGMENTS);
+export const dayOf = (hour: number): number => Math.floor(hour / HOURS_PER_DAY);
+export const tilesOfBlock = (block: number): number[] =>
+  Array.from({ length: TILES_PER_BLOCK }, (_, index) => block * TILES_PER_BLOCK + index);
+
+/** Cells hold tenths of a km/h plus one, so that 0 is "no reading": all the high bytes, then all the low ones. */
+export class Tile {
+  private readonly bytes: Uint8Array;
+
+  constructor(stored?: Uint8Array) {
+    this.bytes = stored ? expand(stored) : new Uint8Array(2 * CELLS);
+  }
+
+  /** NaN with no reading. */
+  speedKmh(segment: number, hour: number): number {
+    const cell = Tile.cellOf(segment, hour);
+    const stored = (this.bytes[cell]! << 8) | this.bytes[CELLS + cell]!;
+    return stored === 0 ? NaN : (stored - 1) / 10;
+  }
+
+  set(segment: number, hour: number, speedKmh: number) {
+    const cell = Tile.cellOf(segment, hour);
+    const stored = Number.isNaN(speedKmh) ? 0 : Math.round(speedKmh * 10) + 1;
+    this.bytes[cell] = stored >>> 8;
+    this.bytes[CELLS + cell] = stored;
+  }
+
+  store(): Uint8Array {
+    return compress(this.bytes);
+  }
+
+  private static cellOf(segment: number, hour: number) {
+    return (hour % HOURS_PER_DAY) * TILE_SEGMENTS + (segment % TILE_SEGMENTS);
+  }
+}
+
+/** Calls back for each segment of one block that has a row in these minutes; with NaN if none was measured. */
+function poolBlock(minutes: PackedMinute[], block: number, onSegment: (segment: number, speedKmh: number) => void) {
+  const weightedKmh = new Float64Array(BLOCK_SEGMENTS);
+  const weights = new Float64Array(BLOCK_SEGMENTS);
+  const reported = new Uint8Array(BLOCK_SEGMENTS);
+  for (const { segments, values } of minutes) {
+    for (let row = 0; row < segments.length; row++) {
+      const offset = segments[row]! % BLOCK_SEGMENTS;
+      const weight = probeWeightOf(values[row]!);
+      reported[offset] = 1;
+      weights[offset]! += weight;
+      if (weight > 0) weightedKmh[offset]! += weight * speedKmhOf(values[row]!);
+    }
+  }
+  reported.forEach((hasRow, offset) => {
+    if (hasRow) onSegment(block * BLOCK_SEGMENTS + offset, weightedKmh[offset]! / weights[offset]!);
+  });
+}
+
+/** Tiles by day and number, unpacked when first used. */
+export class TileSet {
+  private readonly stored: Map<string, Uint8Array>;
+  private readonly opened = new Map<string, { day: number; number: number; tile: Tile }>();
+
+  constructor(tiles: readonly Chunk[]) {
+    this.stored = new Map(tiles.map(({ period, part, data }) => [`${period}/${part}`, data]));
+  }
+
+  at(day: number, number: number): Tile {
+    const key = `${day}/${number}`;
+    if (!this.opened.has(key)) this.opened.set(key, { day, number, tile: new Tile(this.stored.get(key)) });
+    return this.opened.get(key)!.tile;
+  }
+
+  /** Each chunk must hold all that is known of its hour and block. */
+  rollUp(frames: readonly Chunk[]) {
+    for (const chunk of frames) {
+      const tiles: Tile[] = [];
+      poolBlock(decodeMinutes([chunk]), chunk.part, (segment, speedKmh) => {
+        const tile = (tiles[tileOf(segment) % TILES_PER_BLOCK] ??= this.at(dayOf(chunk.period), tileOf(segment)));
+        tile.set(segment, chunk.period, speedKmh);
+      });
+    }
+  }
+
+  storeOpened(): Chunk[] {
+    return [...this.opened.values()].map(({ day, number, tile }) => ({
+      period: day,
+      part: number,
+      data: tile.store(),
+    }));
+  }
+}
