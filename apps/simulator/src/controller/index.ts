@@ -1,0 +1,1 @@
+export { Cabinet, type RequestRefusal } from './cabinet';
