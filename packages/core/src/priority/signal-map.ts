@@ -1,0 +1,123 @@
+// Which stop lines a vehicle is heading for. Its route is never known, so past each fork this is a guess.
+import Flatbush from 'flatbush';
+import { angleBetweenDeg, bearingDeg, boundsAround, distanceM } from '../geo';
+import { continuationOf, segmentsAfter, type JunctionSite, type RoadGraph, type SegmentMatch } from '../graph';
+import type { Track } from './fixes';
+
+export type PrioritySite = Pick<JunctionSite, 'location' | 'approaches'> & { id: string };
+
+export interface StopLine {
+  junctionId: string;
+  approach: number;
+  /** The segment that ends at it; undefined where the approach has no road geometry. */
+  segment: number | undefined;
+}
+
+export interface StopAhead extends StopLine {
+  distanceM: number;
+  /** At the speed of an empty road. */
+  freeFlowSec: number;
+  /** The first signal on the vehicle's road, one further along it, or one just round a turn that it may take. */
+  rank: 'next' | 'further' | 'aside';
+}
+
+export const CALL_RANGE_M = 300;
+/** Junctions behind the next one are prepared from further away, since their queues reach back toward it. */
+const PREPARE_RANGE_M = 450;
+/** A signal this soon after a turn could not turn green in time if it waited for the turn to be seen. */
+const ASIDE_RANGE_M = 120;
+const TOWARD_DEG = 30;
+const ON_APPROACH_DEG = 50;
+/** Closer than this, the bearing to the junction says nothing. */
+const AT_JUNCTION_M = 15;
+const TOWN_SPEED_MPS = 14;
+
+interface Reach {
+  segment: number;
+  /** From the vehicle to the start of the segment. */
+  distanceM: number;
+  freeFlowSec: number;
+}
+
+export class SignalMap {
+  private readonly approachOf = new Map<number, StopLine>();
+  private readonly bareSites: PrioritySite[];
+  private readonly bareIndex: Flatbush | undefined;
+
+  constructor(
+    readonly graph: RoadGraph,
+    sites: readonly PrioritySite[],
+  ) {
+    const lines = sites.flatMap(({ id, approaches }) =>
+      approaches.map(({ segments }, approach) => ({ segments, line: { junctionId: id, approach, segment: segments[0] } })),
+    );
+    for (const { segments, line } of lines) for (const segment of segments) this.approachOf.set(segment, line);
+    // One junction's approach may run back through another's stop line.
+    for (const { line } of lines) if (line.segment !== undefined) this.approachOf.set(line.segment, line);
+
+    this.bareSites = sites.filter(({ approaches }) => approaches.some(({ segments }) => segments.length === 0));
+    if (this.bareSites.length === 0) return;
+    this.bareIndex = new Flatbush(this.bareSites.length);
+    for (const { location } of this.bareSites) this.bareIndex.add(...location);
+    this.bareIndex.finish();
+  }
+
+  /** One for each junction, the likeliest first. */
+  stopsAhead(track: Track, match: SegmentMatch | undefined): StopAhead[] {
+    const stops = [...(match ? this.alongRoad(match) : []), ...this.byBearing(track)];
+    return stops.filter((stop, index) => stops.findIndex(({ junctionId }) => junctionId === stop.junctionId) === index);
+  }
+
+  private alongRoad({ segment, alongM }: SegmentMatch): StopAhead[] {
+    const start = { segment, distanceM: -alongM, freeFlowSec: (-3.6 * alongM) / this.graph.freeFlowKmh[segment]! };
+    const { stops, turns } = this.follow(start, PREPARE_RANGE_M);
+    if (!stops[0] || stops[0].distanceM > CALL_RANGE_M) return [];
+    stops[0].rank = 'next';
+    const aside = turns
+      .filter((turn) => turn.distanceM <= CALL_RANGE_M)
+      .flatMap((turn) => this.follow(turn, turn.distanceM + ASIDE_RANGE_M).stops)
+      .map((stop): StopAhead => ({ ...stop, rank: 'aside' }));
+    return [...stops, ...aside];
+  }
+
+  /** The stop lines along the likely way, and the other ways out of those junctions. */
+  private follow(start: Reach, rangeM: number): { stops: StopAhead[]; turns: Reach[] } {
+    const { graph } = this;
+    const stops: StopAhead[] = [];
+    const turns: Reach[] = [];
+    const seen = new Set<number>();
+    let { distanceM, freeFlowSec } = start;
+    for (let segment: number | undefined = start.segment; segment !== undefined && !seen.has(segment); ) {
+      seen.add(segment);
+      distanceM += graph.lengthM[segment]!;
+      freeFlowSec += (3.6 * graph.lengthM[segment]!) / graph.freeFlowKmh[segment]!;
+      if (distanceM > rangeM) break;
+      const line = this.approachOf.get(segment);
+      const options = segmentsAfter(graph, segment);
+      const next: number | undefined =
+        options.find((option) => line && this.approachOf.get(option) === line) ??
+        continuationOf(graph, segment, 'downstream');
+      if (line?.segment === segment) {
+        stops.push({ ...line, distanceM: Math.max(0, distanceM), freeFlowSec, rank: 'further' });
+        for (const option of options) if (option !== next) turns.push({ segment: option, distanceM, freeFlowSec });
+      }
+      segment = next;
+    }
+    return { stops, turns };
+  }
+
+  private byBearing({ location, headingDeg }: Track): StopAhead[] {
+    if (!this.bareIndex || headingDeg === null) return [];
+    return this.bareIndex.search(...boundsAround(location, CALL_RANGE_M)).flatMap((index): StopAhead[] => {
+      const site = this.bareSites[index]!;
+      const awayM = distanceM(location, site.location);
+      const offDeg = angleBetweenDeg(headingDeg, bearingDeg(location, site.location));
+      if (awayM > CALL_RANGE_M || offDeg > (awayM < AT_JUNCTION_M ? 90 : TOWARD_DEG)) return [];
+      const misfits = site.approaches.map((approach) => angleBetweenDeg(headingDeg, approach.bearingDeg));
+      const approach = misfits.indexOf(Math.min(...misfits));
+      if (misfits[approach]! > ON_APPROACH_DEG || site.approaches[approach]!.segments.length > 0) return [];
+      const freeFlowSec = awayM / TOWN_SPEED_MPS;
+      return [{ junctionId: site.id, approach, segment: undefined, distanceM: awayM, freeFlowSec, rank: 'next' }];
+    });
+  }
+}
