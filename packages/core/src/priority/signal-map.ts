@@ -49,7 +49,10 @@ export class SignalMap {
     sites: readonly PrioritySite[],
   ) {
     const lines = sites.flatMap(({ id, approaches }) =>
-      approaches.map(({ segments }, approach) => ({ segments, line: { junctionId: id, approach, segment: segments[0] } })),
+      approaches.map(({ segments }, approach) => ({
+        segments,
+        line: { junctionId: id, approach, segment: segments[0] },
+      })),
     );
     for (const { segments, line } of lines) for (const segment of segments) this.approachOf.set(segment, line);
     // One junction's approach may run back through another's stop line.
@@ -87,7 +90,7 @@ export class SignalMap {
     const turns: Reach[] = [];
     const seen = new Set<number>();
     let { distanceM, freeFlowSec } = start;
-    for (let segment: number | undefined = start.segment; segment !== undefined && !seen.has(segment); ) {
+    for (let segment: number | undefined = start.segment; segment !== undefined && !seen.has(segment);) {
       seen.add(segment);
       distanceM += graph.lengthM[segment]!;
       freeFlowSec += (3.6 * graph.lengthM[segment]!) / graph.freeFlowKmh[segment]!;
