@@ -40,7 +40,7 @@ interface Reach {
 }
 
 export class SignalMap {
-  private readonly approachOf = new Map<number, StopLine>();
+  private readonly stopLines = new Map<number, StopLine>();
   private readonly bareSites: PrioritySite[];
   private readonly bareIndex: Flatbush | undefined;
 
@@ -48,16 +48,11 @@ export class SignalMap {
     readonly graph: RoadGraph,
     sites: readonly PrioritySite[],
   ) {
-    const lines = sites.flatMap(({ id, approaches }) =>
-      approaches.map(({ segments }, approach) => ({
-        segments,
-        line: { junctionId: id, approach, segment: segments[0] },
-      })),
-    );
-    for (const { segments, line } of lines) for (const segment of segments) this.approachOf.set(segment, line);
-    // One junction's approach may run back through another's stop line.
-    for (const { line } of lines) if (line.segment !== undefined) this.approachOf.set(line.segment, line);
-
+    for (const { id, approaches } of sites) {
+      approaches.forEach(({ segments: [segment] }, approach) => {
+        if (segment !== undefined) this.stopLines.set(segment, { junctionId: id, approach, segment });
+      });
+    }
     this.bareSites = sites.filter(({ approaches }) => approaches.some(({ segments }) => segments.length === 0));
     if (this.bareSites.length === 0) return;
     this.bareIndex = new Flatbush(this.bareSites.length);
@@ -95,14 +90,12 @@ export class SignalMap {
       distanceM += graph.lengthM[segment]!;
       freeFlowSec += (3.6 * graph.lengthM[segment]!) / graph.freeFlowKmh[segment]!;
       if (distanceM > rangeM) break;
-      const line = this.approachOf.get(segment);
-      const options = segmentsAfter(graph, segment);
-      const next: number | undefined =
-        options.find((option) => line && this.approachOf.get(option) === line) ??
-        continuationOf(graph, segment, 'downstream');
-      if (line?.segment === segment) {
-        stops.push({ ...line, distanceM: Math.max(0, distanceM), freeFlowSec, rank: 'further' });
-        for (const option of options) if (option !== next) turns.push({ segment: option, distanceM, freeFlowSec });
+      const line = this.stopLines.get(segment);
+      if (line) stops.push({ ...line, distanceM: Math.max(0, distanceM), freeFlowSec, rank: 'further' });
+      const next: number | undefined = continuationOf(graph, segment, 'downstream');
+      if (stops.length > 0 && graph.signalled[graph.toNode[segment]!]) {
+        const others = segmentsAfter(graph, segment).filter((other) => other !== next);
+        turns.push(...others.map((other) => ({ segment: other, distanceM, freeFlowSec })));
       }
       segment = next;
     }
