@@ -1,4 +1,5 @@
 export * from './build-graph';
+export * from './labels';
 export * from './road-graph';
 export * from './segment-id';
 export * from './segment-search';

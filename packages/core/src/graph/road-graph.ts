@@ -129,3 +129,7 @@ export function levelOf(graph: RoadGraph, segment: number): SegmentLevel {
   if (rank <= roadClasses.indexOf('trunk')) return 'macro';
   return rank <= roadClasses.indexOf('tertiary') ? 'meso' : 'micro';
 }
+
+/** As it was given, without the noise that 32 bits add to 42.3. */
+export const freeFlowOf = (graph: RoadGraph, segment: number): number =>
+  Math.round(graph.freeFlowKmh[segment]! * 1000) / 1000;

@@ -1,0 +1,64 @@
+// Writes a network as GeoJSON that reads back to the same segments, ids and junctions.
+import {
+  freeFlowOf,
+  hasFlag,
+  pointsOf,
+  roadClassOf,
+  roadNameOf,
+  type JunctionSite,
+  type RoadGraph,
+  type RoadNetwork,
+} from '../graph';
+import { looksSwapped } from './position';
+
+const FEATURES_PER_CHUNK = 1000;
+
+const nodeName = (node: number) => `n${node}`;
+
+const segmentFeature = (graph: RoadGraph, segment: number) => ({
+  type: 'Feature',
+  properties: {
+    segment_id: graph.providerIds[segment],
+    name: roadNameOf(graph, segment),
+    highway: roadClassOf(graph, segment) + (hasFlag(graph, segment, 'link') ? '_link' : ''),
+    junction: hasFlag(graph, segment, 'roundabout') ? 'roundabout' : undefined,
+    maxspeed: graph.limitKmh[segment],
+    free_flow_kmh: freeFlowOf(graph, segment),
+    lanes: graph.lanes[segment],
+    length_m: graph.lengthM[segment],
+    from_node: nodeName(graph.fromNode[segment]!),
+    to_node: nodeName(graph.toNode[segment]!),
+  },
+  geometry: { type: 'LineString', coordinates: pointsOf(graph, segment) },
+});
+
+const junctionFeature = ({ name, location, nodes }: JunctionSite) => ({
+  type: 'Feature',
+  properties: { highway: 'traffic_signals', name, nodes: nodes.map(nodeName) },
+  geometry: { type: 'Point', coordinates: location },
+});
+
+/** The text in pieces, a feature to a line, so that a large network can be streamed. Archived segments are left out. */
+export function* geoJsonChunksOf({
+  graph,
+  junctions,
+}: {
+  graph: RoadGraph;
+  junctions: Readonly<RoadNetwork['junctions']>;
+}): Generator<string> {
+  let chunk = '{"type":"FeatureCollection","features":[';
+  let count = 0;
+  let abroad = false;
+  const add = (feature: object) => (chunk += `${count++ > 0 ? ',' : ''}\n${JSON.stringify(feature)}`);
+  for (let segment = 0; segment < graph.segmentCount; segment++) {
+    if (hasFlag(graph, segment, 'archived')) continue;
+    const feature = segmentFeature(graph, segment);
+    abroad ||= feature.geometry.coordinates.some(looksSwapped);
+    add(feature);
+    if (count % FEATURES_PER_CHUNK > 0) continue;
+    yield chunk;
+    chunk = '';
+  }
+  for (const junction of junctions) add(junctionFeature(junction));
+  yield `${chunk}\n]${abroad ? ',"axis_order":"lonlat"' : ''}}\n`;
+}
