@@ -1,0 +1,87 @@
+// History for planning: a corridor or a segment over a range of days.
+import { languages } from '@traffic/core/text';
+import { z } from 'zod';
+import { instantSchema } from './common';
+import { endpoint } from './endpoint';
+import { strategyTypes } from './incidents';
+
+export const MAX_RANGE_DAYS = 90;
+export const BEFORE_STRATEGY_MIN = 15;
+export const AFTER_STRATEGY_MIN = 30;
+
+export const daysInRange = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / 86_400_000 + 1;
+
+/** The one rule for the form and the server. */
+export function rangeFaultOf(from: string, to: string): 'reversed' | 'too_long' | undefined {
+  const days = daysInRange(from, to);
+  if (days < 1) return 'reversed';
+  return days > MAX_RANGE_DAYS ? 'too_long' : undefined;
+}
+
+export const subjectKinds = ['corridor', 'segment'] as const;
+
+const subjectParams = z.object({ kind: z.enum(subjectKinds), id: z.uuid() });
+export type ReportSubject = z.infer<typeof subjectParams>;
+
+const rangeQuery = z.object({
+  from: z.iso.date().describe("The first day, in the municipality's time zone"),
+  to: z.iso.date().describe(`The last day, included. A range has at most ${MAX_RANGE_DAYS} days`),
+});
+export type DayRange = z.infer<typeof rangeQuery>;
+
+const travelSchema = z
+  .object({
+    speedKmh: z.number(),
+    travelSec: z.number(),
+    measuredShare: z.number().describe('The share of the road that had readings'),
+  })
+  .nullable()
+  .describe('Null with no readings');
+export type TravelFigures = z.infer<typeof travelSchema>;
+
+const againstUsualSchema = z.object({
+  measured: travelSchema,
+  usual: travelSchema.describe('The median for that hour on the same kind of day, over the four weeks before'),
+});
+
+export const strategyEffectSchema = z.object({
+  id: z.uuid(),
+  incidentId: z.uuid(),
+  type: z.enum(strategyTypes),
+  startedAt: instantSchema,
+  before: againstUsualSchema.describe(`The ${BEFORE_STRATEGY_MIN} minutes before it started`),
+  after: againstUsualSchema.describe(`The ${AFTER_STRATEGY_MIN} minutes after`),
+});
+export type StrategyEffect = z.infer<typeof strategyEffectSchema>;
+
+export const analyticsReportSchema = rangeQuery.extend({
+  name: z.string(),
+  lengthM: z.number(),
+  freeFlowKmh: z.number(),
+  freeFlowSec: z.number(),
+  overall: travelSchema,
+  incidentCount: z.number().describe('Incidents open at any time in the range. False alarms are left out'),
+  days: z.array(z.object({ date: z.iso.date(), travel: travelSchema, incidentCount: z.number() })),
+  hoursOfDay: z.array(travelSchema).describe('From 00:00 to 23:00, over the whole range'),
+  strategies: z.array(strategyEffectSchema).describe('Newest first'),
+});
+export type AnalyticsReport = z.infer<typeof analyticsReportSchema>;
+
+const shared = { topic: 'analytics', access: ['planner', 'supervisor'], method: 'GET', params: subjectParams } as const;
+
+export const analyticsEndpoints = {
+  report: endpoint({
+    ...shared,
+    path: '/analytics/:kind/:id',
+    summary: 'Read speed, travel time, incidents and the effect of strategies on a corridor or a segment',
+    query: rangeQuery,
+    response: analyticsReportSchema,
+  }),
+  exportCsv: endpoint({
+    ...shared,
+    path: '/analytics/:kind/:id/csv',
+    summary: 'Export the same report for Excel in English or Turkish',
+    query: rangeQuery.extend({ language: z.enum(languages).default('en') }),
+    download: 'text/csv; charset=utf-8',
+  }),
+};
