@@ -4,8 +4,6 @@ import type { Roads } from './roads';
 export interface Mishap {
   cause: 'accident' | 'abandoned' | 'roadworks';
   segments: number[];
-  startMs: number;
-  endMs: number;
 }
 
 /** Traffic squeezes past at this speed, in the lanes that are left. */

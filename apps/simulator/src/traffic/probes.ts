@@ -1,4 +1,5 @@
 // Floating car data as a provider would send it: from a few of the cars, with noise, and only where one drove.
+import { READINGS_CSV_HEADER } from '@traffic/contract/feed';
 import type { RoadGraph } from '@traffic/core/graph';
 import type { Random } from '@traffic/core/random';
 import type { MinuteReadings } from '@traffic/core/readings';
@@ -50,7 +51,7 @@ export class Probes {
 }
 
 export function readingsCsv(graph: RoadGraph, minutes: readonly MinuteReadings[]): string {
-  const rows = ['segment_id,minute,speed_kmh,coverage,sample_count'];
+  const rows = [READINGS_CSV_HEADER];
   for (const { minute, segments, speedKmh, coverage, sampleCount } of minutes) {
     const time = new Date(minute * 60_000).toISOString();
     segments.forEach((segment, row) => {

@@ -81,7 +81,7 @@ export class TrafficModel {
     const way = new Int32Array(this.graph.segmentCount).fill(NOWHERE);
     path.slice(1).forEach((next, index) => (way[path[index]!] = next));
     const car = new Car(++this.carCount, way, NOWHERE, path.at(-1)!, 1.15, false);
-    return this.roads.add(car, path[0]!) ? car : undefined;
+    return path.length > 0 && this.roads.add(car, path[0]!) ? car : undefined;
   }
 
   private drawTrip(): Trip {
