@@ -1,0 +1,43 @@
+// The road that an incident or works cover.
+import { continuationOf, pointsOf, segmentsAfter, segmentsBefore } from '../graph';
+import type { LonLat, RoadGraph, WalkDirection } from '../graph';
+
+export const lengthOfM = (graph: RoadGraph, segments: readonly number[]): number =>
+  segments.reduce((sum, segment) => sum + graph.lengthM[segment]!, 0);
+
+/**
+ * The way that most traffic takes to or from a segment, starting with that segment. It keeps to `preferred` segments
+ * where it can, and where the road ends, as at a T-junction, it carries on along the most important arm.
+ */
+export function mainWay(
+  graph: RoadGraph,
+  start: number,
+  direction: WalkDirection,
+  lengthM: number,
+  preferred: ReadonlySet<number> = new Set(),
+): number[] {
+  const way = new Set([start]);
+  for (let segment = start, passedM = graph.lengthM[start]!; passedM < lengthM; passedM += graph.lengthM[segment]!) {
+    const arms = (direction === 'upstream' ? segmentsBefore : segmentsAfter)(graph, segment);
+    const straight = continuationOf(graph, segment, direction);
+    const rank = (arm: number) => (preferred.has(arm) ? 0 : 100) + (arm === straight ? 0 : 1 + graph.roadClass[arm]!);
+    const next = arms.sort((a, b) => rank(a) - rank(b))[0];
+    if (next === undefined || way.has(next)) break;
+    way.add(next);
+    segment = next;
+  }
+  return [...way];
+}
+
+/** Joins segments that follow one another, in either order, into as few lines as that order allows. */
+export function linesOf(graph: RoadGraph, segments: readonly number[]): LonLat[][] {
+  const chains: number[][] = [];
+  for (const segment of segments) {
+    const before = chains.find((chain) => graph.toNode[chain.at(-1)!] === graph.fromNode[segment]);
+    const after = chains.find((chain) => graph.fromNode[chain[0]!] === graph.toNode[segment]);
+    if (before) before.push(segment);
+    else if (after) after.unshift(segment);
+    else chains.push([segment]);
+  }
+  return chains.map((chain) => chain.flatMap((segment, index) => pointsOf(graph, segment).slice(index > 0 ? 1 : 0)));
+}

@@ -1,0 +1,3 @@
+export * from './extent';
+export * from './life-cycle';
+export * from './vocabulary';

@@ -1,0 +1,99 @@
+// The expected effect of a strategy against doing nothing, from a fluid model of the queue. See docs/strategies.md.
+import type { RoadGraph } from '../graph';
+import { cycleSecOf } from '../plans';
+import type { Phrase } from '../text';
+import { greenOfApproachSec } from './green-shift';
+import { messages } from './messages';
+import type { ExpectedEffect, SignalOrder, Situation } from './situation';
+import { headOf, isFastRoad, measuredQueueKmh, queueKmh } from './surroundings';
+
+/** Nobody knows how long an obstruction will stay, so every estimate assumes the same. */
+export const ASSUMED_REMAINING_MIN = 15;
+export const FOLLOWING_A_DETOUR = 0.3;
+export const FOLLOWING_A_LIMIT = 0.7;
+/** Of the traffic on the road before a queue, the share that turns off before reaching it. */
+export const TURNING_OFF = 0.3;
+
+const JAM_VEHICLES_PER_KM = 135;
+const BACKWARD_WAVE_KMH = 18;
+/** Floating car data has no flows, so these stand in; vehicles a minute in a lane, by road class. */
+const USUAL_FLOWS = [22, 18, 7, 6, 4, 3, 1.5, 0.5];
+const CAPACITY = { fastRoad: 32, street: 16 };
+/** A queue must be this old before its growth says anything about the traffic arriving. */
+const GROWTH_KNOWN_AFTER_MIN = 3;
+/** Adaptive control already follows the traffic, so a weight moves it less than a new timing moves a fixed plan. */
+const SENSED_RESPONSE = 0.3;
+const NEGLIGIBLE = { vehicleMin: 10, share: 0.05 };
+
+/** Flows are in vehicles a minute. */
+export interface QueueModel {
+  queued: number;
+  arriving: number;
+  passing: number;
+  /** Once the road is clear. */
+  draining: number;
+}
+
+export const usualFlow = (graph: RoadGraph, segment: number): number =>
+  USUAL_FLOWS[graph.roadClass[segment]!]! * graph.lanes[segment]!;
+
+export function queueModelOf(situation: Situation): QueueModel {
+  const { graph, incident } = situation;
+  const head = headOf(situation);
+  const kmh = queueKmh(situation);
+  const vehiclesPerKm = (JAM_VEHICLES_PER_KM * BACKWARD_WAVE_KMH) / (kmh + BACKWARD_WAVE_KMH);
+  const laneKm = incident.segments.reduce((sum, at) => sum + (graph.lengthM[at]! * graph.lanes[at]!) / 1000, 0);
+  const lostShare = Math.max(0, 1 - kmh / graph.freeFlowKmh[head]!);
+  const queued = laneKm * vehiclesPerKm * lostShare;
+
+  const draining = graph.lanes[head]! * (isFastRoad(situation) ? CAPACITY.fastRoad : CAPACITY.street);
+  const highest = 0.85 * draining;
+  const passing = Math.min(0.8 * draining, (graph.lanes[head]! * vehiclesPerKm * kmh) / 60);
+  const growthKnown = measuredQueueKmh(situation) !== null && incident.ageMin >= GROWTH_KNOWN_AFTER_MIN;
+  // Even before it is measured, a reported queue means that at least as much arrives as gets past.
+  const arriving = growthKnown ? passing + queued / incident.ageMin : Math.max(passing, usualFlow(graph, head));
+  return { queued, passing, draining, arriving: Math.min(highest, arriving) };
+}
+
+/** The area under the queue, from now until it has drained. */
+export function queueDelayVehMin({ queued, arriving, passing, draining }: QueueModel): number {
+  const growth = arriving - passing;
+  const atClearing = queued + growth * ASSUMED_REMAINING_MIN;
+  if (atClearing <= 0) return queued > 0 ? queued ** 2 / (-2 * growth) : 0;
+  return ((queued + atClearing) / 2) * ASSUMED_REMAINING_MIN + atClearing ** 2 / (2 * (draining - arriving));
+}
+
+/** How much an order raises or lowers the green of its approach: 1 is no change. */
+export function greenGainOf({ device, approach, timing }: SignalOrder): number {
+  const shareOf = (greensSec: number[]) =>
+    greenOfApproachSec(device.plan, greensSec, approach) / cycleSecOf(device.plan, greensSec);
+  const gain = shareOf(timing.greensSec) / shareOf(device.timing.greensSec);
+  return 1 + (gain - 1) * (device.sensed ? SENSED_RESPONSE : 1);
+}
+
+/** The waiting that new greens add, by Webster's uniform delay. `ownShare` of the order's own approach is counted. */
+export function signalDelayVehMin(graph: RoadGraph, order: SignalOrder, ownShare: number): number {
+  const { plan, timing, approaches, sensed } = order.device;
+  const waitMin = (greensSec: number[], approach: number) => {
+    const cycleSec = cycleSecOf(plan, greensSec);
+    return (cycleSec - greenOfApproachSec(plan, greensSec, approach)) ** 2 / (2 * cycleSec * 60);
+  };
+  const addedVehMin = approaches.reduce((sum, { segments: [stopLine] }, approach) => {
+    if (stopLine === undefined) return sum;
+    const vehicles = usualFlow(graph, stopLine) * ASSUMED_REMAINING_MIN * (approach === order.approach ? ownShare : 1);
+    return sum + vehicles * (waitMin(order.timing.greensSec, approach) - waitMin(timing.greensSec, approach));
+  }, 0);
+  return sensed ? Math.abs(addedVehMin) * SENSED_RESPONSE : addedVehMin;
+}
+
+export function judgeEffect(model: QueueModel, savedVehMin: number, lead?: Phrase): ExpectedEffect {
+  const withoutVehMin = queueDelayVehMin(model);
+  const negligible = Math.abs(savedVehMin) < Math.max(NEGLIGIBLE.vehicleMin, NEGLIGIBLE.share * withoutVehMin);
+  const verdict = negligible ? 'neutral' : savedVehMin > 0 ? 'helps' : 'harms';
+  // Two figures are already more than the model knows.
+  const delaySavedVehMin = Math.round(Number(savedVehMin.toPrecision(2))) || 0;
+  const percent = Math.min(95, Math.round((20 * savedVehMin) / Math.max(1, withoutVehMin)) * 5);
+  const sentence = messages.effect[verdict](Math.abs(delaySavedVehMin), percent);
+  const summary = lead ? { en: `${lead.en} ${sentence.en}`, tr: `${lead.tr} ${sentence.tr}` } : sentence;
+  return { verdict, delaySavedVehMin, summary };
+}

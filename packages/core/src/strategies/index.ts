@@ -1,0 +1,3 @@
+export { describeOrder } from './describe';
+export * from './propose';
+export * from './situation';
