@@ -1,4 +1,5 @@
 // Incidents, their timeline, and planned works.
+import { incidentStatuses, incidentTypes, strategyTypes } from '@traffic/core/incidents';
 import { z } from 'zod';
 import {
   idParams,
@@ -14,10 +15,8 @@ import {
 } from './common';
 import { controlRoom, endpoint, everyRole } from './endpoint';
 
-export const incidentTypes = ['abandoned', 'accident', 'roadworks', 'other'] as const;
-export const incidentStatuses = ['detected', 'acknowledged', 'mitigating', 'resolved', 'false_alarm'] as const;
-export const strategyTypes = ['vsl', 'alt_route', 'bottleneck', 'corridor'] as const;
-export const headings = ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'] as const;
+export { incidentStatuses, incidentTypes, strategyTypes };
+export type { IncidentStatus, IncidentType, StrategyType } from '@traffic/core/incidents';
 
 export const MAX_QUEUE_M = 10_000;
 const MAX_SEGMENTS = 1000;
@@ -29,8 +28,8 @@ const queueLengthSchema = z.int().min(1).max(MAX_QUEUE_M);
 /** A stretch of road in one direction. */
 export const placeSchema = z.object({
   segmentIds: z.array(z.uuid()).describe('The first is where the obstruction is'),
-  roadName: z.string(),
-  heading: z.enum(headings),
+  road: phraseSchema,
+  direction: phraseSchema,
   location: lonLatSchema,
 });
 export type Place = z.infer<typeof placeSchema>;

@@ -1,10 +1,9 @@
 // Strategy proposals for an incident, and the strategies that operators have applied.
+import { strategyStates, strategyTypes } from '@traffic/core/incidents';
 import { z } from 'zod';
 import { idParams, instantSchema, lonLatSchema, phraseSchema, reasonSchema, textSchema, versionSchema } from './common';
 import { controlRoom, endpoint, everyRole } from './endpoint';
-import { linesSchema, strategyTypes, versioned } from './incidents';
-
-export const strategyStates = ['proposed', 'applying', 'active', 'failed', 'rejected', 'ended'] as const;
+import { linesSchema, versioned } from './incidents';
 
 /** Every device has to confirm within this time, or all of them are put back. */
 export const APPLY_DEADLINE_SEC = 60;
@@ -49,8 +48,9 @@ export const proposalSchema = z.object({
   type: z.enum(strategyTypes),
   sentence: phraseSchema,
   params: strategyParamsSchema,
-  maxLimitKmh: z.number().nullable().describe('The highest `limitKmh` that the road allows'),
+  limitRangeKmh: z.object({ min: z.number(), max: z.number() }).nullable().describe('What the signs here allow'),
   devices: z.array(deviceChangeSchema),
+  leftOut: z.array(deviceChangeSchema).describe('Would have been used, but cannot take an order now'),
   detour: linesSchema,
   effect: expectedEffectSchema,
   fingerprint: z.string().describe('Apply sends it back, so that nothing is applied that the operator did not see'),
@@ -84,7 +84,7 @@ export const strategyActionSchema = z.object({
   type: z.enum(strategyTypes),
   state: z.enum(strategyStates),
   params: strategyParamsSchema,
-  roadName: z.string(),
+  road: phraseSchema,
   sentence: phraseSchema,
   detour: linesSchema,
   devices: z.array(deviceChangeSchema.extend({ progress: z.enum(deviceProgress) })),

@@ -58,7 +58,10 @@ export const planAlternativeRoute: Planner = (situation, { signText, greenShiftS
   return {
     sentence: messages.alternativeRoute(mainRoadOf(graph, principal, blockedRoad), extraMin, signals.length),
     settings: { signText: textFor(principal), ...(signals.length > 0 && { greenShiftSec }) },
-    orders: [...detours.map((detour) => ({ kind: 'text' as const, device: detour.sign, text: textFor(detour) })), ...signals],
+    orders: [
+      ...detours.map((detour) => ({ kind: 'text' as const, device: detour.sign, text: textFor(detour) })),
+      ...signals,
+    ],
     detours: detours.map(({ deviceId, turnOff, segments }) => ({ deviceId, turnOff, segments })),
     effect: judgeEffect(model, savedVehMin),
   };

@@ -74,10 +74,17 @@ function exitsAlong(situation: Situation, way: number[], queued: Set<number>): E
 }
 
 /** Dijkstra's search against the traffic. It stops once no unsettled exit could beat each sign's best. */
-function searchBack(situation: Situation, seeds: Label[], barred: (at: number) => boolean, exitsBySign: Exit[][], longestSec: number) {
+function searchBack(
+  situation: Situation,
+  seeds: Label[],
+  barred: (at: number) => boolean,
+  exitsBySign: Exit[][],
+  longestSec: number,
+) {
   const signsByExit = new Map<number, { sign: number; costSec: number }[]>();
   exitsBySign.forEach((exits, sign) => {
-    for (const { first, costSec } of exits) signsByExit.set(first, [...(signsByExit.get(first) ?? []), { sign, costSec }]);
+    for (const { first, costSec } of exits)
+      signsByExit.set(first, [...(signsByExit.get(first) ?? []), { sign, costSec }]);
   });
   const bestSec = exitsBySign.map((exits) => (exits.length > 0 ? longestSec : 0));
   let enoughSec = Math.max(...bestSec);
@@ -121,12 +128,17 @@ export function findDetours(situation: Situation): DetourSearch {
 
   const detours = signs.flatMap(({ sign, way }, index): FoundDetour[] => {
     const totalSec = (exit: Exit) => exit.costSec + labels.get(exit.first)!.costSec;
-    const [exit] = exitsBySign[index]!.filter(({ first }) => labels.has(first)).sort((a, b) => totalSec(a) - totalSec(b));
+    const [exit] = exitsBySign[index]!.filter(({ first }) => labels.has(first)).sort(
+      (a, b) => totalSec(a) - totalSec(b),
+    );
     if (!exit) return [];
     const segments = [exit.first];
     for (let next = labels.get(exit.first)!.next; next !== null; next = labels.get(next)!.next) segments.push(next);
 
-    const bypassed = [...way.slice(way.indexOf(exit.turnOff) + 1), ...onward.slice(0, onward.indexOf(segments.at(-1)!) + 1)];
+    const bypassed = [
+      ...way.slice(way.indexOf(exit.turnOff) + 1),
+      ...onward.slice(0, onward.indexOf(segments.at(-1)!) + 1),
+    ];
     const onMainWay = mainWayIn.has(sign.segment);
     if (!onMainWay && usualSec(bypassed) > USUAL_ROUTE_SLACK * usualSec(segments)) return [];
     const detourSec = segments.reduce((sum, at) => sum + liveSec(situation, at) + signalSec(situation, at), 0);

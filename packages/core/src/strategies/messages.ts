@@ -31,7 +31,9 @@ export const messages = {
       [
         junctions > 0 && `${junctions} kavşakta yeşili uzatarak`,
         `${road || 'yan yollar'} üzerinden yönlendirin;`,
-        extraMin > 0 ? `yol her zamankinden yaklaşık ${extraMin} dk uzun sürer` : 'süre her zamankiyle hemen hemen aynı',
+        extraMin > 0
+          ? `yol her zamankinden yaklaşık ${extraMin} dk uzun sürer`
+          : 'süre her zamankiyle hemen hemen aynı',
       ],
       ' ',
     )}.`,
@@ -88,7 +90,12 @@ export const messages = {
     en: `${before ? `“${before}”` : 'Blank'} to “${after}”`,
     tr: `${before ? `“${before}”` : 'Boş ekran'} yerine “${after}”`,
   }),
-  greenChange: (direction: Phrase, beforeSec: number, afterSec: number, wave?: { cycleSec: number; offsetSec: number }): Phrase => ({
+  greenChange: (
+    direction: Phrase,
+    beforeSec: number,
+    afterSec: number,
+    wave?: { cycleSec: number; offsetSec: number },
+  ): Phrase => ({
     en: `${capital(direction.en)} green ${beforeSec} s to ${afterSec} s${wave ? `, cycle ${wave.cycleSec} s, offset ${wave.offsetSec} s` : ''}`,
     tr: `${capital(direction.tr)} yeşili ${beforeSec} sn yerine ${afterSec} sn${wave ? `, devre ${wave.cycleSec} sn, ofset ${wave.offsetSec} sn` : ''}`,
   }),

@@ -102,7 +102,10 @@ export const planCorridor: Planner = (situation, { greenShiftSec = DEFAULT_SHIFT
   const metered = new Map([...holding, ...releasing].map((order) => [order.device.junctionId, order]));
 
   const timings = corridor.timingsFor(new Map([...metered].map(([id, order]) => [id, order.approachWeights])));
-  const whole = crossingsOn(situation, [...upstream.toReversed(), ...downstream].map(({ segment }) => segment));
+  const whole = crossingsOn(
+    situation,
+    [...upstream.toReversed(), ...downstream].map(({ segment }) => segment),
+  );
   const orders = whole.flatMap(({ junction, approach }): SignalOrder[] => {
     const order = metered.get(junction.junctionId);
     const timing = junction.sensed ? undefined : timings.get(junction.junctionId);

@@ -52,7 +52,10 @@ export const planSpeedLimit: Planner = (situation, settings) => {
   if (nearest < 0) return { unavailable: messages.noSpeedSign };
 
   const gapM = (segment: number) => lengthOfM(graph, before.slice(0, before.indexOf(segment) + 1));
-  const anchor = Math.max(0, posts.findLastIndex((segment) => gapM(segment) >= GROWTH_MARGIN_M));
+  const anchor = Math.max(
+    0,
+    posts.findLastIndex((segment) => gapM(segment) >= GROWTH_MARGIN_M),
+  );
   const postedKmh = posts.map((segment) => graph.limitKmh[segment]!);
   const nearestPostedKmh = postedKmh[nearest]!;
   const min = stepDown(postedKmh, anchor, LOWEST_KMH)[nearest];
@@ -62,7 +65,9 @@ export const planSpeedLimit: Planner = (situation, settings) => {
   const targetKmh = Math.min(max, Math.max(min, settings.limitKmh ?? roundDown(nearestPostedKmh / 2)));
   const limits = stepDown(postedKmh, anchor, targetKmh);
   const order = (limitKmh: number) => (device: StrategySign) => ({ kind: 'limit' as const, device, limitKmh });
-  const orders = limits.flatMap((limitKmh, index) => (limitKmh ? speedSignsOn(posts[index]!).map(order(limitKmh)) : []));
+  const orders = limits.flatMap((limitKmh, index) =>
+    limitKmh ? speedSignsOn(posts[index]!).map(order(limitKmh)) : [],
+  );
 
   const limitKmh = limits[nearest]!;
   const model = queueModelOf(situation);

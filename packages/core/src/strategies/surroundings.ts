@@ -24,7 +24,13 @@ export function wayIn(situation: Situation, beyondTailM: number, alsoPreferred: 
   const { graph, incident } = situation;
   const queued = new Set(incident.segments);
   const preferred = alsoPreferred.length > 0 ? new Set(alsoPreferred) : queued;
-  const way = mainWay(graph, headOf(situation), 'upstream', lengthOfM(graph, incident.segments) + beyondTailM, preferred);
+  const way = mainWay(
+    graph,
+    headOf(situation),
+    'upstream',
+    lengthOfM(graph, incident.segments) + beyondTailM,
+    preferred,
+  );
   const queue = way.slice(0, way.findLastIndex((segment) => queued.has(segment)) + 1);
   let passedM = 0;
   const before = way.slice(queue.length).filter((segment) => (passedM += graph.lengthM[segment]!) <= beyondTailM);
