@@ -1,7 +1,7 @@
 // History for planning: a corridor or a segment over a range of days.
 import { languages } from '@traffic/core/text';
 import { z } from 'zod';
-import { instantSchema } from './common';
+import { instantSchema, phraseSchema } from './common';
 import { endpoint } from './endpoint';
 import { strategyTypes } from './incidents';
 
@@ -23,11 +23,18 @@ export const subjectKinds = ['corridor', 'segment'] as const;
 const subjectParams = z.object({ kind: z.enum(subjectKinds), id: z.uuid() });
 export type ReportSubject = z.infer<typeof subjectParams>;
 
+const daySchema = z.iso.date().regex(/^20/);
 const rangeQuery = z.object({
-  from: z.iso.date().describe("The first day, in the municipality's time zone"),
-  to: z.iso.date().describe(`The last day, included. A range has at most ${MAX_RANGE_DAYS} days`),
+  from: daySchema.describe("The first day, in the municipality's time zone"),
+  to: daySchema.describe(`The last day, included. A range has at most ${MAX_RANGE_DAYS} days`),
 });
 export type DayRange = z.infer<typeof rangeQuery>;
+
+export const directions = ['outbound', 'inbound'] as const;
+const reportQuery = rangeQuery.extend({
+  direction: z.enum(directions).default('outbound').describe("Outbound follows a corridor's junctions in order"),
+});
+export type ReportQuery = z.infer<typeof reportQuery>;
 
 const travelSchema = z
   .object({
@@ -55,7 +62,7 @@ export const strategyEffectSchema = z.object({
 export type StrategyEffect = z.infer<typeof strategyEffectSchema>;
 
 export const analyticsReportSchema = rangeQuery.extend({
-  name: z.string(),
+  name: phraseSchema,
   lengthM: z.number(),
   freeFlowKmh: z.number(),
   freeFlowSec: z.number(),
@@ -74,14 +81,14 @@ export const analyticsEndpoints = {
     ...shared,
     path: '/analytics/:kind/:id',
     summary: 'Read speed, travel time, incidents and the effect of strategies on a corridor or a segment',
-    query: rangeQuery,
+    query: reportQuery,
     response: analyticsReportSchema,
   }),
   exportCsv: endpoint({
     ...shared,
     path: '/analytics/:kind/:id/csv',
     summary: 'Export the same report for Excel in English or Turkish',
-    query: rangeQuery.extend({ language: z.enum(languages).default('en') }),
+    query: reportQuery.extend({ language: z.enum(languages).default('en') }),
     download: 'text/csv; charset=utf-8',
   }),
 };

@@ -17,6 +17,7 @@ export interface LatestReadings {
 
 export interface TravelTime {
   travelSec: number;
+  freeFlowSec: number;
   lengthM: number;
   speedKmh: number;
   /** The share of the length that has readings. With none, the time is that of free flow. */
@@ -43,15 +44,6 @@ export interface MinuteRange {
   toMinute: number;
 }
 
-/** Sums over a list of segments for each hour of a range, starting at `fromHour` (whole UTC hours since the epoch). */
-export interface HourlyTravel {
-  fromHour: number;
-  /** The length of the segments that had readings, and the time to drive them at free flow and as measured. */
-  measuredM: Float64Array;
-  freeFlowSec: Float64Array;
-  measuredSec: Float64Array;
-}
-
 export interface Traffic {
   events: EventEmitter<TrafficEvents>;
   /** Stores a readings file. It is committed when this resolves. */
@@ -65,5 +57,10 @@ export interface Traffic {
   lastHourOf(segment: number): SegmentReading[];
   /** Stored minutes, oldest first, of the given segments or of all. It reads an hour at a time. */
   minutesBetween(range: MinuteRange, segments?: Iterable<number>): AsyncIterable<MinuteReadings>;
-  hourlyTravel(segments: readonly number[], fromHour: number, toHour: number): Promise<HourlyTravel>;
+  /** From stored minutes, pooled over the range. Meant for an hour or so. */
+  travelBetween(segments: readonly number[], range: MinuteRange): Promise<TravelTime>;
+  /** One for each UTC hour since the epoch, from `fromHour` up to but not including `toHour`. */
+  hourlyTravel(segments: readonly number[], fromHour: number, toHour: number): Promise<TravelTime[]>;
+  /** Moves finished hours into history and their tiles. It runs by itself every minute. */
+  rollUp(): Promise<void>;
 }

@@ -23,42 +23,38 @@ export function pooledSpeedKmh(minutes: readonly PackedMinute[], segment: number
   return weights > 0 ? weightedKmh / weights : undefined;
 }
 
-/** The segments that had readings, added up. */
-export interface MeasuredRoad {
-  measuredM: number;
-  freeFlowSec: number;
-  measuredSec: number;
+export interface Leg {
+  segment: number;
+  lengthM: number;
+  freeFlowKmh: number;
 }
 
-type Roads = Pick<RoadGraph, 'lengthM' | 'freeFlowKmh'>;
-
-export function measureRoad(
-  { lengthM, freeFlowKmh }: Roads,
-  segments: Iterable<number>,
-  speedOf: (segment: number) => number | undefined,
-): MeasuredRoad {
-  const sums = { measuredM: 0, freeFlowSec: 0, measuredSec: 0 };
-  for (const segment of segments) {
-    const speedKmh = speedOf(segment);
-    if (speedKmh === undefined) continue;
-    sums.measuredM += lengthM[segment]!;
-    sums.freeFlowSec += driveSec(lengthM[segment]!, freeFlowKmh[segment]!);
-    sums.measuredSec += driveSec(lengthM[segment]!, speedKmh);
-  }
-  return sums;
-}
-
-/** Every segment, at free flow. */
-export const wholeRoad = (roads: Roads, segments: Iterable<number>): MeasuredRoad =>
-  measureRoad(roads, segments, (segment) => roads.freeFlowKmh[segment]);
+export const legsOf = ({ lengthM, freeFlowKmh }: RoadGraph, segments: Iterable<number>): Leg[] =>
+  Array.from(segments, (segment) => ({ segment, lengthM: lengthM[segment]!, freeFlowKmh: freeFlowKmh[segment]! }));
 
 /** Road with no readings is taken to be delayed in the same proportion as the road with them. */
-export function travelTimeOver(whole: MeasuredRoad, measured: MeasuredRoad): TravelTime {
-  const travelSec = whole.freeFlowSec * (measured.freeFlowSec > 0 ? measured.measuredSec / measured.freeFlowSec : 1);
+export function travelTimeOver(
+  legs: readonly Leg[],
+  speedOf: (segment: number, position: number) => number | undefined,
+): TravelTime {
+  let [totalM, totalFreeFlowSec, measuredM, measuredFreeFlowSec, measuredSec] = [0, 0, 0, 0, 0];
+  for (let position = 0; position < legs.length; position++) {
+    const { segment, lengthM, freeFlowKmh } = legs[position]!;
+    const freeFlowSec = driveSec(lengthM, freeFlowKmh);
+    totalM += lengthM;
+    totalFreeFlowSec += freeFlowSec;
+    const speedKmh = speedOf(segment, position);
+    if (speedKmh === undefined) continue;
+    measuredM += lengthM;
+    measuredFreeFlowSec += freeFlowSec;
+    measuredSec += driveSec(lengthM, speedKmh);
+  }
+  const travelSec = totalFreeFlowSec * (measuredM > 0 ? measuredSec / measuredFreeFlowSec : 1);
   return {
     travelSec,
-    lengthM: whole.measuredM,
-    speedKmh: travelSec > 0 ? (3.6 * whole.measuredM) / travelSec : 0,
-    measuredShare: whole.measuredM > 0 ? measured.measuredM / whole.measuredM : 0,
+    freeFlowSec: totalFreeFlowSec,
+    lengthM: totalM,
+    speedKmh: totalM > 0 ? (3.6 * totalM) / travelSec : 0,
+    measuredShare: totalM > 0 ? measuredM / totalM : 0,
   };
 }

@@ -2,7 +2,8 @@
 // along their road, so a corridor over 90 days is a few hundred tiles.
 import { speedKmhOf, type PackedMinute } from '@traffic/core/readings';
 import { HOURS_PER_DAY } from '@traffic/core/time';
-import { probeWeightOf } from '../travel-time';
+import type { TravelTime } from '../traffic-types';
+import { probeWeightOf, travelTimeOver, type Leg } from '../travel-time';
 import { compress, expand, type Chunk } from './chunk';
 import { BLOCK_SEGMENTS, decodeMinutes } from './frames';
 
@@ -16,20 +17,20 @@ export const tilesOfBlock = (block: number): number[] =>
   Array.from({ length: TILES_PER_BLOCK }, (_, index) => block * TILES_PER_BLOCK + index);
 
 /** Cells hold tenths of a km/h plus one, so that 0 is "no reading": all the high bytes, then all the low ones. */
-export class Tile {
+class Tile {
   private readonly bytes: Uint8Array;
 
   constructor(stored?: Uint8Array) {
     this.bytes = stored ? expand(stored) : new Uint8Array(2 * CELLS);
   }
 
-  /** NaN with no reading. */
-  speedKmh(segment: number, hour: number): number {
+  speedKmh(segment: number, hour: number): number | undefined {
     const cell = Tile.cellOf(segment, hour);
     const stored = (this.bytes[cell]! << 8) | this.bytes[CELLS + cell]!;
-    return stored === 0 ? NaN : (stored - 1) / 10;
+    return stored === 0 ? undefined : (stored - 1) / 10;
   }
 
+  /** NaN clears the cell. */
   set(segment: number, hour: number, speedKmh: number) {
     const cell = Tile.cellOf(segment, hour);
     const stored = Number.isNaN(speedKmh) ? 0 : Math.round(speedKmh * 10) + 1;
@@ -89,6 +90,15 @@ export class TileSet {
         tile.set(segment, chunk.period, speedKmh);
       });
     }
+  }
+
+  hourlyTravel(legs: readonly Leg[], fromHour: number, toHour: number): TravelTime[] {
+    let tiles: Tile[] = [];
+    return Array.from({ length: toHour - fromHour }, (_, index) => {
+      const hour = fromHour + index;
+      if (index === 0 || hour % HOURS_PER_DAY === 0) tiles = legs.map(({ segment }) => this.at(dayOf(hour), tileOf(segment)));
+      return travelTimeOver(legs, (segment, position) => tiles[position]!.speedKmh(segment, hour));
+    });
   }
 
   storeOpened(): Chunk[] {
