@@ -1,5 +1,16 @@
-// Packs a list of segments into a RoadGraph.
-import { roadClasses, segmentFlags, type Adjacency, type LonLat, type RoadClass, type RoadGraph } from './road-graph';
+// Packs segments into a RoadGraph, and makes changed copies of one.
+import {
+  freeFlowOf,
+  pointsOf,
+  roadClasses,
+  roadClassOf,
+  roadNameOf,
+  segmentFlags,
+  type Adjacency,
+  type LonLat,
+  type RoadClass,
+  type RoadGraph,
+} from './road-graph';
 
 export interface SegmentDraft {
   providerId: string;
@@ -15,60 +26,135 @@ export interface SegmentDraft {
   flags: number;
 }
 
+/** New contents by segment number. Numbers past the end of the graph are new, and must leave no gap. */
+export type Revision = ReadonlyMap<number, SegmentDraft>;
+
 /** Groups the segments that are not archived by the node that `nodeOf` gives each. */
 export function groupByNode(nodeOf: Uint32Array, flags: Uint8Array, nodeCount: number): Adjacency {
-  const inUse = (segment: number) => (flags[segment]! & segmentFlags.archived) === 0;
   const start = new Uint32Array(nodeCount + 1);
-  nodeOf.forEach((node, segment) => {
-    if (inUse(segment)) start[node + 1]!++;
-  });
+  for (let segment = 0; segment < nodeOf.length; segment++) {
+    if (!(flags[segment]! & segmentFlags.archived)) start[nodeOf[segment]! + 1]!++;
+  }
   for (let node = 0; node < nodeCount; node++) start[node + 1]! += start[node]!;
   const next = start.slice();
   const segments = new Uint32Array(start[nodeCount]!);
-  nodeOf.forEach((node, segment) => {
-    if (inUse(segment)) segments[next[node]!++] = segment;
-  });
+  for (let segment = 0; segment < nodeOf.length; segment++) {
+    if (!(flags[segment]! & segmentFlags.archived)) segments[next[nodeOf[segment]!]!++] = segment;
+  }
   return { start, segments };
 }
 
-/** A draft's position in the list becomes its segment number. */
-export function buildGraph(drafts: readonly SegmentDraft[], signalledNodes: Iterable<number> = []): RoadGraph {
-  const nodeCount = drafts.reduce((count, draft) => Math.max(count, draft.fromNode + 1, draft.toNode + 1), 0);
-  const nameIndexes = new Map<string, number>();
-  const pointStart = new Uint32Array(drafts.length + 1);
-  drafts.forEach(({ roadName, points }, segment) => {
-    if (!nameIndexes.has(roadName)) nameIndexes.set(roadName, nameIndexes.size);
-    pointStart[segment + 1] = pointStart[segment]! + points.length;
-  });
-  const coordinates = new Float64Array(2 * pointStart[drafts.length]!);
-  drafts.forEach(({ points }, segment) => {
-    points.forEach((point, index) => coordinates.set(point, 2 * (pointStart[segment]! + index)));
-  });
-  const signalled = new Uint8Array(nodeCount);
-  for (const node of signalledNodes) signalled[node] = 1;
-
-  const column = (pick: (draft: SegmentDraft) => number) => drafts.map(pick);
-  const fromNode = new Uint32Array(column((draft) => draft.fromNode));
-  const toNode = new Uint32Array(column((draft) => draft.toNode));
-  const flags = new Uint8Array(column((draft) => draft.flags));
+/** A graph of zeroes for its maker to fill, and then pass to `connect`. */
+export function blankGraph(segmentCount: number, pointCount: number): RoadGraph {
+  const nothing = { start: new Uint32Array(1), segments: new Uint32Array(0) };
   return {
-    segmentCount: drafts.length,
-    nodeCount,
-    fromNode,
-    toNode,
-    flags,
-    lengthM: new Float32Array(column((draft) => draft.lengthM)),
-    freeFlowKmh: new Float32Array(column((draft) => draft.freeFlowKmh)),
-    limitKmh: new Uint8Array(column((draft) => draft.limitKmh)),
-    lanes: new Uint8Array(column((draft) => draft.lanes)),
-    roadClass: new Uint8Array(column((draft) => roadClasses.indexOf(draft.roadClass))),
-    nameIndex: new Uint32Array(column((draft) => nameIndexes.get(draft.roadName)!)),
-    names: [...nameIndexes.keys()],
-    providerIds: drafts.map((draft) => draft.providerId),
-    pointStart,
-    coordinates,
-    leaving: groupByNode(fromNode, flags, nodeCount),
-    entering: groupByNode(toNode, flags, nodeCount),
-    signalled,
+    segmentCount,
+    nodeCount: 0,
+    fromNode: new Uint32Array(segmentCount),
+    toNode: new Uint32Array(segmentCount),
+    lengthM: new Float32Array(segmentCount),
+    freeFlowKmh: new Float32Array(segmentCount),
+    limitKmh: new Uint8Array(segmentCount),
+    lanes: new Uint8Array(segmentCount),
+    roadClass: new Uint8Array(segmentCount),
+    flags: new Uint8Array(segmentCount),
+    nameIndex: new Uint32Array(segmentCount),
+    names: [],
+    providerIds: [],
+    pointStart: new Uint32Array(segmentCount + 1),
+    coordinates: new Float64Array(2 * pointCount),
+    leaving: nothing,
+    entering: nothing,
+    signalled: new Uint8Array(0),
   };
+}
+
+/** Works out which segments meet at each node. No node is signalled yet. */
+export function connect(graph: RoadGraph): RoadGraph {
+  const { fromNode, toNode, flags } = graph;
+  let nodeCount = graph.nodeCount;
+  for (let segment = 0; segment < graph.segmentCount; segment++) {
+    nodeCount = Math.max(nodeCount, fromNode[segment]! + 1, toNode[segment]! + 1);
+  }
+  const [leaving, entering] = [groupByNode(fromNode, flags, nodeCount), groupByNode(toNode, flags, nodeCount)];
+  return { ...graph, nodeCount, leaving, entering, signalled: new Uint8Array(nodeCount) };
+}
+
+export function withSignals(graph: RoadGraph, signalledNodes: Iterable<number>): RoadGraph {
+  const signalled = new Uint8Array(graph.nodeCount);
+  for (const node of signalledNodes) signalled[node] = 1;
+  return { ...graph, signalled };
+}
+
+export const draftOf = (graph: RoadGraph, segment: number): SegmentDraft => ({
+  providerId: graph.providerIds[segment]!,
+  roadName: roadNameOf(graph, segment),
+  points: pointsOf(graph, segment),
+  fromNode: graph.fromNode[segment]!,
+  toNode: graph.toNode[segment]!,
+  lengthM: graph.lengthM[segment]!,
+  freeFlowKmh: freeFlowOf(graph, segment),
+  limitKmh: graph.limitKmh[segment]!,
+  lanes: graph.lanes[segment]!,
+  roadClass: roadClassOf(graph, segment),
+  flags: graph.flags[segment]!,
+});
+
+/** The columns that a draft and a graph hold alike, one number for each segment. */
+export const plainColumns = ['fromNode', 'toNode', 'lengthM', 'freeFlowKmh', 'limitKmh', 'lanes', 'flags'] as const;
+
+/** A new graph with these drafts, listed by rising segment number, in place. The rest is copied in whole runs. */
+function withDrafts(previous: RoadGraph, numbers: readonly number[], drafts: readonly SegmentDraft[]): RoadGraph {
+  const { segmentCount: previousCount, pointStart: previousStart } = previous;
+  const pointsBefore = (segment: number) => previousStart[Math.min(segment, previousCount)]!;
+  const pointCount = numbers.reduce(
+    (count, segment, index) => count + drafts[index]!.points.length - pointsBefore(segment + 1) + pointsBefore(segment),
+    pointsBefore(previousCount),
+  );
+  const graph = blankGraph(Math.max(previousCount, (numbers.at(-1) ?? -1) + 1), pointCount);
+  for (const column of [...plainColumns, 'roadClass', 'nameIndex'] as const) graph[column].set(previous[column]);
+  const providerIds = previous.providerIds.slice();
+  const nameIndexes = new Map(previous.names.map((name, index) => [name, index]));
+
+  let done = 0;
+  const keepUpTo = (end: number) => {
+    if (end === done) return;
+    const shift = graph.pointStart[done]! - previousStart[done]!;
+    graph.coordinates.set(
+      previous.coordinates.subarray(2 * previousStart[done]!, 2 * previousStart[end]!),
+      2 * graph.pointStart[done]!,
+    );
+    for (; done < end; done++) graph.pointStart[done + 1] = previousStart[done + 1]! + shift;
+  };
+  numbers.forEach((segment, index) => {
+    const draft = drafts[index]!;
+    keepUpTo(segment);
+    for (const column of plainColumns) graph[column][segment] = draft[column];
+    if (!nameIndexes.has(draft.roadName)) nameIndexes.set(draft.roadName, nameIndexes.size);
+    graph.nameIndex[segment] = nameIndexes.get(draft.roadName)!;
+    graph.roadClass[segment] = roadClasses.indexOf(draft.roadClass);
+    providerIds[segment] = draft.providerId;
+    let point = graph.pointStart[segment]!;
+    for (const [lon, lat] of draft.points) {
+      graph.coordinates[2 * point] = lon;
+      graph.coordinates[2 * point++ + 1] = lat;
+    }
+    graph.pointStart[++done] = point;
+  });
+  keepUpTo(graph.segmentCount);
+  return connect({ ...graph, nodeCount: previous.nodeCount, providerIds, names: [...nameIndexes.keys()] });
+}
+
+/** A draft's position in the list becomes its segment number. */
+export const buildGraph = (drafts: readonly SegmentDraft[], signalledNodes: Iterable<number> = []): RoadGraph =>
+  withSignals(withDrafts(blankGraph(0, 0), [...drafts.keys()], drafts), signalledNodes);
+
+/** No node of the result is signalled: junctions are fitted to the new roads afterwards. */
+export function reviseGraph(graph: RoadGraph, revision: Revision): RoadGraph {
+  const numbers = [...revision.keys()].sort((a, b) => a - b);
+  return withDrafts(
+    graph,
+    numbers,
+    numbers.map((segment) => revision.get(segment)!),
+  );
 }

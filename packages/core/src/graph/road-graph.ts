@@ -1,6 +1,6 @@
 // The road network as flat arrays indexed by segment number, so that a million segments fit in memory and cross
 // to a worker thread in one copy.
-import type { LonLat } from '../geo';
+import type { Bounds, LonLat } from '../geo';
 
 export type { LonLat };
 
@@ -133,3 +133,24 @@ export function levelOf(graph: RoadGraph, segment: number): SegmentLevel {
 /** As it was given, without the noise that 32 bits add to 42.3. */
 export const freeFlowOf = (graph: RoadGraph, segment: number): number =>
   Math.round(graph.freeFlowKmh[segment]! * 1000) / 1000;
+
+/** Widens `bounds`, when given, to hold the segment too. */
+export function boundsOfSegment(
+  { coordinates, pointStart }: RoadGraph,
+  segment: number,
+  bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity],
+): Bounds {
+  for (let at = 2 * pointStart[segment]!; at < 2 * pointStart[segment + 1]!; at += 2) {
+    bounds[0] = Math.min(bounds[0], coordinates[at]!);
+    bounds[1] = Math.min(bounds[1], coordinates[at + 1]!);
+    bounds[2] = Math.max(bounds[2], coordinates[at]!);
+    bounds[3] = Math.max(bounds[3], coordinates[at + 1]!);
+  }
+  return bounds;
+}
+
+/** The same stretch of road in the opposite direction, if there is one in use. */
+export const reverseOf = (graph: RoadGraph, segment: number): number | undefined =>
+  segmentsAt(graph.leaving, graph.toNode[segment]!).find(
+    (other) => other !== segment && isReverseOf(graph, segment, other),
+  );

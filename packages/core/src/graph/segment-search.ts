@@ -1,37 +1,63 @@
 // Finds segments by place.
 import Flatbush from 'flatbush';
 import { boundsAround, nearestOnLine, type Bounds, type LineMatch, type LonLat } from '../geo';
-import { hasFlag, pointsOf, type RoadGraph } from './road-graph';
+import { boundsOfSegment, hasFlag, pointsOf, type RoadGraph } from './road-graph';
 
 export interface SegmentMatch extends LineMatch {
   segment: number;
 }
 
-const indexes = new WeakMap<Float64Array, Flatbush>();
+interface SpatialIndex {
+  tree: Flatbush;
+  /** Segments edited since the tree was built, with a small tree of their own. */
+  patch?: { segments: number[]; members: Set<number>; tree: Flatbush };
+}
 
-/** Built on first use, and shared by graphs that share their geometry. A million segments take a third of a second. */
-function indexOf({ segmentCount, pointStart, coordinates }: RoadGraph): Flatbush {
-  const known = indexes.get(coordinates);
-  if (known) return known;
-  const index = new Flatbush(segmentCount);
-  for (let segment = 0; segment < segmentCount; segment++) {
-    let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-    for (let at = 2 * pointStart[segment]!; at < 2 * pointStart[segment + 1]!; at += 2) {
-      west = Math.min(west, coordinates[at]!);
-      east = Math.max(east, coordinates[at]!);
-      south = Math.min(south, coordinates[at + 1]!);
-      north = Math.max(north, coordinates[at + 1]!);
-    }
-    index.add(west, south, east, north);
-  }
-  index.finish();
-  indexes.set(coordinates, index);
+const indexes = new WeakMap<Float64Array, SpatialIndex>();
+
+function treeOf(graph: RoadGraph, count: number, segmentAt: (item: number) => number): Flatbush {
+  const tree = new Flatbush(count);
+  for (let item = 0; item < count; item++) tree.add(...boundsOfSegment(graph, segmentAt(item)));
+  tree.finish();
+  return tree;
+}
+
+/** Built on first use, and shared by graphs that share their geometry. */
+function indexOf(graph: RoadGraph): SpatialIndex {
+  const index = indexes.get(graph.coordinates) ?? { tree: treeOf(graph, graph.segmentCount, (segment) => segment) };
+  indexes.set(graph.coordinates, index);
   return index;
 }
 
+/** Indexing a million segments is slow enough to leave to a worker, which hands these bytes to `adoptIndex`. */
+export const buildIndex = (graph: RoadGraph): ArrayBuffer =>
+  treeOf(graph, graph.segmentCount, (segment) => segment).data as ArrayBuffer;
+
+export function adoptIndex(graph: RoadGraph, bytes: ArrayBuffer): void {
+  indexes.set(graph.coordinates, { tree: Flatbush.from(bytes) });
+}
+
+/** Spares a graph that differs from another in a few segments the cost of a new index. */
+export function inheritIndex(graph: RoadGraph, previous: RoadGraph, edited: Iterable<number>): void {
+  const known = indexes.get(previous.coordinates);
+  const members = new Set([...(known?.patch?.segments ?? []), ...edited]);
+  if (!known || members.size === 0) return;
+  const segments = [...members];
+  const tree = treeOf(graph, segments.length, (item) => segments[item]!);
+  indexes.set(graph.coordinates, { tree: known.tree, patch: { segments, members, tree } });
+}
+
 /** Segments in use whose bounding box touches the bounds, in no order. */
-export const segmentsWithin = (graph: RoadGraph, bounds: Bounds): number[] =>
-  graph.segmentCount === 0 ? [] : indexOf(graph).search(...bounds, (segment) => !hasFlag(graph, segment, 'archived'));
+export function segmentsWithin(graph: RoadGraph, bounds: Bounds): number[] {
+  if (graph.segmentCount === 0) return [];
+  const { tree, patch } = indexOf(graph);
+  const inUse = (segment: number) => !hasFlag(graph, segment, 'archived');
+  if (!patch) return tree.search(...bounds, inUse);
+  const edited = patch.tree.search(...bounds).map((item) => patch.segments[item]!);
+  return tree
+    .search(...bounds, (segment) => inUse(segment) && !patch.members.has(segment))
+    .concat(edited.filter(inUse));
+}
 
 /** Nearest first. Both directions of a two-way road match; tell them apart by `bearingDeg`. */
 export const segmentsNear = (graph: RoadGraph, point: LonLat, radiusM: number): SegmentMatch[] =>

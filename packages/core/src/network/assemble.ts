@@ -1,8 +1,8 @@
 // Connects and cuts what a file describes, and finds its junctions.
 import { lineLengthM } from '../geo';
-import { buildGraph, isReverseOf, segmentFlags, segmentsAt, type RoadGraph, type SegmentDraft } from '../graph';
+import { buildGraph, reverseOf, segmentFlags, type RoadGraph, type SegmentDraft } from '../graph';
 import { Refusal } from '../text';
-import { cutRoad, draftAlong, MIN_ROAD_LENGTH_M, SEGMENT_LENGTH_M, shapeId } from './cut';
+import { cutRoad, draftAlong, isTooShort, SEGMENT_LENGTH_M, shapeId, wholeMetres } from './cut';
 import { junctionsFromSignals } from './join-signals';
 import { networkLimits } from './limits';
 import { refusalMessages } from './messages';
@@ -44,7 +44,7 @@ function connectProviderSegments(
     const fromNode = fromNodes[index] ?? nodes.at(start);
     // With no segment that starts at its named end, it leads to those that start where it ends.
     const toNode = nodes.named(toName) ?? nodes.name(toName, nodes.at(end));
-    const wholeM = Math.max(MIN_ROAD_LENGTH_M, Math.round(lengthM ?? lineLengthM(points)));
+    const wholeM = wholeMetres(lengthM ?? lineLengthM(points));
     drafts.set(providerId, draftAlong(carriageway, providerId, points, fromNode, toNode, wholeM));
     if (roads.length === 0) return;
     nodes.claim(end, toNode);
@@ -56,7 +56,7 @@ function connectProviderSegments(
 /** Drops roads under a metre, but lets their two ends share a node, so that the roads beyond stay connected. */
 function roadsLongEnough({ roads, warnings }: Survey, nodes: NodeTable): SurveyedRoad[] {
   return roads.filter(({ points, source }) => {
-    if (lineLengthM(points) >= MIN_ROAD_LENGTH_M - 0.01) return true;
+    if (!isTooShort(points)) return true;
     warnings.add('tooShort', source);
     if (points.length < 2) return false;
     const node = nodes.existingAt(points.at(-1)!) ?? nodes.at(points[0]!);
@@ -83,9 +83,7 @@ function withoutCopies(roads: SurveyedRoad[], { warnings }: Survey): SurveyedRoa
 /** A provider does not say which of its segments are two sides of one road. */
 function markTwoWay(graph: RoadGraph, count: number) {
   for (let segment = 0; segment < count; segment++) {
-    const leaving = segmentsAt(graph.leaving, graph.toNode[segment]!);
-    const twinned = leaving.some((other) => other !== segment && isReverseOf(graph, segment, other));
-    if (twinned) graph.flags[segment]! |= segmentFlags.twoWay;
+    if (reverseOf(graph, segment) !== undefined) graph.flags[segment]! |= segmentFlags.twoWay;
   }
 }
 

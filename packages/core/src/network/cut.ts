@@ -5,7 +5,12 @@ import { onGrid, STEPS_PER_DEGREE, withoutRepeats } from './position';
 import type { Carriageway, SurveyedRoad } from './survey';
 
 export const SEGMENT_LENGTH_M = 50;
-export const MIN_ROAD_LENGTH_M = 1;
+
+/** Rounded before cutting, so that 100.0000001 m gives two pieces and not three. */
+export const wholeMetres = (lengthM: number): number => Math.max(1, Math.round(lengthM));
+
+/** Under a metre, allowing for the centimetre to which positions are kept. */
+export const isTooShort = (line: readonly LonLat[]): boolean => lineLengthM(line) < 0.99;
 
 /**
  * An id made from the shape alone, so that a road keeps its ids in every format and in next year's extract.
@@ -65,7 +70,7 @@ function cutStretch(
   [fromNode, toNode]: [number, number],
   newNode: () => number,
 ): Chains {
-  const lengthM = Math.max(MIN_ROAD_LENGTH_M, Math.round(lineLengthM(points)));
+  const lengthM = wholeMetres(lineLengthM(points));
   const cutsM: number[] = [];
   for (let cutM = SEGMENT_LENGTH_M; cutM < lengthM; cutM += SEGMENT_LENGTH_M) cutsM.push(cutM);
   const nodes = [fromNode, ...cutsM.map(newNode), toNode];

@@ -1,8 +1,14 @@
 export { findApproaches } from './approaches';
+export * from './draw';
 export * from './export';
+export * from './fit-junction';
 export * from './geojson';
 export { networkLimits } from './limits';
+export * from './merge';
 export * from './osm';
 export * from './overpass';
+export { STEPS_PER_DEGREE } from './position';
+export { snapToRoad } from './snap';
 export type { ImportedNetwork, ProgressListener } from './survey';
 export * from './totals';
+export * from './whole-road';

@@ -4,6 +4,7 @@ export const networkLimits = {
   junctions: 10_000,
   roadPoints: 10_000_000,
   osmNodes: 30_000_000,
+  drawnRoadM: 50_000,
   idLength: 100,
   nameLength: 120,
   minSpeedKmh: 5,

@@ -119,5 +119,9 @@ export const refusalMessages = {
     tr: `Dosyada ${networkLimits.osmNodes.toLocaleString('tr')} düğümden fazlası var. Dosyayı kent sınırına göre kesin ya da yalnızca yolları bırakın.`,
   },
   roadTooShort: { en: 'A road must be at least 1 m long.', tr: 'Bir yol en az 1 m uzunluğunda olmalı.' },
+  roadTooLong: {
+    en: `A drawn road can be at most ${networkLimits.drawnRoadM / 1000} km long.`,
+    tr: `Çizilen bir yol en çok ${networkLimits.drawnRoadM / 1000} km olabilir.`,
+  },
   roadExists: { en: 'This road is already on the map.', tr: 'Bu yol haritada zaten var.' },
 };

@@ -3,11 +3,13 @@ import type { LonLat } from '../geo';
 import { placeKey } from './position';
 
 export class NodeTable {
-  private count = 0;
   private readonly byPlace = new Map<string, number>();
   private readonly byName = new Map<string, number>();
   private readonly visited = new Set<string>();
   private readonly shared = new Set<string>();
+
+  /** New nodes are numbered from `count`. */
+  constructor(private count = 0) {}
 
   create(): number {
     return this.count++;
