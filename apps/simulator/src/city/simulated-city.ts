@@ -4,7 +4,7 @@ import type { RoadNetwork } from '@traffic/core/graph';
 import type { SignalPlan } from '@traffic/core/plans';
 import { seededRandom } from '@traffic/core/random';
 import type { MinuteReadings } from '@traffic/core/readings';
-import { MINUTE_MS, minuteAt, wallMinuteOf } from '@traffic/core/time';
+import { MINUTE_MS, minuteAt } from '@traffic/core/time';
 import { Cabinet } from '../controller';
 import type { SimulatedSign } from '../field';
 import { TrafficModel } from '../traffic';
@@ -32,12 +32,11 @@ export class SimulatedCity {
   private readonly ambulance: Ambulance;
   private readonly mishapsAt: ReturnType<typeof mishapDiary>;
   private readonly fixedTime: (Cabinet | undefined)[];
+  private minute = 0;
 
   /** `plans` are by junction, and run the lamps in the past, when no controller was connected. */
   constructor(network: RoadNetwork, plans: (SignalPlan | undefined)[], { seed, timezone, foundedAtMs }: CityOptions) {
-    const minute = minuteAt(foundedAtMs);
-    const utcOffsetHours = (wallMinuteOf(minute, timezone) - minute) / 60;
-    this.model = new TrafficModel(network.graph, { seed, utcOffsetHours });
+    this.model = new TrafficModel(network.graph, { seed, timezone });
     this.junctions = network.junctions.map(({ approaches }) => new StreetJunction(this.model.roads, approaches));
     this.ambulance = new Ambulance(this.model, seededRandom(seed + 1));
     this.mishapsAt = mishapDiary(network, layOutCorridors(network), this.model.demand.peakFlow, foundedAtMs);
@@ -50,7 +49,6 @@ export class SimulatedCity {
 
   /** Runs one whole minute as fast as it can, on the fixed plans. */
   replayMinute(minute: number): MinuteReadings {
-    this.model.setMishaps(this.mishapsAt(minute * MINUTE_MS));
     for (let nowMs = minute * MINUTE_MS; minuteAt(nowMs) === minute; nowMs += 1000) this.replaySecond(nowMs);
     return this.model.closeMinute(minute);
   }
@@ -59,7 +57,7 @@ export class SimulatedCity {
     this.fixedTime.forEach((cabinet, index) =>
       this.junctions[index]!.show(cabinet?.plan, cabinet?.tick(nowMs) ?? null),
     );
-    this.model.step(nowMs);
+    this.step(nowMs);
   }
 
   /** Runs the present second with the equipment in the loop. Gives the ambulance's fix while it is out. */
@@ -76,13 +74,17 @@ export class SimulatedCity {
       if (sign.limitKmh !== null) model.signedLimitsKmh.set(segment, sign.limitKmh);
       if (sign.text !== null) model.detourSigns.add(segment);
     }
-    model.step(nowMs);
+    this.step(nowMs);
     return this.ambulance.tick(nowMs);
   }
 
   /** Ends a minute that was run a second at a time. */
   closeMinute(minute: number): MinuteReadings {
-    this.model.setMishaps(this.mishapsAt((minute + 1) * MINUTE_MS));
     return this.model.closeMinute(minute);
+  }
+
+  private step(nowMs: number): void {
+    if (minuteAt(nowMs) !== this.minute) this.model.beginMinute((this.minute = minuteAt(nowMs)), this.mishapsAt(nowMs));
+    this.model.step();
   }
 }

@@ -73,7 +73,7 @@ export function drawDistricts(random: Random, roads: MainRoad[], signals: Spot[]
   const outskirts = ripple(random, 1900);
   const isBuiltUp = (spot: Spot, mainRoadM: number) =>
     Math.hypot(spot[0] / RING_RADII_M[0], spot[1] / RING_RADII_M[1]) <
-    1.16 + 0.2 * outskirts(spot) + 0.3 * Math.max(0, 1 - mainRoadM / 330);
+    1.08 + 0.22 * outskirts(spot) + 0.3 * Math.max(0, 1 - mainRoadM / 330);
 
   const firstRoadMet = (from: Spot, to: Spot) =>
     roads

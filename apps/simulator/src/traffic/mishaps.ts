@@ -11,7 +11,6 @@ const passingMps = { accident: 0.45, abandoned: 3, roadworks: 2.2 };
 
 export function obstruct(roads: Roads, { cause, segments }: Mishap): void {
   for (const segment of segments) {
-    roads.reopen(segment);
     roads.openLanes[segment] = cause === 'accident' ? 1 : Math.max(1, roads.openLanes[segment]! - 1);
     roads.topSpeedMps[segment] = passingMps[cause];
   }

@@ -58,9 +58,9 @@ export class Roads {
     for (let segment = 0; segment < graph.segmentCount; segment++) this.reopen(segment);
   }
 
-  reopen(segment: number): void {
+  reopen(segment: number, shareOfFreeFlow = 1): void {
     this.openLanes[segment] = Math.max(1, Math.min(MAX_LANES, this.graph.lanes[segment]!));
-    this.topSpeedMps[segment] = this.graph.freeFlowKmh[segment]! / 3.6;
+    this.topSpeedMps[segment] = (shareOfFreeFlow * this.graph.freeFlowKmh[segment]!) / 3.6;
   }
 
   carsOn(segment: number): Car[] {

@@ -2,6 +2,8 @@
 import type { RoadGraph } from '@traffic/core/graph';
 import { seededRandom, type Random } from '@traffic/core/random';
 import type { MinuteReadings } from '@traffic/core/readings';
+import { MINUTES_PER_DAY, wallMinuteOf } from '@traffic/core/time';
+import { bustleOf } from './bustle';
 import { fitDemand, shareOfPeak, type Demand, type Trip } from './demand';
 import { obstruct, type Mishap } from './mishaps';
 import { Probes } from './probes';
@@ -10,12 +12,13 @@ import { NOWHERE, Router, type Way } from './routing';
 
 export interface TrafficOptions {
   seed: number;
-  utcOffsetHours: number;
+  timezone: string;
   probeShare?: number;
 }
 
 const OBEY_LIMIT_SHARE = 0.7;
 const FOLLOW_DETOUR_SHARE = 0.4;
+const NAVIGATION_APP_SHARE = 0.25;
 const SIGN_REACH_M = 500;
 const AVOIDED_COST_SEC = 900;
 
@@ -26,7 +29,9 @@ export class TrafficModel {
   /** What the signs show, by the segment that they stand on. */
   readonly signedLimitsKmh = new Map<number, number>();
   readonly detourSigns = new Set<number>();
-  private mishaps: readonly Mishap[] = [];
+  private blocked: number[] = [];
+  private shareOfPeak = 0;
+  private readonly bustle: Float32Array;
   private readonly detours = new Map<number, Way>();
   private readonly random: Random;
   private readonly probes: Probes;
@@ -41,6 +46,7 @@ export class TrafficModel {
     this.random = seededRandom(options.seed);
     this.router = new Router(graph);
     this.demand = fitDemand(graph, this.router, this.random);
+    this.bustle = bustleOf(graph, this.demand.peakFlow, this.random);
     this.probes = new Probes(graph, this.random);
     this.roads = new Roads(graph);
     this.roads.onEnter = (car) => this.readSigns(car);
@@ -48,23 +54,25 @@ export class TrafficModel {
     this.cumulativePerHour = this.demand.trips.map(({ peakPerHour }) => (sum += peakPerHour));
   }
 
-  /** Replaces the obstructions on the road. */
-  setMishaps(mishaps: readonly Mishap[]): void {
-    for (const segment of this.mishaps.flatMap(({ segments }) => segments)) this.roads.reopen(segment);
+  /** Sets the demand, the pace and the obstructions for the minute to come. */
+  beginMinute(minute: number, mishaps: readonly Mishap[]): void {
+    this.shareOfPeak = shareOfPeak((wallMinuteOf(minute, this.options.timezone) % MINUTES_PER_DAY) / 60);
+    this.bustle.forEach((loss, segment) => this.roads.reopen(segment, 1 - loss * this.shareOfPeak));
     for (const mishap of mishaps) obstruct(this.roads, mishap);
-    this.mishaps = mishaps;
-    this.detours.clear();
+    const blocked = mishaps.flatMap(({ segments }) => segments);
+    if (String(blocked) !== String(this.blocked)) this.detours.clear();
+    this.blocked = blocked;
   }
 
-  /** Moves everything by one second, which begins at `nowMs`. */
-  step(nowMs: number): void {
-    const localHour = (nowMs / 3_600_000 + this.options.utcOffsetHours + 24) % 24;
-    this.carsOwed += ((this.cumulativePerHour.at(-1) ?? 0) * shareOfPeak(localHour)) / 3600;
+  /** Moves everything by one second. */
+  step(): void {
+    this.carsOwed += ((this.cumulativePerHour.at(-1) ?? 0) * this.shareOfPeak) / 3600;
     for (; this.carsOwed >= 1; this.carsOwed--) {
       const { origin, end, destination } = this.drawTrip();
       const haste = Math.min(1.15, this.random.normal(0.98, 0.06));
       const isProbe = this.random.chance(this.options.probeShare ?? 0.3);
-      const way = this.demand.ways.get(destination)!;
+      const warned = this.blocked.length > 0 && this.random.chance(NAVIGATION_APP_SHARE);
+      const way = warned ? this.detourTo(destination) : this.demand.ways.get(destination)!;
       this.roads.add(new Car(++this.carCount, way, destination, end, haste, isProbe), origin);
     }
     this.roads.step();
@@ -110,11 +118,7 @@ export class TrafficModel {
   private detourTo(destination: number): Way {
     let way = this.detours.get(destination);
     if (!way) {
-      const blocked = new Set(this.mishaps.flatMap(({ segments }) => segments));
-      const queueCostSec = (segment: number) => 3 * this.roads.carsOn(segment).filter((car) => car.speedMps < 2).length;
-      way = this.router.wayTo(destination, (segment) =>
-        blocked.has(segment) ? AVOIDED_COST_SEC : queueCostSec(segment),
-      );
+      way = this.router.wayTo(destination, (segment) => (this.blocked.includes(segment) ? AVOIDED_COST_SEC : 0));
       this.detours.set(destination, way);
     }
     return way;
