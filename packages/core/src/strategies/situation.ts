@@ -117,7 +117,10 @@ export type StrategyOutcomes = Record<StrategyType, StrategyOutcome>;
 export const isPlan = (outcome: StrategyOutcome): outcome is StrategyPlan => !('unavailable' in outcome);
 
 /** The look-ups of a situation, from lists of devices. */
-export function deviceLookups(signs: StrategySign[], junctions: StrategyJunction[]): Pick<Situation, 'signsOn' | 'stopLineOf'> {
+export function deviceLookups(
+  signs: StrategySign[],
+  junctions: StrategyJunction[],
+): Pick<Situation, 'signsOn' | 'stopLineOf'> {
   const signsBySegment = new Map<number, StrategySign[]>();
   for (const sign of signs) signsBySegment.set(sign.segment, [...(signsBySegment.get(sign.segment) ?? []), sign]);
   const stopLines = new Map<number, StopLine>();
