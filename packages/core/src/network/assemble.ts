@@ -80,6 +80,22 @@ function withoutCopies(roads: SurveyedRoad[], { warnings }: Survey): SurveyedRoa
   });
 }
 
+/** A piece that another road has already is left out, and its neighbours join that one. Says whether any was. */
+function addPieces(pieces: SegmentDraft[], drafts: Map<string, SegmentDraft>): boolean {
+  const sharedNodes = new Map<number, number>();
+  const fresh = pieces.filter((piece) => {
+    const twin = drafts.get(piece.providerId);
+    if (twin) sharedNodes.set(piece.fromNode, twin.fromNode).set(piece.toNode, twin.toNode);
+    else drafts.set(piece.providerId, piece);
+    return !twin;
+  });
+  for (const piece of fresh) {
+    piece.fromNode = sharedNodes.get(piece.fromNode) ?? piece.fromNode;
+    piece.toNode = sharedNodes.get(piece.toNode) ?? piece.toNode;
+  }
+  return sharedNodes.size > 0;
+}
+
 /** A provider does not say which of its segments are two sides of one road. */
 function markTwoWay(graph: RoadGraph, count: number) {
   for (let segment = 0; segment < count; segment++) {
@@ -99,10 +115,7 @@ export function assembleNetwork(survey: Survey, onProgress?: ProgressListener): 
   for (const { location } of survey.signals) nodes.breakAt(location);
   roads.forEach((road, index) => {
     if (index % 100 === 0) onProgress?.(0.1 + (0.6 * index) / roads.length);
-    const pieces = cutRoad(road, nodes);
-    const fresh = pieces.filter(({ providerId }) => !drafts.has(providerId));
-    if (fresh.length < pieces.length) survey.warnings.add('repeated', road.source);
-    for (const draft of fresh) drafts.set(draft.providerId, draft);
+    if (addPieces(cutRoad(road, nodes), drafts)) survey.warnings.add('repeated', road.source);
     if (drafts.size > networkLimits.segments) throw new Refusal('too_large', refusalMessages.tooManySegments);
   });
   if (drafts.size === 0) throw new Refusal('invalid', refusalMessages.noRoads);
