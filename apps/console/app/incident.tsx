@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { DetailPage } from '@/components/shared';
+
+export function IncidentScreen(_: { id: string }) {
+  const { t } = useTranslation();
+  return <DetailPage title={t('screens.Incident')} />;
+}

@@ -1,0 +1,5 @@
+import { CityMap } from './city-map';
+
+export function LiveMap() {
+  return <CityMap label="Map" />;
+}

@@ -1,0 +1,164 @@
+// Form fields for react-hook-form. Each has a label above it and its error below.
+import { useState, type ReactNode } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native';
+import { space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-theme';
+import { parseDecimal } from '@/utils/parse-decimal';
+import { Chips, type Option } from './chips';
+import { Choice } from './choice';
+import { DateInput } from './date-input';
+import { Column } from './layout';
+import { useFieldStyles } from './styles/field.styles';
+import { Text } from './text';
+import { Toggle } from './toggle';
+
+const MOST_CHIPS = 5;
+
+interface FrameProps {
+  label: string;
+  hint?: string;
+  /** Share a Row equally with its neighbours. */
+  grow?: boolean;
+}
+
+interface FieldProps<Values extends FieldValues, Output> extends FrameProps {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+}
+
+export function FieldFrame({
+  label,
+  hint,
+  grow,
+  error,
+  children,
+}: FrameProps & { error?: string; children: ReactNode }) {
+  return (
+    <Column gap={space.tight} grow={grow}>
+      <Text variant="control">{label}</Text>
+      {children}
+      {error ? (
+        <Text variant="secondary" tone="danger" role="alert">
+          {error}
+        </Text>
+      ) : hint ? (
+        <Text variant="secondary">{hint}</Text>
+      ) : null}
+    </Column>
+  );
+}
+
+type InputProps = FrameProps & TextInputProps & { error?: string; inputRef?(input: TextInput | null): void };
+
+function Input({ label, hint, grow, error, inputRef, ...input }: InputProps) {
+  const styles = useFieldStyles();
+  const palette = usePalette();
+  return (
+    <FieldFrame label={label} hint={hint} grow={grow} error={error}>
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        placeholderTextColor={palette.quiet}
+        style={[styles.box, styles.input, input.multiline && styles.multiline, Boolean(error) && styles.invalid]}
+        {...input}
+      />
+    </FieldFrame>
+  );
+}
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...input
+}: FieldProps<Values, Output> & TextInputProps) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Input
+      {...input}
+      inputRef={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+interface NumberFieldProps {
+  /** What the form holds while the field is blank. */
+  blank?: null;
+  /** Offers a keypad with a minus sign. */
+  signed?: boolean;
+}
+
+/** The form holds a number, whether the user typed "12,5" or "12.5". */
+export function NumberField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output> & TextInputProps & NumberFieldProps,
+) {
+  const { control, name, blank, signed, ...input } = props;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const [typed, setTyped] = useState<{ text: string; value: unknown }>();
+  // react-hook-form answers an undefined value with the default, which must not refill a field just emptied.
+  const typedStands = typed && (Object.is(typed.value, value) || typed.value === undefined);
+
+  function type(text: string) {
+    const parsed = parseDecimal(text) ?? blank;
+    setTyped({ text, value: parsed });
+    onChange(parsed);
+  }
+
+  return (
+    <Input
+      {...input}
+      inputRef={ref}
+      keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
+      value={typedStands ? typed.text : String(value ?? '')}
+      onChangeText={type}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+/** Chips for a few options, and a searchable sheet for more. */
+export function ChoiceField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output> & { options: readonly Option<unknown>[] },
+) {
+  const { control, name, options, ...frame } = props;
+  const { field, fieldState } = useController({ control, name });
+  const Picker = options.length > 0 && options.length <= MOST_CHIPS ? Chips : Choice;
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      <Picker label={frame.label} options={options} value={field.value} onChange={field.onChange} />
+    </FieldFrame>
+  );
+}
+
+export function DateField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output> & { withTime?: boolean },
+) {
+  const { control, name, withTime, ...frame } = props;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame {...frame} error={fieldState.error?.message}>
+      <DateInput label={frame.label} withTime={withTime} value={field.value ?? ''} onChange={field.onChange} />
+    </FieldFrame>
+  );
+}
+
+export function SwitchField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldProps<Values, Output>) {
+  const { field } = useController({ control, name });
+  return <Toggle label={label} hint={hint} value={Boolean(field.value)} onChange={field.onChange} />;
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { usePageStyles } from './styles/page.styles';
+
+export interface PageBodyProps {
+  /** The children fill the page and scroll by themselves, as a List or a map does. */
+  fill?: boolean;
+  children?: ReactNode;
+}
+
+export function PageBody({ fill, children }: PageBodyProps) {
+  const styles = usePageStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {fill ? (
+        children
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent} tabIndex={0}>
+          <View style={[styles.reading, styles.stack]}>{children}</View>
+        </ScrollView>
+      )}
+    </KeyboardAvoidingView>
+  );
+}

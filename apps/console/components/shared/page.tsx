@@ -1,0 +1,46 @@
+// A top-level screen: the teal header, over a surface with rounded top corners.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccount } from '@/hooks/use-account';
+import { useTopInset } from '@/hooks/use-top-inset';
+import { useWayBack } from '@/hooks/use-go';
+import { IconButton } from './button';
+import { Column } from './layout';
+import { PageBody, type PageBodyProps } from './page-body';
+import { usePageStyles } from './styles/page.styles';
+import { Text } from './text';
+
+interface PageProps extends PageBodyProps {
+  title: string;
+  /** The mint line above the title. The municipality's name, unless given. */
+  eyebrow?: string;
+  /** At the right of the header: `<IconButton onHeader>`. */
+  actions?: ReactNode;
+}
+
+export function Page({ title, eyebrow, actions, ...body }: PageProps) {
+  const { t } = useTranslation();
+  const styles = usePageStyles();
+  const { tenant } = useAccount();
+  const { back } = useWayBack();
+  return (
+    <View style={[styles.page, { paddingTop: useTopInset() }]}>
+      <View style={styles.header}>
+        {back && <IconButton onHeader icon="chevron-back" label={t('back')} onPress={back} />}
+        <Column grow gap={0}>
+          <Text variant="strong" tone="onHeaderQuiet" numberOfLines={1}>
+            {eyebrow ?? tenant.name}
+          </Text>
+          <Text variant="pageTitle" tone="onHeader" role="heading">
+            {title}
+          </Text>
+        </Column>
+        {actions}
+      </View>
+      <View style={styles.surface}>
+        <PageBody {...body} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { desk, radius, space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+
+// Lets the last card scroll clear of the dock and the home bar.
+const END_CLEARANCE = 104;
+
+export const usePageStyles = themedStyles((palette) => ({
+  fill: { flex: 1 },
+  page: { flex: 1, backgroundColor: palette.header },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.between,
+    paddingHorizontal: 24,
+    paddingTop: space.gutter,
+    paddingBottom: space.between,
+  },
+  surface: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.surface,
+  },
+  detail: { flex: 1, backgroundColor: palette.page },
+  detailHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.between,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.card,
+  },
+  scrollContent: { paddingTop: space.card, paddingBottom: END_CLEARANCE },
+  reading: { width: '100%', maxWidth: desk.readingWidth, alignSelf: 'center', paddingHorizontal: space.gutter },
+  stack: { gap: space.between },
+  listContent: { paddingTop: space.card, paddingBottom: END_CLEARANCE },
+  listItem: { paddingBottom: space.between },
+  state: { alignItems: 'center', gap: space.small, paddingVertical: 36, paddingHorizontal: 32 },
+}));

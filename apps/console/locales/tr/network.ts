@@ -1,0 +1,4 @@
+import type { network as english } from '../en/network';
+import type { Translation } from '../translation';
+
+export const network: Translation<typeof english> = {};

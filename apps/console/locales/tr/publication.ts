@@ -1,0 +1,4 @@
+import type { publication as english } from '../en/publication';
+import type { Translation } from '../translation';
+
+export const publication: Translation<typeof english> = {};
