@@ -50,6 +50,8 @@ export interface SensorReport {
   vehicles?: TrackedVehicle[];
   departures?: Departure[];
   loops?: LoopReading[];
+  /** How old the picture already was when it was sent. */
+  ageSec?: number;
 }
 
 export interface LaneLayout {
