@@ -43,7 +43,9 @@ export class ApproachSensors {
     const { approach, random } = this;
     const approaching = [...this.seen].filter(([, { toM }]) => toM >= 0);
     this.waitingGroups = approaching.flatMap(([{ speedMs }, { lane, toM }]) =>
-      speedMs < 1 && toM < PRESENCE_RANGE_M ? this.stopLanesOf(lane).flatMap((stop) => this.zone.layout.lanes[stop]!.groups) : [],
+      speedMs < 1 && toM < PRESENCE_RANGE_M
+        ? this.stopLanesOf(lane).flatMap((stop) => this.zone.layout.lanes[stop]!.groups)
+        : [],
     );
     if (this.kind === 'loops') return { approach, loops: this.readLoops() };
     const errorM = () => (this.kind === 'noisy' ? random.normal(0, noise.positionErrorM) : 0);
@@ -81,7 +83,13 @@ export class ApproachSensors {
       if (this.seen.has(vehicle) || !exit || last.toM < -last.lengthM) continue;
       if (last.toM >= 0 && !last.missed) departures.push({ id: vehicle.serial, group: exit.group });
       const toM = Math.min(-0.01, last.toM - vehicle.speedMs);
-      this.seen.set(vehicle, { ...last, lane: last.toM >= 0 ? exit.lane : last.lane, laneBefore: last.lane, fromM: last.toM, toM });
+      this.seen.set(vehicle, {
+        ...last,
+        lane: last.toM >= 0 ? exit.lane : last.lane,
+        laneBefore: last.lane,
+        fromM: last.toM,
+        toM,
+      });
     }
     return departures;
   }

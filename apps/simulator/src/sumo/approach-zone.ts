@@ -66,7 +66,7 @@ function walkUpstream(stopLanes: SumoLane[]) {
   const upstream: UpstreamSignal[] = [];
   const open = stopLanes.map((lane): Step => ({ lane, startM: lane.lengthM, next: null, turns: 0 }));
   const endM = ({ lane, startM }: Step) => startM - lane.lengthM;
-  for (let step; (step = open.sort((a, b) => endM(b) - endM(a)).pop()); ) {
+  for (let step; (step = open.sort((a, b) => endM(b) - endM(a)).pop());) {
     const { lane, startM, turns } = step;
     if (reached.has(lane)) continue;
     reached.set(lane, step);
@@ -81,7 +81,9 @@ function walkUpstream(stopLanes: SumoLane[]) {
       }
     }
     if (lane.edge.kind !== 'normal' || !step.next) continue;
-    for (const beside of lane.edge.lanes.filter((other) => other.incoming.some(({ from }) => from.edge.kind !== 'walkingarea'))) {
+    for (const beside of lane.edge.lanes.filter((other) =>
+      other.incoming.some(({ from }) => from.edge.kind !== 'walkingarea'),
+    )) {
       open.push({ ...step, lane: beside, startM: startM + 0.01 });
     }
   }

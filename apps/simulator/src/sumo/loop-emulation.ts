@@ -34,7 +34,10 @@ export function loopPlacesOf({ edge, lanes }: ApproachZone): LoopPlace[] {
       if (!way) break;
       lane = way.next;
     }
-    const both = [{ lane: lanes.get(stopLane)!.lane, distanceM: 0 }, { lane: lanes.get(lane)!.lane, distanceM }];
+    const both = [
+      { lane: lanes.get(stopLane)!.lane, distanceM: 0 },
+      { lane: lanes.get(lane)!.lane, distanceM },
+    ];
     for (const place of distanceM >= 10 ? both : both.slice(0, 1)) places.set(JSON.stringify(place), place);
   }
   return [...places.values()];

@@ -40,15 +40,27 @@ function signalOf(id: string, program: SumoProgram, allLinks: SumoLink[]): SumoS
   const groups = links.map((turns, group): SignalGroup => {
     const turn = turns.find((link) => driven.includes(link));
     const name = `Link ${linkIndexes[group]}`;
-    return turn ? { name, kind: 'vehicle', approach: edges.indexOf(turn.from.edge) } : { name, kind: 'pedestrian', approach: null };
+    return turn
+      ? { name, kind: 'vehicle', approach: edges.indexOf(turn.from.edge) }
+      : { name, kind: 'pedestrian', approach: null };
   });
   const groupOf = (link: SumoLink) => linkIndexes.indexOf(indexOf(link));
-  const stopsFirst = linkIndexes.map((index) => program.steps.every(({ lamps }) => lamps[index] !== 'g') && program.steps.some(({ lamps }) => lamps[index] === 's'));
+  const stopsFirst = linkIndexes.map(
+    (index) =>
+      program.steps.every(({ lamps }) => lamps[index] !== 'g') &&
+      program.steps.some(({ lamps }) => lamps[index] === 's'),
+  );
 
   return {
     id,
     plan: planOf(program, groups, linkIndexes),
-    approaches: edges.map((edge) => zoneOf(edge, driven.filter(({ from }) => from.edge === edge), groupOf)),
+    approaches: edges.map((edge) =>
+      zoneOf(
+        edge,
+        driven.filter(({ from }) => from.edge === edge),
+        groupOf,
+      ),
+    ),
     links,
     lettersOf(lamps) {
       const shown = [...program.steps[0]!.lamps].map((letter): string => (/o/i.test(letter) ? letter : 'r'));

@@ -66,7 +66,10 @@ export class Simulation {
       return result;
     } catch (error) {
       // When SUMO itself gave up, its own words say more than a closed connection does.
-      const closedInOrder = await sumo.traci.close().then(() => true, () => false);
+      const closedInOrder = await sumo.traci.close().then(
+        () => true,
+        () => false,
+      );
       if (!closedInOrder) sumo.kill();
       const failure = await sumo.exited;
       throw error instanceof TraciError ? (failure ?? error) : error;
@@ -79,12 +82,15 @@ export class Simulation {
 
   async finished(): Promise<boolean> {
     if (this.endSec !== null) return this.timeSec >= this.endSec;
-    return this.vehicles.size === 0 && (await this.traci.get('simulation', [[variables.expectedVehicles, '']]))[0] === 0;
+    return (
+      this.vehicles.size === 0 && (await this.traci.get('simulation', [[variables.expectedVehicles, '']]))[0] === 0
+    );
   }
 
   /** `lamps` has one of SUMO's letters for each link. */
   showLamps(signalId: string, lamps: string): void {
-    if (this.shownLamps.get(signalId) !== lamps) this.traci.set('signal', variables.lamps, signalId, traciValue.text(lamps));
+    if (this.shownLamps.get(signalId) !== lamps)
+      this.traci.set('signal', variables.lamps, signalId, traciValue.text(lamps));
     this.shownLamps.set(signalId, lamps);
   }
 
@@ -103,7 +109,11 @@ export class Simulation {
       vehicle.speedMs = speedMs as number;
       this.vehicles.set(id, vehicle);
     }
-    for (const [vehicle, vehicleClass, lengthM] of await this.askEach(added, variables.vehicleClass, variables.length)) {
+    for (const [vehicle, vehicleClass, lengthM] of await this.askEach(
+      added,
+      variables.vehicleClass,
+      variables.length,
+    )) {
       Object.assign(vehicle, { vehicleClass, lengthM });
     }
   }
@@ -117,7 +127,10 @@ export class Simulation {
   }
 
   private async begin(): Promise<void> {
-    const times = await this.traci.get('simulation', [[variables.time, ''], [variables.end, '']]);
+    const times = await this.traci.get('simulation', [
+      [variables.time, ''],
+      [variables.end, ''],
+    ]);
     const [timeSec, endSec] = times as [number, number];
     this.timeSec = Math.floor(timeSec);
     this.endSec = endSec < 0 ? null : endSec;
@@ -125,7 +138,10 @@ export class Simulation {
   }
 
   private async askEach(vehicles: SumoVehicle[], one: number, other: number) {
-    const questions = vehicles.flatMap(({ id }): [number, string][] => [[one, id], [other, id]]);
+    const questions = vehicles.flatMap(({ id }): [number, string][] => [
+      [one, id],
+      [other, id],
+    ]);
     const values = await this.traci.get('vehicle', questions);
     return vehicles.map((vehicle, n) => [vehicle, values[2 * n], values[2 * n + 1]] as const);
   }

@@ -27,7 +27,9 @@ export class TraciClient {
 
   async get(domain: Domain, questions: [variable: number, id: string][]): Promise<TraciValue[]> {
     if (questions.length === 0) return [];
-    const answer = await this.ask(questions.map(([variable, id]) => command(domains[domain], bytes(variable), text(id))));
+    const answer = await this.ask(
+      questions.map(([variable, id]) => command(domains[domain], bytes(variable), text(id))),
+    );
     return questions.map(() => {
       answer.status();
       return answer.variable();
@@ -37,7 +39,9 @@ export class TraciClient {
   /** From now on every step returns these variables of every vehicle on the road. */
   async subscribeToVehicles(variables: number[]): Promise<void> {
     const scope = [WHOLE_RUN, WHOLE_RUN, text(''), bytes(domains.vehicle), double(1e9)];
-    const answer = await this.ask([command(domains.simulation - 0x20, ...scope, bytes(variables.length, ...variables))]);
+    const answer = await this.ask([
+      command(domains.simulation - 0x20, ...scope, bytes(variables.length, ...variables)),
+    ]);
     answer.status();
   }
 

@@ -7,7 +7,16 @@ export class TraciError extends Error {
   override readonly name = 'TraciError';
 }
 
-const types = { position: 0x01, ubyte: 0x07, byte: 0x08, int: 0x09, double: 0x0b, text: 0x0c, texts: 0x0e, compound: 0x0f };
+const types = {
+  position: 0x01,
+  ubyte: 0x07,
+  byte: 0x08,
+  int: 0x09,
+  double: 0x0b,
+  text: 0x0c,
+  texts: 0x0e,
+  compound: 0x0f,
+};
 const MAX_NESTING = 16;
 
 export const bytes = (...values: number[]) => Buffer.from(values);

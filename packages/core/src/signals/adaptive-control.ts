@@ -1,31 +1,140 @@
-// Adaptive control of one junction.
-import type { Decision, JunctionLayout, JunctionLoad, JunctionPicture, Observation } from './control-types';
+// Adaptive control of one junction: watch every second, then ask for the phase that keeps total delay lowest.
+import { isGreen, type ControllerState } from '../plans';
+import type { Decision, JunctionLayout, JunctionLoad, JunctionPicture, Observation, Sensing, UpstreamLink } from './control-types';
+import { ExpectedTraffic } from './expected-traffic';
+import { flowRatiosOf } from './flow-ratios';
+import { modelOf, type JunctionModel } from './junction-model';
+import { PhaseSearch, type ScheduledGreen } from './phase-search';
+import { inflowOf, Outflow, type Feeder } from './platoons';
+import { Playout } from './playout';
+import { QueueModel, type Packet } from './queue-model';
+import { SensedApproach } from './sensed-approach';
 import { tuneSplits } from './splits';
+import { tuning } from './tuning';
+
+const queues = new QueueModel();
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 export class AdaptiveControl {
-  private speedRatios: (number | null)[] = [];
+  private readonly model: JunctionModel;
+  private readonly approaches: SensedApproach[];
+  private readonly expected: ExpectedTraffic[];
+  private readonly outflow: Outflow;
+  private feeders: Feeder[][];
+  /** By lane: seconds since it last had a green. */
+  private readonly redSec: number[];
+  private controller: ControllerState | null = null;
+  private sensing: Sensing = 'none';
 
-  constructor(private readonly layout: JunctionLayout) {}
+  constructor(layout: JunctionLayout) {
+    this.model = modelOf(layout);
+    this.approaches = layout.approaches.map((approach, index) => new SensedApproach(index, approach));
+    this.expected = this.approaches.map(({ traffic }, index) => new ExpectedTraffic(traffic, index, this.model.lanes));
+    this.outflow = new Outflow(layout.plan.groups.length);
+    this.feeders = layout.approaches.map(() => []);
+    this.redSec = this.model.lanes.map(() => 0);
+  }
+
+  /** Names the neighbours that send platoons here, replacing those named before. It works without any. */
+  setUpstream(links: UpstreamLink<AdaptiveControl>[]): void {
+    this.feeders = this.approaches.map((_, approach) =>
+      links
+        .filter((link) => link.approach === approach && link.from.outflow.flows[link.group])
+        .map(({ from, group, distanceM }) => ({ outflow: from.outflow, group, distanceM })),
+    );
+  }
 
   /** Call it every second in every mode, so that queues and turning shares stay current. */
-  observe(observation: Observation): JunctionPicture {
-    this.speedRatios = observation.speedRatios ?? [];
-    const sensing = this.speedRatios.some((ratio) => ratio !== null) ? 'floating_car' : 'none';
-    return { sensing, setAside: [], queues: this.layout.approaches.map(() => null) };
+  observe({ controller, reports, speedRatios }: Observation): JunctionPicture {
+    const { approaches } = this;
+    this.controller = controller;
+    approaches.forEach((approach, index) => {
+      approach.observe(reports, controller.lamps);
+      approach.speedRatio = speedRatios?.[index] ?? null;
+    });
+    this.outflow.tick(approaches.flatMap(({ sensor, traffic }) => (sensor ? traffic.departed : [])));
+    this.model.lanes.forEach(({ groups }, lane) => {
+      this.redSec[lane] = groups.every((group) => isGreen(controller.lamps[group])) ? 0 : this.redSec[lane]! + 1;
+    });
+    this.sensing = this.bestSensing();
+    return {
+      sensing: this.sensing,
+      setAside: approaches.flatMap((approach) => approach.setAside()),
+      queues: approaches.map(({ sensor, traffic }) => (sensor ? traffic.queue : null)),
+    };
   }
 
   /** What to ask of the controller now. A weight over 1 favours that approach, and one under 1 meters it. */
-  decide(weights?: number[]): Decision {
-    return { kind: 'timing', timing: tuneSplits(this.layout.plan, this.load(), weights) };
+  decide(weights: number[] = []): Decision {
+    const { controller, model, sensing } = this;
+    if (!controller || sensing === 'none') return null;
+    if (sensing === 'floating_car') return { kind: 'timing', timing: tuneSplits(model.plan, this.load(), weights) };
+    const phase = controller.phase ?? 0;
+    const shownSec = controller.stageSec + 1;
+    const minGreenSec = model.plan.phases[phase]?.minGreenSec ?? Infinity;
+    // Asking one second before the minimum green ends covers the trip to the controller.
+    if (controller.stage === 'clearance' || shownSec + 1 < minGreenSec) return { kind: 'phase', phase };
+
+    const flows = this.laneFlows();
+    queues.load(model, this.packets(weights, flows));
+    const giveWaySec = model.opposing.map((byLane) =>
+      byLane.map((lanes) => tuning.giveWaySecPerFlow * sum(lanes.map((lane) => sum(flows[lane]!)))),
+    );
+    const playout = new Playout(model, queues, giveWaySec);
+    const schedule = new PhaseSearch(model, queues, playout).schedule(phase, -shownSec);
+    this.announce(schedule, playout);
+    const [running, next] = schedule;
+    const endsNow = running && next && running.endSec <= Math.max(0, minGreenSec - shownSec);
+    return { kind: 'phase', phase: endsNow ? next.phase : phase };
   }
 
   /** The last few minutes, for `tuneSplits` and `coordinateCorridor`. */
   load(): JunctionLoad {
-    const approaches = this.layout.approaches.map((_, approach) => ({
-      speedRatio: this.speedRatios[approach] ?? null,
-      occupancy: null,
-      flowVph: null,
-    }));
-    return { approaches, flowRatios: null };
+    const counted = this.sensing === 'tracked' || this.sensing === 'loops';
+    return {
+      approaches: this.approaches.map((approach) => approach.load()),
+      flowRatios: counted ? flowRatiosOf(this.model, this.laneFlows()) : null,
+    };
+  }
+
+  private bestSensing(): Sensing {
+    const sensors = this.approaches.filter(({ traffic }) => traffic.flows.length > 0).map(({ sensor }) => sensor);
+    if (sensors.length > 0 && !sensors.includes(null)) return sensors.includes('loops') ? 'loops' : 'tracked';
+    return this.approaches.some(({ speedRatio }) => speedRatio !== null) ? 'floating_car' : 'none';
+  }
+
+  private laneFlows(): number[][] {
+    const flows = this.model.lanes.map(() => [tuning.crossingFlow]);
+    for (const expected of this.expected) for (const lane of expected.laneFlows()) flows[lane.index] = lane.flows;
+    return flows;
+  }
+
+  private packets(weights: number[], flows: number[][]): Packet[][] {
+    // Someone whom no sensor saw may be waiting at any red, and the longer the red the likelier that is.
+    const byLane = this.model.lanes.map(({ approach }, lane): Packet[] => {
+      const flow = sum(flows[lane]!);
+      const vehicles = Math.min(1, flow * this.redSec[lane]! * (approach === null ? 1 : tuning.missedShare));
+      if (vehicles < 0.02) return [];
+      return [{ arrivalSec: 0, vehicles, cost: vehicles, moving: false, mix: flows[lane]!.map((part) => part / flow) }];
+    });
+    this.expected.forEach((expected, approach) => {
+      const weight = weights[approach] ?? 1;
+      expected.addSeen(byLane, weight);
+      expected.addUnseen(byLane, weight, inflowOf(this.feeders[approach]!, this.approaches[approach]!.traffic));
+    });
+    return byLane;
+  }
+
+  /** Plays the chosen schedule once more, to tell the junctions downstream what is coming. */
+  private announce(schedule: ScheduledGreen[], playout: Playout): void {
+    this.outflow.startPlan();
+    playout.onDeparture = (lane, packet, departureSec) => {
+      const { vehicles, mix } = queues.packets[packet]!;
+      this.model.lanes[lane]!.groups.forEach((group, turn) => this.outflow.plan(group, departureSec, vehicles * mix[turn]!));
+    };
+    schedule.forEach((green, level) => {
+      playout.clearingSec(level, green);
+      playout.serve(level, green, green.endSec);
+    });
   }
 }

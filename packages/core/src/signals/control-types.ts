@@ -7,6 +7,15 @@ export interface JunctionLayout {
   approaches: ApproachLayout[];
 }
 
+/** A way from a neighbouring junction's stop line to one of this junction's approaches. */
+export interface UpstreamLink<Junction> {
+  approach: number;
+  from: Junction;
+  /** The neighbour's signal group that lets traffic onto it. */
+  group: number;
+  distanceM: number;
+}
+
 /** From best to worst. A junction has the sensing of its worst approach. */
 export const sensingLevels = ['tracked', 'loops', 'floating_car', 'none'] as const;
 export type Sensing = (typeof sensingLevels)[number];

@@ -1,0 +1,38 @@
+// The one parameter set of adaptive control. Everything particular to a junction is learned as it runs.
+export const tuning = {
+  /** Between queued vehicles crossing the stop line. */
+  headwaySec: 2,
+  /** From green to the first standing vehicle crossing. */
+  startLossSec: 1,
+  /** The part of a yellow that vehicles too close to stop still use. */
+  usedYellowSec: 0.7,
+  accelerationMs2: 2,
+  vehicleSpacingM: 7,
+  /** What coming to a stop costs a moving vehicle, beyond the wait itself. */
+  stopCostSec: 3,
+  /** A queue has cleared when the next vehicle is further behind than this. */
+  gapSec: 2.5,
+  /** Extra headway for a turn that gives way, per opposing vehicle a second. */
+  giveWaySecPerFlow: 8,
+  /** Give-way turners that can wait inside the junction without blocking their lane. */
+  giveWayStorage: 0.8,
+  /** How far ahead vehicles not yet seen are expected. */
+  horizonSec: 40,
+  /** Expected vehicles are gathered into packets of at least this size. */
+  packetVehicles: 0.25,
+  /** A vehicle that has waited this long counts double. */
+  patienceSec: 80,
+  /** The memory of learned flows. */
+  flowMemorySec: 400,
+  /** The share of vehicles that a sensor is assumed to miss. */
+  missedShare: 0.03,
+  /** People assumed to reach a crossing each second. */
+  crossingFlow: 1 / 60,
+  /** How long a lane that did not move on green is taken to stay blocked. */
+  blockedSec: 12,
+  /** Changes of phase that are searched in full, before a simple rule plays out the rest. */
+  searchDepth: 2,
+  firstEnds: 6,
+  laterEnds: 2,
+  feed: 1,
+};
