@@ -3,8 +3,7 @@ import type { SensorReport } from '@traffic/core/plans';
 import { seededRandom, type Random } from '@traffic/core/random';
 import { SENSING_RANGE_M, type ApproachZone } from './approach-zone';
 import { loopPlacesOf, readLoop, type LoopPlace, type Movement } from './loop-emulation';
-import type { SumoLane } from './model';
-import type { SumoVehicle } from './simulation';
+import type { SumoVehicle, VehiclesByLane } from './simulation';
 
 export const sensingKinds = ['tracked', 'noisy', 'loops'] as const;
 export type SensingKind = (typeof sensingKinds)[number];
@@ -38,7 +37,7 @@ export class ApproachSensors {
     this.heldBack = { approach, vehicles: [] };
   }
 
-  read(vehiclesByLane: Map<SumoLane | null, SumoVehicle[]>): SensorReport {
+  read(vehiclesByLane: VehiclesByLane): SensorReport {
     const departures = this.follow(vehiclesByLane);
     const { approach, random } = this;
     const approaching = [...this.seen].filter(([, { toM }]) => toM >= 0);
@@ -64,7 +63,7 @@ export class ApproachSensors {
   }
 
   /** Keeps a vehicle until its tail has left the stop line, and returns those whose front has just crossed it. */
-  private follow(vehiclesByLane: Map<SumoLane | null, SumoVehicle[]>) {
+  private follow(vehiclesByLane: VehiclesByLane) {
     const before = this.seen;
     this.seen = new Map();
     for (const [sumoLane, { lane, startM }] of this.zone.lanes) {

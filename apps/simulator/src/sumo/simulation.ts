@@ -39,13 +39,15 @@ export interface VehiclePosition {
   bearingDeg: number;
 }
 
+export type VehiclesByLane = Map<SumoLane | null, SumoVehicle[]>;
+
 export class Simulation {
   /** Each keeps its object from one second to the next. */
   vehicles = new Map<string, SumoVehicle>();
   timeSec = 0;
   /** Null when the config sets no end: the run then lasts until the last vehicle has arrived. */
   endSec: number | null = null;
-  private serials = 0;
+  vehiclesSeen = 0;
   private readonly shownLamps = new Map<string, string>();
 
   private constructor(
@@ -101,7 +103,15 @@ export class Simulation {
     for (const [id, laneId, positionM, speedMs] of await this.traci.step(++this.timeSec)) {
       let vehicle = before.get(id);
       if (!vehicle) {
-        vehicle = { id, serial: this.serials++, vehicleClass: '', lengthM: 0, lane: null, positionM: 0, speedMs: 0 };
+        vehicle = {
+          id,
+          serial: this.vehiclesSeen++,
+          vehicleClass: '',
+          lengthM: 0,
+          lane: null,
+          positionM: 0,
+          speedMs: 0,
+        };
         added.push(vehicle);
       }
       vehicle.lane = this.model.lanes.get(laneId as string) ?? null;
@@ -116,6 +126,14 @@ export class Simulation {
     )) {
       Object.assign(vehicle, { vehicleClass, lengthM });
     }
+  }
+
+  vehiclesByLane(): VehiclesByLane {
+    const byLane: VehiclesByLane = new Map();
+    for (const vehicle of this.vehicles.values()) {
+      if (!byLane.get(vehicle.lane)?.push(vehicle)) byLane.set(vehicle.lane, [vehicle]);
+    }
+    return byLane;
   }
 
   /** What a tracker in each of these vehicles would say. */

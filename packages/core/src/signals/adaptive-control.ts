@@ -1,6 +1,14 @@
 // Adaptive control of one junction: watch every second, then ask for the phase that keeps total delay lowest.
 import { isGreen, type ControllerState } from '../plans';
-import type { Decision, JunctionLayout, JunctionLoad, JunctionPicture, Observation, Sensing, UpstreamLink } from './control-types';
+import type {
+  Decision,
+  JunctionLayout,
+  JunctionLoad,
+  JunctionPicture,
+  Observation,
+  Sensing,
+  UpstreamLink,
+} from './control-types';
 import { ExpectedTraffic } from './expected-traffic';
 import { flowRatiosOf } from './flow-ratios';
 import { modelOf, type JunctionModel } from './junction-model';
@@ -130,7 +138,9 @@ export class AdaptiveControl {
     this.outflow.startPlan();
     playout.onDeparture = (lane, packet, departureSec) => {
       const { vehicles, mix } = queues.packets[packet]!;
-      this.model.lanes[lane]!.groups.forEach((group, turn) => this.outflow.plan(group, departureSec, vehicles * mix[turn]!));
+      this.model.lanes[lane]!.groups.forEach((group, turn) =>
+        this.outflow.plan(group, departureSec, vehicles * mix[turn]!),
+      );
     };
     schedule.forEach((green, level) => {
       playout.clearingSec(level, green);

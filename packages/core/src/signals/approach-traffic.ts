@@ -54,7 +54,9 @@ export class ApproachTraffic {
     this.turning = new TurningShares(layout);
     this.entrances = layout.lanes.map(() => ({ flow: new RecentRate(), distanceM: 0, backlog: 0 }));
     this.flows = this.turning.groups.map(() => new RecentRate());
-    this.reaches = layout.lanes.map(({ leadsTo }, lane) => (leadsTo ?? [lane]).reduce((bits, to) => bits | (1 << to), 0));
+    this.reaches = layout.lanes.map(({ leadsTo }, lane) =>
+      (leadsTo ?? [lane]).reduce((bits, to) => bits | (1 << to), 0),
+    );
     this.speedLimitMs = Math.max(layout.speedLimitKmh, 10) / 3.6;
   }
 
@@ -108,7 +110,17 @@ export class ApproachTraffic {
   }
 
   private enter(id: number, lane: number, distanceM: number): Vehicle {
-    const vehicle = { id, lane, distanceM, speedMs: 0, waitedSec: 0, stalledSec: 0, fit: null, unseenSec: 0, places: [] };
+    const vehicle = {
+      id,
+      lane,
+      distanceM,
+      speedMs: 0,
+      waitedSec: 0,
+      stalledSec: 0,
+      fit: null,
+      unseenSec: 0,
+      places: [],
+    };
     this.byId.set(id, vehicle);
     this.vehicles.push(vehicle);
     const entrance = this.entrances[lane]!;
@@ -159,13 +171,18 @@ export class ApproachTraffic {
       heldUp |= other.lane === vehicle.lane ? -1 : other.speedMs < STANDING_MS ? this.reaches[other.lane]! : 0;
     }
     const open = this.reaches[vehicle.lane]! & ~heldUp;
-    const isOpen = (group: number) => this.layout.lanes.some((lane, n) => n < 31 && open & (1 << n) && lane.groups.includes(group));
-    const couldGo = open ? groups.filter((group) => isOpen(group) && (lamps[group] === 'protected' || vehicle.distanceM > FREE_WAY_M)) : [];
+    const isOpen = (group: number) =>
+      this.layout.lanes.some((lane, n) => n < 31 && open & (1 << n) && lane.groups.includes(group));
+    const couldGo = open
+      ? groups.filter((group) => isOpen(group) && (lamps[group] === 'protected' || vehicle.distanceM > FREE_WAY_M))
+      : [];
     if (couldGo.length === 0) {
       vehicle.stalledSec = open ? Math.max(0, vehicle.stalledSec - 0.25) : 0;
       return;
     }
     if (++vehicle.stalledSec <= REACTION_SEC) return;
-    vehicle.fit = groups.map((group, turn) => Math.max(1e-3, (vehicle.fit?.[turn] ?? 1) * (couldGo.includes(group) ? 0.3 : 1)));
+    vehicle.fit = groups.map((group, turn) =>
+      Math.max(1e-3, (vehicle.fit?.[turn] ?? 1) * (couldGo.includes(group) ? 0.3 : 1)),
+    );
   }
 }

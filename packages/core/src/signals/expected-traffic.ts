@@ -38,7 +38,9 @@ export class ExpectedTraffic {
     lanes: StopLane[],
   ) {
     this.stops = lanes.flatMap(({ lane, groups, ...stop }, index) =>
-      stop.approach === approach ? [{ index, lane, turns: groups.map((group) => traffic.turning.groups.indexOf(group)) }] : [],
+      stop.approach === approach
+        ? [{ index, lane, turns: groups.map((group) => traffic.turning.groups.indexOf(group)) }]
+        : [],
     );
     this.parts = traffic.reaches.map((reach) =>
       this.stops.map((stop) =>
@@ -56,7 +58,9 @@ export class ExpectedTraffic {
   laneFlows(): { index: number; flows: number[] }[] {
     return this.stops.map(({ index, turns }) => ({
       index,
-      flows: turns.map((turn) => this.traffic.flows[turn]!.perSec / this.stops.filter((stop) => stop.turns.includes(turn)).length),
+      flows: turns.map(
+        (turn) => this.traffic.flows[turn]!.perSec / this.stops.filter((stop) => stop.turns.includes(turn)).length,
+      ),
     }));
   }
 
@@ -71,7 +75,8 @@ export class ExpectedTraffic {
       if (vehicle.stalledSec > 3 && Math.max(...(vehicle.fit ?? [1]).filter((_, turn) => shares[turn]! > 0.05)) < 0.2) {
         blocked = [...blocked, { reach: reaches[lane]!, untilSec: arrivalSec + tuning.blockedSec }];
       }
-      for (const { reach, untilSec } of blocked) if ((reaches[lane]! & ~reach) === 0) arrivalSec = Math.max(arrivalSec, untilSec + distanceM / 100);
+      for (const { reach, untilSec } of blocked)
+        if ((reaches[lane]! & ~reach) === 0) arrivalSec = Math.max(arrivalSec, untilSec + distanceM / 100);
       lastArrivalSec[lane] = arrivalSec;
       const urgency = weight * (1 + (waitedSec / tuning.patienceSec) ** 2);
       this.spread(byLane, lane, shares, 1, arrivalSec, urgency, speedMs > 0.4 * speedLimitMs);
@@ -115,7 +120,13 @@ export class ExpectedTraffic {
         vehicles += arriving;
         moment += arriving * (sec + 0.5);
         if (vehicles < (sec === perSec.length - 1 ? NEGLIGIBLE_VEHICLES : tuning.packetVehicles)) continue;
-        byLane[stop.index]!.push({ arrivalSec: moment / vehicles, vehicles, cost: vehicles * weight, moving: true, mix });
+        byLane[stop.index]!.push({
+          arrivalSec: moment / vehicles,
+          vehicles,
+          cost: vehicles * weight,
+          moving: true,
+          mix,
+        });
         vehicles = moment = 0;
       }
     });
@@ -136,7 +147,15 @@ export class ExpectedTraffic {
     return shares.map((share) => share * scale);
   }
 
-  private spread(byLane: Packet[][], lane: number, shares: number[], count: number, arrivalSec: number, urgency: number, moving: boolean) {
+  private spread(
+    byLane: Packet[][],
+    lane: number,
+    shares: number[],
+    count: number,
+    arrivalSec: number,
+    urgency: number,
+    moving: boolean,
+  ) {
     this.stops.forEach(({ index, turns }, n) => {
       const mix = turns.map((turn, k) => shares[turn]! * this.parts[lane]![n]![k]!);
       const share = mix.reduce((total, part) => total + part, 0);

@@ -10,7 +10,8 @@ export function flowRatiosOf({ lanes, lamps }: JunctionModel, flows: number[][])
   const needs = lanes.map(({ groups }, lane) => {
     const total = flows[lane]!.reduce((sum, flow) => sum + flow, 0);
     const rates = lamps.map((shown) => {
-      const shareOf = (lamp: string) => groups.reduce((sum, group, turn) => sum + (shown[group] === lamp ? flows[lane]![turn]! : 0), 0) / (total || 1);
+      const shareOf = (lamp: string) =>
+        groups.reduce((sum, group, turn) => sum + (shown[group] === lamp ? flows[lane]![turn]! : 0), 0) / (total || 1);
       // One vehicle with a red holds up all behind it.
       return (1 - shareOf('red')) ** 4 * (1 - (1 - GIVE_WAY_RATE) * shareOf('permissive'));
     });
@@ -19,7 +20,9 @@ export function flowRatiosOf({ lanes, lamps }: JunctionModel, flows: number[][])
   // Green goes, a little at a time, to whichever phase does most for the lanes that are still short of it.
   const ratios = lamps.map(() => 0);
   for (let step = 0; step < 150; step++) {
-    const short = needs.filter(({ ratio, rates }) => rates.reduce((sum, rate, phase) => sum + rate * ratios[phase]!, 0) < ratio - 0.005);
+    const short = needs.filter(
+      ({ ratio, rates }) => rates.reduce((sum, rate, phase) => sum + rate * ratios[phase]!, 0) < ratio - 0.005,
+    );
     const gains = ratios.map((_, phase) => short.reduce((sum, { rates }) => sum + rates[phase]!, 0));
     if (Math.max(...gains) === 0) break;
     ratios[gains.indexOf(Math.max(...gains))]! += 0.01;

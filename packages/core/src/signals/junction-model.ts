@@ -29,7 +29,11 @@ export interface JunctionModel {
 export function modelOf({ plan, approaches }: JunctionLayout): JunctionModel {
   const lanes: StopLane[] = [
     ...approaches.flatMap((layout, approach) => layout.lanes.map(({ groups }, lane) => ({ approach, lane, groups }))),
-    ...plan.groups.map(({ kind }, group) => ({ approach: null, lane: 0, groups: kind === 'pedestrian' ? [group] : [] })),
+    ...plan.groups.map(({ kind }, group) => ({
+      approach: null,
+      lane: 0,
+      groups: kind === 'pedestrian' ? [group] : [],
+    })),
   ].filter(({ groups }) => groups.length > 0);
   const lamps = plan.phases.map((phase) => plan.groups.map((_, group) => lampIn(phase, group)));
   const lanesWhere = (test: (lane: StopLane) => boolean) => lanes.flatMap((lane, index) => (test(lane) ? [index] : []));

@@ -35,12 +35,20 @@ export class LoopTracker {
       const lanes = this.stopLanesOf(vehicle.lane);
       const loopsAhead = atLine.filter(({ lane }) => lanes.includes(lane));
       // With no loop at the line, only a green can take a vehicle away.
-      const shouldBeGone = loopsAhead.length > 0 ? loopsAhead.every(({ occupancy }) => occupancy === 0) : this.greenGroups(lanes[0]!, lamps).length > 0;
+      const shouldBeGone =
+        loopsAhead.length > 0
+          ? loopsAhead.every(({ occupancy }) => occupancy === 0)
+          : this.greenGroups(lanes[0]!, lamps).length > 0;
       const due = !vehicle.onLoop && vehicle.distanceM <= STOP_LOOP_WITHIN_M && shouldBeGone;
       vehicle.overdueSec = due ? vehicle.overdueSec + 1 : 0;
       return vehicle.overdueSec < OVERDUE_SEC;
     });
-    const vehicles = this.vehicles.map(({ id, lane, distanceM, speedMs }) => ({ id, lane, distanceM, speedKmh: 3.6 * speedMs }));
+    const vehicles = this.vehicles.map(({ id, lane, distanceM, speedMs }) => ({
+      id,
+      lane,
+      distanceM,
+      speedKmh: 3.6 * speedMs,
+    }));
     return { approach, vehicles, departures: this.departures };
   }
 
@@ -80,8 +88,16 @@ export class LoopTracker {
     for (let n = Math.max(count, Number(!onLoop && occupancy >= COVERED)); n > 0; n--) {
       leave();
       const free = this.vehicles.filter((vehicle) => !vehicle.onLoop);
-      onLoop = free.find((vehicle) => this.stopLanesOf(vehicle.lane).includes(lane)) ?? free.find(({ distanceM }) => distanceM < 2 * STOP_LOOP_WITHIN_M) ?? this.add(lane, 1, 0);
-      Object.assign(onLoop, { lane, distanceM: 1, onLoop: true, speedMs: green.length > 0 ? Math.max(5, onLoop.speedMs) : 0 });
+      onLoop =
+        free.find((vehicle) => this.stopLanesOf(vehicle.lane).includes(lane)) ??
+        free.find(({ distanceM }) => distanceM < 2 * STOP_LOOP_WITHIN_M) ??
+        this.add(lane, 1, 0);
+      Object.assign(onLoop, {
+        lane,
+        distanceM: 1,
+        onLoop: true,
+        speedMs: green.length > 0 ? Math.max(5, onLoop.speedMs) : 0,
+      });
     }
     if (count === 0 && occupancy < COVERED) leave();
   }

@@ -84,7 +84,8 @@ export class PhaseSearch {
     if (level >= tuning.searchDepth) return [clearedSec];
 
     // Staying comes before leaving, so that a tie changes nothing.
-    const ends = level === 0 ? [Math.max(clearedSec, earliestSec + 1), earliestSec, earliestSec + 2] : [clearedSec, earliestSec];
+    const ends =
+      level === 0 ? [Math.max(clearedSec, earliestSec + 1), earliestSec, earliestSec + 2] : [clearedSec, earliestSec];
     const departing = new Float64Array(LONGEST_EXTENSION_SEC + 2);
     this.playout.onDeparture = (_, packet, departureSec) => {
       const extensionSec = Math.ceil(departureSec - tuning.usedYellowSec) - earliestSec;

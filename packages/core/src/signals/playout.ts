@@ -70,7 +70,8 @@ export class Playout {
       this.readySec[at + this.laneCount] = this.readySec[at]!;
     }
     let cost = 0;
-    for (const lane of this.model.served[green.phase]!) cost += this.run(level, lane, green, endSec + tuning.usedYellowSec);
+    for (const lane of this.model.served[green.phase]!)
+      cost += this.run(level, lane, green, endSec + tuning.usedYellowSec);
     return cost;
   }
 
@@ -132,7 +133,8 @@ export class Playout {
       if (passing < 0.5) break;
       const dueSec = arrivalSec[packet]!;
       let leavesSec = dueSec > readySec ? dueSec : readySec;
-      if (leavesSec < opensSec && (passingBefore *= 1 - presence * (1 - green[before + packet]!)) < 0.5) leavesSec = opensSec;
+      if (leavesSec < opensSec && (passingBefore *= 1 - presence * (1 - green[before + packet]!)) < 0.5)
+        leavesSec = opensSec;
       const turning = givingWay[row + packet]!;
       if (leavesSec < opposedSec && (turners += count * turning) > tuning.giveWayStorage) leavesSec = opposedSec;
       if (probing) {

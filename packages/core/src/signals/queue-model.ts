@@ -62,7 +62,11 @@ export class QueueModel {
   private reserve(count: number, phases: number): void {
     if (count <= this.cost.length && count * phases <= this.green.length) return;
     const size = 2 * count;
-    [this.arrivalSec, this.vehicles, this.cost] = [new Float64Array(size), new Float64Array(size), new Float64Array(size)];
+    [this.arrivalSec, this.vehicles, this.cost] = [
+      new Float64Array(size),
+      new Float64Array(size),
+      new Float64Array(size),
+    ];
     [this.green, this.givingWay] = [new Float64Array(size * phases), new Float64Array(size * phases)];
     this.moving = new Uint8Array(size);
   }
