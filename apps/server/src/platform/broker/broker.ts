@@ -1,0 +1,68 @@
+// MQTT as modules see it, whichever broker carries it.
+import { EventEmitter } from 'node:events';
+import type { Logger } from '../log';
+
+export const MAX_PAYLOAD_BYTES = 64 * 1024;
+
+export const deviceTopic = (tenantId: string, deviceId: string, direction: 'up' | 'down', name: string): string =>
+  `traffic/${tenantId}/${deviceId}/${direction}/${name}`;
+
+export interface TenantLink {
+  /** Whether this is the device's current secret. The embedded broker asks at each connection. */
+  verify(deviceId: string, secret: string): boolean;
+  receive(topic: string, payload: Buffer): void;
+}
+
+export interface Broker {
+  /** Where devices connect, with no credentials in it. */
+  url: string;
+  isConnected(): boolean;
+  /** Returns the function that detaches the tenant again. */
+  attach(tenantId: string, link: TenantLink): Promise<() => void>;
+  publish(topic: string, payload: string, qos: 0 | 1): void;
+  admit(tenantId: string, deviceId: string, secret: string): Promise<void>;
+  expel(deviceId: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface Credentials {
+  verify: TenantLink['verify'];
+  isAdmitted(deviceId: string): boolean;
+}
+
+export type TenantBroker = ReturnType<typeof tenantBroker>['broker'];
+
+export function tenantBroker(shared: Broker, tenantId: string, holdsLease: () => boolean, log: Logger) {
+  const arrivals = new EventEmitter<Record<`up/${string}`, [deviceId: string, payload: unknown]>>();
+  let credentials: Credentials | undefined;
+
+  const link: TenantLink = {
+    verify: (deviceId, secret) => credentials?.verify(deviceId, secret) ?? false,
+    receive(topic, payload) {
+      const [, , deviceId = '', , ...name] = topic.split('/');
+      if (!credentials?.isAdmitted(deviceId) || payload.length > MAX_PAYLOAD_BYTES) return;
+      try {
+        arrivals.emit(`up/${name.join('/')}`, deviceId, JSON.parse(payload.toString()));
+      } catch (err) {
+        log.warn({ err, deviceId }, 'A device message was dropped');
+      }
+    },
+  };
+
+  const broker = {
+    url: shared.url,
+    /** Sends JSON to `down/<name>`, never retained. Dropped when this process has lost the tenant's lease. */
+    publish(deviceId: string, name: string, payload: unknown, { qos = 1 }: { qos?: 0 | 1 } = {}): void {
+      if (holdsLease()) shared.publish(deviceTopic(tenantId, deviceId, 'down', name), JSON.stringify(payload), qos);
+    },
+    /** Parsed JSON from `up/<name>`, from a device or tracker with a live key. Check its shape before use. */
+    onMessage(name: string, handle: (deviceId: string, payload: unknown) => void): void {
+      arrivals.on(`up/${name}`, handle);
+    },
+    // The last three are for the identity module, which owns the keys.
+    useCredentials: (source: Credentials) => void (credentials = source),
+    admit: (deviceId: string, secret: string) => shared.admit(tenantId, deviceId, secret),
+    expel: (deviceId: string) => shared.expel(deviceId),
+  };
+  return { broker, link };
+}

@@ -1,0 +1,81 @@
+// Transactions over either driver.
+import { Refusal } from '@traffic/core/text';
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type PgRemoteDatabase } from 'drizzle-orm/pg-proxy';
+import { z } from 'zod';
+import { messages } from '../messages';
+import type { Driver, SqlConnection } from './driver';
+
+export type Queries = Omit<PgRemoteDatabase, 'transaction'>;
+
+/** One tenant's transaction. Never start another inside it: pass it on. */
+export interface Tx extends Queries {
+  tenantId: string;
+  /** Runs once the change is safely stored, and not at all if it is rolled back. */
+  afterCommit(task: () => unknown): void;
+  /** Tells open consoles, after the commit, to read these endpoint topics again. */
+  changed(...topics: string[]): void;
+}
+
+export interface TenantScope {
+  tenantId: string;
+  /** The commit is refused unless this is still the tenant's lease. */
+  epoch: number;
+  /** Skips row-level security, for the rare change that crosses tenants. */
+  acrossTenants?: boolean;
+}
+
+export type Database = ReturnType<typeof databaseOn>;
+
+const DISK_FULL = '53100';
+const LEASE_LOST = 'TL001';
+
+export const queriesOn = (connection: SqlConnection): Queries =>
+  drizzle(
+    async (text, params, method) => ({
+      rows: await connection.query(text, params, method === 'all' ? 'arrays' : 'objects'),
+    }),
+    { casing: 'snake_case' },
+  );
+
+function explain(error: unknown): unknown {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  if (cause instanceof Refusal) return cause;
+  const code = (cause as { code?: unknown } | undefined)?.code;
+  if (code === DISK_FULL) return new Refusal('unavailable', messages.diskFull);
+  if (code === LEASE_LOST) return new Refusal('unavailable', messages.changingOwner);
+  return error;
+}
+
+export function databaseOn(driver: Driver) {
+  const transact = <Result>(begin: string, commit: string, work: (queries: Queries) => Promise<Result>) =>
+    driver.withConnection(async (connection) => {
+      try {
+        await connection.run(begin);
+        const result = await work(queriesOn(connection));
+        await connection.run(commit);
+        return result;
+      } catch (error) {
+        // On a lost connection this fails too, and the first error says more.
+        await connection.run('ROLLBACK').catch(() => {});
+        throw explain(error);
+      }
+    });
+
+  return {
+    driver,
+    /** Sees every tenant. For signing in and running the installation only. */
+    asSystem: <Result>(work: (queries: Queries) => Promise<Result>) => transact('BEGIN', 'COMMIT', work),
+
+    asTenant<Result>({ tenantId, epoch, acrossTenants }: TenantScope, work: (queries: Queries) => Promise<Result>) {
+      // Written into the script to save round trips, so checked first.
+      const tenant = `'${z.uuid().parse(tenantId)}'`;
+      const role = acrossTenants ? '' : 'SET LOCAL ROLE traffic_tenant;';
+      return transact(
+        `BEGIN; ${role} SET LOCAL traffic.tenant = ${tenant}`,
+        `RESET ROLE; SELECT require_lease(${tenant}, ${epoch}); COMMIT`,
+        work,
+      );
+    },
+  };
+}

@@ -1,0 +1,40 @@
+// Brings a database up to this version, and refuses one that a newer version has written.
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { fileURLToPath } from 'node:url';
+import { cannotStart } from '../messages';
+import type { Queries } from './database';
+
+// A release keeps the folder beside its bundle.
+const FOLDER = import.meta.url.endsWith('.ts') ? '../../../migrations' : './migrations';
+const MIGRATION_LOCK = 7_426_001;
+
+/** Each migration's statements. The format version of a database is how many it has had. */
+export const readMigrations = (): string[][] =>
+  readMigrationFiles({ migrationsFolder: fileURLToPath(new URL(FOLDER, import.meta.url)) }).map((file) => file.sql);
+
+export async function formatVersionOf(queries: Queries): Promise<number> {
+  await queries.execute(sql`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+  await queries.execute(sql`CREATE SCHEMA IF NOT EXISTS meta`);
+  await queries.execute(sql`CREATE TABLE IF NOT EXISTS meta.migrations (version integer PRIMARY KEY)`);
+  const [row] = await queries.execute<{ version: number | null }>(
+    sql`SELECT max(version) AS version FROM meta.migrations`,
+  );
+  return row?.version ?? 0;
+}
+
+export function refuseNewerFormat(what: string, version: number): void {
+  const known = readMigrations().length;
+  if (version <= known) return;
+  throw cannotStart(`${what} is from a newer version (format ${version}; this version reads up to ${known})`);
+}
+
+/** Runs inside one transaction, so a failure leaves the database as it was. */
+export async function migrate(queries: Queries, upToVersion = Infinity): Promise<void> {
+  const current = await formatVersionOf(queries);
+  refuseNewerFormat('The database', current);
+  for (const [index, statements] of readMigrations().slice(current, upToVersion).entries()) {
+    for (const statement of statements) await queries.execute(sql.raw(statement));
+    await queries.execute(sql`INSERT INTO meta.migrations VALUES (${current + index + 1})`);
+  }
+}

@@ -1,0 +1,102 @@
+// Turns each declared endpoint and its handler into a Fastify route.
+import { API_PREFIX, type Endpoint } from '@traffic/contract/endpoint';
+import { Refusal } from '@traffic/core/text';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import { messages } from '../messages';
+import type { ProcessServices } from '../tenancy/tenant-context';
+import { admit, FORWARDED_HEADER, type Admission, type Gate } from './gate';
+import { rememberAnswers } from './idempotency';
+import { routeSchemaOf } from './openapi';
+import { languageOf, parseInput, sendProblem } from './problems';
+import { Download, type Routes } from './routes';
+
+// Per address. A control room shares one, and hashing a password is slow on purpose.
+const SIGN_INS_PER_MINUTE = 120;
+
+type AnyHandler = (call: never) => unknown;
+
+const inputOf = (declared: Endpoint, request: FastifyRequest) => ({
+  params: parseInput(declared.params, request.params),
+  query: parseInput(declared.query, request.query),
+  body: parseInput(declared.body, request.body),
+  ...(declared.upload && { file: request.body ?? Buffer.alloc(0), contentType: request.headers['content-type'] }),
+  language: languageOf(request),
+});
+
+function answer({ response, download }: Endpoint, reply: FastifyReply, result: unknown): FastifyReply {
+  reply.header('cache-control', 'no-store');
+  if (result instanceof Download) {
+    const { content, options } = result;
+    if (options.fileName) {
+      reply.header('content-disposition', `attachment; filename*=UTF-8''${encodeURIComponent(options.fileName)}`);
+    }
+    return reply
+      .type(download!)
+      .headers(options.headers ?? {})
+      .send(content);
+  }
+  if (!response) return reply.code(204).send();
+  // Parsing drops any field that the contract does not name, such as a password hash on a row.
+  return reply.type('application/json').send(JSON.stringify(response.parse(result)));
+}
+
+function forward(request: FastifyRequest, reply: FastifyReply, ownerUrl: string): FastifyReply {
+  if (request.method !== 'GET' && request.method !== 'HEAD') request.body = request.raw;
+  return reply.from(ownerUrl + request.url, {
+    rewriteRequestHeaders: (_request, headers) => ({ ...headers, [FORWARDED_HEADER]: '1' }),
+    onError: () => sendProblem(new Refusal('unavailable', messages.changingOwner), request, reply),
+  });
+}
+
+export function routesOn<City>(app: FastifyInstance, services: ProcessServices, gate: Gate<City>): Routes<City> {
+  const admissions = new WeakMap<FastifyRequest, Admission<City>>();
+  const onlyOnce = rememberAnswers();
+
+  function add(declared: Endpoint, options: Omit<RouteOptions, 'method' | 'url'>): void {
+    const route = {
+      method: declared.method,
+      url: API_PREFIX + declared.path,
+      schema: routeSchemaOf(declared),
+      bodyLimit: declared.upload?.maxBytes,
+      ...options,
+    };
+    if (!declared.upload) return void app.route(route);
+    void app.register(async (uploads) => {
+      uploads.removeAllContentTypeParsers();
+      uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, file, done) => done(null, file));
+      uploads.route(route);
+    });
+  }
+
+  return {
+    handle(declared: Endpoint, handler: AnyHandler) {
+      add(declared, {
+        async onRequest(request, reply) {
+          const admission = await admit(gate, declared, request);
+          if (typeof admission === 'string') return forward(request, reply, admission);
+          admissions.set(request, admission);
+        },
+        async handler(request, reply) {
+          const admission = admissions.get(request)!;
+          const input = inputOf(declared, request);
+          const run = async () => handler({ ...input, ...admission } as never);
+          const key = request.headers['idempotency-key'];
+          const repeatable = key && admission.actor && declared.method !== 'GET' && !declared.upload;
+          const result = repeatable ? onlyOnce(`${admission.actor!.id} ${key}`, [request.url, input.body], run) : run();
+          return answer(declared, reply, await result);
+        },
+      });
+    },
+
+    handleWithoutTenant(declared: Endpoint, handler: AnyHandler) {
+      const { database, clock } = services;
+      add(declared, {
+        config: { rateLimit: { max: SIGN_INS_PER_MINUTE, timeWindow: 60_000 } },
+        async handler(request, reply) {
+          const call = { ...inputOf(declared, request), database, clock, clientAddress: request.ip };
+          return answer(declared, reply, await handler(call as never));
+        },
+      });
+    },
+  };
+}

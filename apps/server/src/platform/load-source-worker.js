@@ -1,0 +1,6 @@
+// Starts a worker from its TypeScript source, since a thread does not inherit the loader. A release never uses this.
+import { workerData } from 'node:worker_threads';
+import { register } from 'tsx/esm/api';
+
+register();
+await import(workerData);

@@ -1,0 +1,80 @@
+// One tenant's open consoles.
+import { channelKey, STREAM_UNAUTHENTICATED, type LiveChannel, type ServerMessage } from '@traffic/contract/stream';
+import type { WebSocket } from 'ws';
+
+// A burst of changes makes consoles read once, not once for each.
+const GATHER_MS = 30;
+const MAX_UNREAD_BYTES = 2 ** 20;
+const SERVICE_RESTART = 1012;
+
+export interface StreamListener {
+  socket: WebSocket;
+  userId: string;
+  sessionId: string;
+  channels: Set<string>;
+}
+
+export type TenantStream = ReturnType<typeof tenantStream>;
+
+/** Drops a console that has stopped reading; it reconnects and polls. */
+export function sendOrDrop(socket: WebSocket, text: string): void {
+  if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
+  else socket.send(text);
+}
+
+export function tenantStream() {
+  const listeners = new Set<StreamListener>();
+  const changedTopics = new Set<string>();
+
+  function send(wants: (listener: StreamListener) => boolean, compose: () => ServerMessage): void {
+    let text: string | undefined;
+    for (const listener of listeners) {
+      if (wants(listener)) sendOrDrop(listener.socket, (text ??= JSON.stringify(compose())));
+    }
+  }
+
+  function announceChanges(): void {
+    const topics = [...changedTopics];
+    changedTopics.clear();
+    send(
+      () => true,
+      () => ({ type: 'changed', topics }),
+    );
+  }
+
+  return {
+    /** Tells consoles to read these endpoint topics again. Inside a transaction, use `tx.changed`. */
+    changed(...topics: [string, ...string[]]): void {
+      if (changedTopics.size === 0) setTimeout(announceChanges, GATHER_MS).unref();
+      for (const topic of topics) changedTopics.add(topic);
+    },
+    /** `read` is called only when somebody is watching. Use '' as the id of a channel for the whole city. */
+    push<Data>(channel: LiveChannel<Data>, id: string, read: () => Data): void {
+      const key = channelKey(channel, id);
+      send(
+        ({ channels }) => channels.has(key),
+        () => ({ type: 'live', channel: key, data: read() }),
+      );
+    },
+    sendToUser(userId: string, message: ServerMessage): void {
+      send(
+        (listener) => listener.userId === userId,
+        () => message,
+      );
+    },
+    signOut(hasEnded: (listener: StreamListener) => boolean): void {
+      for (const listener of [...listeners].filter(hasEnded)) {
+        listeners.delete(listener);
+        listener.socket.close(STREAM_UNAUTHENTICATED);
+      }
+    },
+    add(listener: StreamListener): void {
+      listeners.add(listener);
+      listener.socket.on('close', () => listeners.delete(listener));
+    },
+    size: () => listeners.size,
+    close(): void {
+      for (const { socket } of listeners) socket.close(SERVICE_RESTART);
+    },
+  };
+}
