@@ -1,0 +1,8 @@
+// Runs a TypeScript file of this repository: node scripts/run.js FILE [ARGUMENTS]
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { loadTypeScript, root } from './checkout.js';
+
+await loadTypeScript();
+const [file] = process.argv.splice(2, 1);
+await import(pathToFileURL(join(root, file)).href);

@@ -1,0 +1,107 @@
+import { callerFor } from '@traffic/contract/client';
+import { auditEndpoints, keyEndpoints, sessionEndpoints, userEndpoints } from '@traffic/contract/identity';
+import { STREAM_UNAUTHENTICATED } from '@traffic/contract/stream';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { openStream } from '../support/stream';
+import { PASSWORD, startStandIn } from '../support/stand-in';
+
+let standIn, city;
+beforeAll(async () => void (standIn = await startStandIn()));
+beforeEach(async () => void (city = await standIn.addTenant()));
+afterAll(() => standIn.close());
+
+const signIn = (email, password = PASSWORD) => city.anyone(sessionEndpoints.signIn, { body: { email, password } });
+const update = (caller, user, body) => caller(userEndpoints.update, { params: { id: user.id }, body });
+
+test('an e-mail is matched whatever its case and stray spaces, and no secret comes back', async () => {
+  const { user, tenant } = await signIn(`  ${city.operator.email.toUpperCase()} `);
+  expect(user).toEqual({ ...city.operator.user, role: 'operator', tenantId: tenant.id });
+  expect(Object.keys(user)).not.toContain('passwordHash');
+});
+
+test('a wrong password and an unknown e-mail get the same answer', async () => {
+  const refusal = { status: 401, message: 'Wrong e-mail or password' };
+  await expect(signIn(city.operator.email, 'not the password')).rejects.toMatchObject(refusal);
+  await expect(signIn('nobody@example.org')).rejects.toMatchObject(refusal);
+});
+
+test('ten wrong passwords pause that account from that address only', async () => {
+  for (let tries = 0; tries < 10; tries++) await signIn(city.operator.email, 'wrong').catch(() => {});
+  await expect(signIn(city.operator.email)).rejects.toMatchObject({ status: 429 });
+  await expect(signIn(city.planner.email)).resolves.toHaveProperty('token');
+});
+
+test('a user with no tenant is told so, and can be invited again', async () => {
+  await city.supervisor(userEndpoints.unassign, { params: { id: city.planner.user.id } });
+  await expect(signIn(city.planner.email)).rejects.toThrow('Account not assigned — contact your supervisor');
+  const body = { email: city.planner.email, displayName: 'Back Again', role: 'operator' };
+  await expect(city.supervisor(userEndpoints.invite, { body })).resolves.toHaveProperty('user.role', 'operator');
+  await expect(standIn.supervisor(userEndpoints.invite, { body })).rejects.toMatchObject({ status: 409 });
+});
+
+test('a code works once, however it is typed, and expires', async () => {
+  const issue = () => city.supervisor(userEndpoints.issueCode, { params: { id: city.operator.user.id } });
+  const redeem = (code) => city.anyone(sessionEndpoints.redeemCode, { body: { code, password: 'another long one' } });
+  const { code } = await issue();
+  await expect(city.operator(sessionEndpoints.account)).rejects.toMatchObject({ status: 401 });
+  await redeem(code.toLowerCase().replaceAll('-', ' '));
+  await expect(redeem(code)).rejects.toMatchObject({ problem: { field: 'code' } });
+
+  const late = await issue();
+  const { context } = await city.inside();
+  await context.transaction((tx) =>
+    tx.execute(`UPDATE users SET code_expires_at = code_expires_at - interval '7 days'`),
+  );
+  await expect(redeem(late.code)).rejects.toMatchObject({ status: 400 });
+});
+
+test('deactivation ends sessions and open streams at once', async () => {
+  const stream = await openStream(city.url, city.operator.token);
+  await update(city.supervisor, city.operator.user, { active: false });
+  expect(await stream.closed).toBe(STREAM_UNAUTHENTICATED);
+  await expect(city.operator(sessionEndpoints.account)).rejects.toMatchObject({ status: 401 });
+  await expect(signIn(city.operator.email)).rejects.toMatchObject({ status: 403 });
+});
+
+test('a role change takes effect on the next call, and is audited', async () => {
+  await expect(city.operator(userEndpoints.list)).rejects.toMatchObject({ status: 403 });
+  await update(city.supervisor, city.operator.user, { role: 'supervisor' });
+  expect(await city.operator(userEndpoints.list)).toHaveLength(3);
+  const { items } = await city.operator(auditEndpoints.list, { query: { limit: 1 } });
+  expect(items).toMatchObject([{ action: 'user.updated', userName: 'Test Supervisor' }]);
+});
+
+test('the last supervisor stays, even when two remove each other at once', async () => {
+  await expect(update(city.supervisor, city.supervisor.user, { active: false })).rejects.toThrow('last supervisor');
+  const second = await city.addUser('supervisor');
+  const outcomes = await Promise.allSettled([
+    update(city.supervisor, second.user, { role: 'planner' }),
+    update(second, city.supervisor.user, { role: 'planner' }),
+  ]);
+  expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+test('changing a password signs out the other devices only', async () => {
+  const other = callerFor({ serverUrl: city.url, token: (await signIn(city.operator.email)).token });
+  const body = { currentPassword: PASSWORD, password: 'a brand new password' };
+  await city.operator(sessionEndpoints.changePassword, { body });
+  await expect(other(sessionEndpoints.account)).rejects.toMatchObject({ status: 401 });
+  await expect(city.operator(sessionEndpoints.account)).resolves.toHaveProperty('user.id', city.operator.user.id);
+});
+
+test('a repeated idempotency key does nothing twice', async () => {
+  const issue = (name) =>
+    city.supervisor(keyEndpoints.issue, { body: { kind: 'feed', name } }, { idempotencyKey: 'k' });
+  const [first, second] = await Promise.all([issue('Provider'), issue('Provider')]);
+  expect(second).toEqual(first);
+  expect(await city.supervisor(keyEndpoints.list)).toHaveLength(3);
+  await expect(issue('Another')).rejects.toMatchObject({ status: 409 });
+});
+
+test('a refusal names the field, in the caller’s language', async () => {
+  const inTurkish = callerFor({ serverUrl: city.url, token: city.supervisor.token, language: 'tr-TR' });
+  const body = { email: 'not an address', displayName: 'Someone', role: 'planner' };
+  await expect(inTurkish(userEndpoints.invite, { body })).rejects.toMatchObject({
+    problem: { field: 'email', message: expect.stringContaining('Geçersiz') },
+  });
+});
