@@ -232,7 +232,7 @@ export const junctionSiteEndpoints = {
     method: 'GET',
     path: '/network/junction-suggestion',
     summary: 'The name and approaches that a junction at this point would have',
-    query: placeQuery,
+    query: placeQuery.extend({ junctionId: z.uuid().optional().describe('The junction that is being moved') }),
     response: siteSchema,
   }),
   create: endpoint({

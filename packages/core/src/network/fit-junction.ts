@@ -54,11 +54,13 @@ export function refitJunctions<Site extends JunctionSite>(
   graph: RoadGraph,
   previous: RoadGraph,
   junctions: readonly Site[],
+  isAffected: (junction: Site) => boolean = () => true,
 ): Site[] {
   const ownerOf = new Map(junctions.flatMap((junction) => junction.nodes.map((node) => [node, junction] as const)));
   const gainedRoad = (node: number) =>
     node >= previous.nodeCount || armCountOf(graph, node) > armCountOf(previous, node);
   return junctions.map((junction) => {
+    if (!isAffected(junction)) return junction;
     const isFree = (node: number) => (ownerOf.get(node) ?? junction) === junction;
     let nodes = junction.nodes.filter((node) => armCountOf(graph, node) > 0);
     if (!nodes.some((node) => isCrossing(graph, node))) {

@@ -34,9 +34,9 @@ export interface NetworkView {
   /** Rises whenever a segment or a junction changes, and survives a restart. */
   readonly version: number;
   readonly events: EventEmitter<NetworkEvents>;
-  junctions(): readonly JunctionRecord[];
+  junctions: () => readonly JunctionRecord[];
   junction(id: string): JunctionRecord | undefined;
-  segmentId(segment: number): string;
+  segmentId: (segment: number) => string;
   /** Refuses an id that is not this tenant's. Archived segments resolve, since they have history. */
   segmentNumber(id: string): number;
   guardRemovals(guard: RemovalGuard): void;

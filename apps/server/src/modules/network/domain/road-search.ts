@@ -1,5 +1,5 @@
 // Finds roads by name. A city has many streets of one name, so each stretch that lies apart is its own result.
-import { boundsAround, boundsOf, distanceM, type Bounds, type LonLat } from '@traffic/core/geo';
+import { boundsAround, boundsOf, boundsOverlap, distanceM, type Bounds, type LonLat } from '@traffic/core/geo';
 import { boundsOfSegment, hasFlag, roadClasses, startOf, type RoadGraph } from '@traffic/core/graph';
 import { searchKey } from '@traffic/core/text';
 
@@ -40,13 +40,11 @@ function catalogueOf(graph: RoadGraph) {
   return catalogue;
 }
 
-const overlap = (a: Bounds, b: Bounds) => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
-
 function stretchesOf(graph: RoadGraph, segments: number[]): Stretch[] {
   let stretches: Stretch[] = [];
   for (const segment of segments) {
     const around = boundsAround(startOf(graph, segment), SAME_ROAD_GAP_M);
-    const [first, ...others] = stretches.filter(({ bounds }) => overlap(bounds, around));
+    const [first, ...others] = stretches.filter(({ bounds }) => boundsOverlap(bounds, around));
     const stretch = first ?? { segments: [], bounds: boundsOf([]) };
     if (!first) stretches.push(stretch);
     if (others.length > 0) stretches = stretches.filter((other) => !others.includes(other));

@@ -16,8 +16,12 @@ import { readOsmXml } from './osm-xml';
 /** The share of the work that parsing takes; the rest is cutting and connecting. */
 const PARSING_SHARE = 0.3;
 
+export function refuseOversizedFile(sizeBytes: number): void {
+  if (sizeBytes > MAX_NETWORK_FILE_BYTES) throw new Refusal('too_large', fileMessages.tooLarge);
+}
+
 function unpacked(file: Buffer): Buffer {
-  if (file.length > MAX_NETWORK_FILE_BYTES) throw new Refusal('too_large', fileMessages.tooLarge);
+  refuseOversizedFile(file.length);
   if (file[0] !== 0x1f || file[1] !== 0x8b) return file;
   try {
     return gunzipSync(file, { maxOutputLength: MAX_NETWORK_FILE_BYTES });
