@@ -6,3 +6,4 @@ export { signalsOf, type SumoSignal } from './signals';
 export { Simulation, type SumoVehicle, type VehiclePosition, type VehiclesByLane } from './simulation';
 export type { TraciClient } from './traci-client';
 export { traciValue, type TraciValue } from './traci-wire';
+export { roadNetworkOf, type SumoRoadNetwork } from './road-network';
