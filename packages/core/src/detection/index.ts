@@ -1,1 +1,11 @@
+export * from './boosted-trees';
+export type { QueueEvidence } from './evidence';
+export * from './features';
+export * from './known-causes';
+export * from './lessons';
+export * from './model';
 export * from './queue-types';
+export * from './scene';
+export * from './screen';
+export type { Track } from './track';
+export * from './tracker';

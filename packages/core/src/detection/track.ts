@@ -1,0 +1,112 @@
+// The life of one queue: raised or reported, growing and shrinking, looking cleared, and let go.
+import { MINUTE_MS } from '../time';
+import { probabilityOf } from './boosted-trees';
+import { beginEvidence, explain, extendEvidence, type QueueEvidence } from './evidence';
+import { severityOf, type Extent } from './extent';
+import { featuresOf, type Site } from './features';
+import { reportedReason } from './messages';
+import { estimateType, type DetectorModel } from './model';
+import type { TrackedQueue, Verdict } from './queue-types';
+import type { Scene } from './scene';
+
+/** Traffic must stay recovered for this long to look cleared. */
+const RECOVERED_MIN = 3;
+const RECOVERED_RATIO = 0.7;
+/** A reported incident has had a queue once its traffic was this slow. */
+const QUEUED_RATIO = 0.5;
+/** A cleared queue is still draining, and may come back, for this long. */
+const DRAINING_MIN = 20;
+/** If it is still slow this long after an operator closed it, it is news again. */
+const CLOSED_MIN = 90;
+
+/** Plain data, so that it can be stored. */
+export interface Track {
+  queue: TrackedQueue;
+  /** Every segment that it has disturbed. Nothing new is raised there. */
+  wake: number[];
+  /** The lowest that its traffic's speed over the usual has been. */
+  speedRatio: number;
+  recoveredSinceMinute?: number;
+  closed?: { verdict: Exclude<Verdict, 'confirmed'>; minute: number };
+  evidence?: QueueEvidence;
+}
+
+export function raisedTrack(site: Site, logOdds: number, model: DetectorModel): Track {
+  const { scene, segment, slowdownMin } = site;
+  const detectedAtMs = (scene.minute + 1) * MINUTE_MS;
+  // A blockage begins some time before the first probe meets it: on average, half the gap between probes.
+  const unseenMin = Math.min(3, Math.round(0.5 / Math.max(0.01, scene.usual.probesPerMin(segment))));
+  return {
+    queue: {
+      id: `${scene.minute}-${segment}`,
+      raisedByDetection: true,
+      segments: [segment],
+      queueM: 0,
+      onsetAtMs: detectedAtMs - (slowdownMin + unseenMin) * MINUTE_MS,
+      detectedAtMs,
+      severity: 1,
+      ...estimateType(model, featuresOf(site)),
+      confidence: probabilityOf(logOdds),
+      looksCleared: false,
+      reason: explain(site),
+    },
+    wake: [],
+    speedRatio: site.bands.here.speedRatio(slowdownMin),
+  };
+}
+
+export function reportedTrack(id: string, segments: number[], onsetAtMs: number): Track {
+  const unknown = { queueM: 0, severity: 1, type: 'other', typeConfidence: 0, confidence: 1 } as const;
+  const times = { onsetAtMs, detectedAtMs: onsetAtMs };
+  return {
+    queue: {
+      id,
+      raisedByDetection: false,
+      segments,
+      ...times,
+      ...unknown,
+      looksCleared: false,
+      reason: reportedReason,
+    },
+    wake: segments,
+    speedRatio: 1,
+  };
+}
+
+/** With no probe at the head nothing is known, and a road that nobody can enter is not a clear one. */
+function watchRecovery(track: Track, minute: number, speedRatio: number | undefined): void {
+  if (speedRatio === undefined) return;
+  const hadQueue = track.queue.raisedByDetection || track.speedRatio < QUEUED_RATIO;
+  const recovered = hadQueue && speedRatio >= Math.max(RECOVERED_RATIO, Math.min(0.9, (1.1 + track.speedRatio) / 2));
+  if (recovered) track.recoveredSinceMinute ??= minute;
+  else if (!track.queue.looksCleared) track.recoveredSinceMinute = undefined;
+}
+
+export function advanceTrack(track: Track, scene: Scene, extent: Extent): void {
+  watchRecovery(track, scene.minute, extent.speedRatio);
+  const looksCleared = scene.minute - (track.recoveredSinceMinute ?? Infinity) >= RECOVERED_MIN;
+  const worsens = !track.closed && !looksCleared;
+  track.queue = {
+    ...track.queue,
+    segments: extent.segments,
+    queueM: extent.queueM,
+    // Severity only rises, so that the proposal does not flicker with the noise.
+    severity: worsens ? Math.max(track.queue.severity, severityOf(scene, extent)) : track.queue.severity,
+    looksCleared,
+  };
+  if (worsens) track.speedRatio = Math.min(track.speedRatio, extent.speedRatio ?? 1);
+  if (!looksCleared) track.wake = [...new Set([...track.wake, ...extent.wake])];
+  track.evidence ??= beginEvidence(scene, extent.segments[0]!);
+  extendEvidence(track.evidence, scene);
+}
+
+/** The model sees the queue again, so it had not cleared after all. */
+export function relapse(track: Track): void {
+  track.recoveredSinceMinute = undefined;
+  track.queue = { ...track.queue, looksCleared: false };
+}
+
+export function isOver({ queue, closed, recoveredSinceMinute = Infinity }: Track, minute: number): boolean {
+  const drained = queue.looksCleared && minute - recoveredSinceMinute >= DRAINING_MIN;
+  return closed ? drained || minute - closed.minute >= CLOSED_MIN : drained && queue.raisedByDetection;
+}

@@ -1,0 +1,132 @@
+// Turns the model's scores into incidents: one for each queue, at its head, for as long as it lasts.
+import { MINUTE_MS } from '../time';
+import { logOddsOf } from './boosted-trees';
+import { extentOf, severityOf } from './extent';
+import { featuresOf, Surveyor, type Site } from './features';
+import { isWorse, Lessons, type Lesson } from './lessons';
+import { estimateType, type DetectorModel } from './model';
+import type { Verdict } from './queue-types';
+import type { Scene } from './scene';
+import { screen } from './screen';
+import { advanceTrack, isOver, raisedTrack, relapse, reportedTrack, type Track } from './track';
+
+/** The type is estimated again while more readings come in. */
+const RETYPE_MIN = 10;
+/** A queue that lasts longer than this is learned, since it is becoming the usual. */
+const UNUSUAL_MIN = 240;
+/** More than this in one minute is a fault of the feed, and would bury the operators. The likeliest go first. */
+const MAX_RAISED_A_MINUTE = 100;
+const EAGEREST_LOG_ODDS = 1;
+
+export interface Suspect {
+  segment: number;
+  logOdds: number;
+}
+
+export class Tracker {
+  readonly tracks = new Map<string, Track>();
+  readonly lessons = new Lessons();
+  private surveyor?: Surveyor;
+
+  constructor(private readonly model: DetectorModel) {}
+
+  /** The candidates that score near the threshold or over it, likeliest first. */
+  findSuspects(scene: Scene): Suspect[] {
+    const features = new Float32Array(this.model.features.length);
+    return screen(scene)
+      .map(({ segment }) => ({
+        segment,
+        logOdds: logOddsOf(this.model.incident, featuresOf(this.siteAt(scene, segment), features)),
+      }))
+      .filter(({ logOdds }) => logOdds >= this.model.threshold - EAGEREST_LOG_ODDS)
+      .sort((a, b) => b.logOdds - a.logOdds || a.segment - b.segment);
+  }
+
+  /** `works` are the stretches under planned works, whose queues are nobody's incident. */
+  advance(scene: Scene, suspects: Suspect[], works: number[][] = []): void {
+    const wakes = new Map<number, Track[]>();
+    const claimWake = (track: Track) => {
+      for (const segment of track.wake) wakes.set(segment, [...(wakes.get(segment) ?? []), track]);
+    };
+    for (const track of this.tracks.values()) {
+      if (isOver(track, scene.minute)) this.tracks.delete(track.queue.id);
+      else claimWake(this.update(track, scene));
+    }
+    const underWorks = new Set(
+      suspects.length > 0 ? works.flat().flatMap((segment) => extentOf(scene, segment).wake) : [],
+    );
+
+    let raised = 0;
+    for (const { segment, logOdds } of suspects) {
+      if (raised === MAX_RAISED_A_MINUTE) break;
+      const patternOf = () => this.patternAt(scene, segment);
+      const caution = this.lessons.cautionAt(scene.graph, segment, scene.minute, patternOf);
+      if (logOdds < this.model.threshold + caution || underWorks.has(segment)) continue;
+      const owner = wakes.get(segment)?.find((track) => !track.closed || !isWorseThanClosed(patternOf(), track));
+      if (owner) {
+        if (owner.queue.looksCleared && isAtHead(scene, segment, owner)) relapse(owner);
+        continue;
+      }
+      const track = raisedTrack(this.siteAt(scene, segment), logOdds, this.model);
+      this.tracks.set(track.queue.id, track);
+      claimWake(this.update(track, scene));
+      raised++;
+    }
+  }
+
+  follow(id: string, segments: number[], onsetAtMs: number): void {
+    const known = this.tracks.get(id);
+    if (known?.queue.segments[0] === segments[0]) return;
+    const track = reportedTrack(id, segments, onsetAtMs);
+    this.tracks.set(
+      id,
+      known ? { ...known, queue: { ...known.queue, segments }, wake: [...known.wake, ...segments] } : track,
+    );
+  }
+
+  /** `track` may be one that has been let go. Returns what the verdict teaches, if anything. */
+  recordVerdict(track: Track, verdict: Verdict, minute: number): Lesson | undefined {
+    if (track.closed) return undefined;
+    if (verdict !== 'confirmed') track.closed = { verdict, minute };
+    const { id, segments, severity, raisedByDetection } = track.queue;
+    const falseAlarm = verdict === 'false_alarm';
+    if (verdict === 'resolved' || (falseAlarm && !raisedByDetection)) return undefined;
+    const lesson = { queueId: id, falseAlarm, head: segments[0]!, minute, severity, speedRatio: track.speedRatio };
+    this.lessons.add(lesson);
+    return lesson;
+  }
+
+  /** The segments whose traffic in that minute was an incident's. */
+  segmentsDisturbedAt(minute: number): number[] {
+    return [...this.tracks.values()].flatMap(({ queue, closed, wake }) => {
+      const ageMin = minute - queue.onsetAtMs / MINUTE_MS;
+      return closed?.verdict !== 'false_alarm' && ageMin > -3 && ageMin < UNUSUAL_MIN ? wake : [];
+    });
+  }
+
+  private update(track: Track, scene: Scene): Track {
+    const { raisedByDetection, detectedAtMs, segments, looksCleared } = track.queue;
+    if (raisedByDetection && !looksCleared && scene.minute - detectedAtMs / MINUTE_MS < RETYPE_MIN) {
+      const estimate = estimateType(this.model, featuresOf(this.siteAt(scene, segments[0]!)));
+      if (estimate.typeConfidence > track.queue.typeConfidence) track.queue = { ...track.queue, ...estimate };
+    }
+    advanceTrack(track, scene, extentOf(scene, segments[0]!));
+    return track;
+  }
+
+  private patternAt(scene: Scene, segment: number) {
+    const extent = extentOf(scene, segment);
+    return { severity: severityOf(scene, extent), speedRatio: extent.speedRatio ?? 1 };
+  }
+
+  private siteAt(scene: Scene, segment: number): Site {
+    if (this.surveyor?.graph !== scene.graph) this.surveyor = new Surveyor(scene.graph);
+    return this.surveyor.measure(scene, segment);
+  }
+}
+
+const isWorseThanClosed = (pattern: Parameters<typeof isWorse>[0], { queue, speedRatio }: Track) =>
+  isWorse(pattern, { severity: queue.severity, speedRatio });
+
+const isAtHead = (scene: Scene, segment: number, { queue }: Track) =>
+  queue.segments.includes(segment) || extentOf(scene, segment).segments.includes(queue.segments[0]!);

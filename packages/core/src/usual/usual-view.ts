@@ -1,0 +1,48 @@
+// What is usual at one moment: the two nearest half hours, each weighted by its history, over the all-day figures.
+import type { AllDay } from './all-day';
+import { daysIn, probesIn, speedIn, spreadIn } from './slot-word';
+
+/** The all-day figures count as this many days of a half hour's own. */
+const ALL_DAY_DAYS = 0.35;
+
+export class UsualView {
+  constructor(
+    readonly allDay: AllDay,
+    private readonly earlier: Uint32Array,
+    private readonly later: Uint32Array,
+    private readonly laterShare: number,
+  ) {}
+
+  speedKmh(segment: number): number {
+    return this.blend(
+      segment,
+      speedIn(this.earlier[segment]!),
+      speedIn(this.later[segment]!),
+      this.allDay.speedKmh[segment]!,
+    );
+  }
+
+  /** The standard deviation of one minute's reading. */
+  spreadKmh(segment: number): number {
+    const allDayKmh = Math.sqrt(this.allDay.variance[segment]!);
+    return this.blend(segment, spreadIn(this.earlier[segment]!), spreadIn(this.later[segment]!), allDayKmh);
+  }
+
+  probesPerMin(segment: number): number {
+    const allDayProbes = this.allDay.probesPerMin[segment]!;
+    return this.blend(segment, probesIn(this.earlier[segment]!), probesIn(this.later[segment]!), allDayProbes);
+  }
+
+  /** Days of history at this time of day. */
+  days(segment: number): number {
+    return (1 - this.laterShare) * daysIn(this.earlier[segment]!) + this.laterShare * daysIn(this.later[segment]!);
+  }
+
+  private blend(segment: number, earlier: number, later: number, allDay: number): number {
+    const earlierDays = (1 - this.laterShare) * daysIn(this.earlier[segment]!);
+    const laterDays = this.laterShare * daysIn(this.later[segment]!);
+    return (
+      (earlierDays * earlier + laterDays * later + ALL_DAY_DAYS * allDay) / (earlierDays + laterDays + ALL_DAY_DAYS)
+    );
+  }
+}

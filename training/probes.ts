@@ -1,0 +1,164 @@
+// Draws a data provider's feed from a simulated day: some vehicles report, with noise, and some of them park.
+import type { Random } from '@traffic/core/random';
+import type { MinuteReadings } from '@traffic/core/readings';
+import type { City } from './simulation/city';
+import { DAY_SEC, FIX_SEC, type Day } from './simulation/day';
+import type { RoadMap } from './simulation/road-map';
+
+export const DAY_MIN = DAY_SEC / 60;
+const FIXES_A_MINUTE = 60 / FIX_SEC;
+
+export interface Provider {
+  probeShare: number;
+  noiseShare: number;
+  noiseKmh: number;
+  /** Whether a probe counts on the road between two of its reports, or only where it reported. */
+  tracesPath: boolean;
+  /** The chance that a probe stops at the kerb on its trip. */
+  parkingChance: number;
+  /** The chance that a report is matched to the wrong road. */
+  mismatchChance: number;
+  sendsCounts: boolean;
+  everyMin: number;
+  outageChance: number;
+}
+
+export const inventProvider = (random: Random): Provider => ({
+  probeShare: Math.exp(random.between(Math.log(0.04), Math.log(0.25))),
+  noiseShare: random.between(0.03, 0.12),
+  noiseKmh: random.between(0.3, 2.5),
+  tracesPath: random.chance(0.85),
+  parkingChance: random.between(0.005, 0.06),
+  mismatchChance: random.chance(0.3) ? random.between(0, 0.004) : 0,
+  sendsCounts: random.chance(0.85),
+  everyMin: random.chance(0.04) ? 5 : 1,
+  outageChance: 0.2,
+});
+
+/** Sees every vehicle exactly. */
+export const perfectProvider: Provider = {
+  probeShare: 1,
+  noiseShare: 0,
+  noiseKmh: 0,
+  tracesPath: true,
+  parkingChance: 0,
+  mismatchChance: 0,
+  sendsCounts: true,
+  everyMin: 1,
+  outageChance: 0,
+};
+
+/** Distance and time by minute and segment, from which the space-mean speed follows. */
+class Ledger {
+  private readonly seconds: Float32Array;
+  private readonly speedSeconds: Float32Array;
+  private readonly probes: Uint8Array;
+  private readonly lastProbe: Int32Array;
+
+  constructor(private readonly segmentCount: number) {
+    const size = DAY_MIN * segmentCount;
+    [this.seconds, this.speedSeconds] = [new Float32Array(size), new Float32Array(size)];
+    [this.probes, this.lastProbe] = [new Uint8Array(size), new Int32Array(size).fill(-1)];
+  }
+
+  /** All of one probe's entries must come together. */
+  add(probe: number, step: number, segment: number, speedKmh: number, seconds: number): void {
+    const cell = Math.floor(step / FIXES_A_MINUTE) * this.segmentCount + segment;
+    if (cell >= this.seconds.length) return;
+    this.seconds[cell]! += seconds;
+    this.speedSeconds[cell]! += speedKmh * seconds;
+    if (this.lastProbe[cell] !== probe) this.probes[cell] = Math.min(255, this.probes[cell]! + 1);
+    this.lastProbe[cell] = probe;
+  }
+
+  readingsOf(minuteOfDay: number, minute: number, sendsCounts: boolean): MinuteReadings {
+    const first = minuteOfDay * this.segmentCount;
+    const heard: number[] = [];
+    for (let segment = 0; segment < this.segmentCount; segment++) if (this.probes[first + segment]) heard.push(segment);
+    return {
+      minute,
+      segments: new Uint32Array(heard),
+      speedKmh: new Float32Array(heard.map((each) => this.speedSeconds[first + each]! / this.seconds[first + each]!)),
+      coverage: new Float32Array(heard.map((each) => Math.min(1, this.probes[first + each]! / 5))),
+      sampleCount: new Uint8Array(heard.map((each) => (sendsCounts ? this.probes[first + each]! : 0))),
+    };
+  }
+}
+
+/** For each vehicle that reports, the indexes of its fixes on a street. */
+function tripsOf({ fixes }: Day, probeShare: number, random: Random): number[][] {
+  const trips: (number[] | null)[] = [];
+  fixes.vehicle.forEach((vehicle, fix) => {
+    if (trips[vehicle] === undefined) trips[vehicle] = random.chance(probeShare) ? [] : null;
+    if (fixes.street[fix]! >= 0) trips[vehicle]?.push(fix);
+  });
+  return trips.filter((trip) => trip !== null);
+}
+
+type Leg = [street: number, fromM: number, toM: number];
+
+function legsBetween(city: City, map: RoadMap, [from, fromM]: [number, number], [to, toM]: [number, number]): Leg[] {
+  if (from === to) return [[to, Math.min(fromM, toM), toM]];
+  const { next } = city.network[from]!;
+  const between = next.includes(to) ? undefined : next.find((street) => city.network[street]!.next.includes(to));
+  const middle: Leg[] = between === undefined ? [] : [[between, 0, map.lengthsM[between]!]];
+  return [[from, fromM, map.lengthsM[from]!], ...middle, [to, 0, toM]];
+}
+
+export function drawFeed(city: City, map: RoadMap, day: Day, provider: Provider, firstMinute: number, random: Random) {
+  const { fixes } = day;
+  const { segmentCount } = map.graph;
+  const ledger = new Ledger(segmentCount);
+  const noisy = (speedKmh: number) =>
+    provider.noiseKmh === 0
+      ? speedKmh
+      : Math.max(0, speedKmh * random.normal(1, provider.noiseShare) + random.normal(0, provider.noiseKmh));
+  const placeOf = (fix: number): [number, number] => [
+    fixes.street[fix]!,
+    map.alongStreetM(fixes.street[fix]!, fixes.positionM[fix]!),
+  ];
+
+  function addPath(probe: number, step: number, from: number, to: number) {
+    const legs = legsBetween(city, map, placeOf(from), placeOf(to));
+    const seconds = (fixes.step[to]! - fixes.step[from]!) * FIX_SEC;
+    const distanceM = legs.reduce((sum, [, fromM, toM]) => sum + toM - fromM, 0);
+    // Without junction lanes SUMO's vehicles jump across junctions, so the reported speeds bound the estimate.
+    const speedKmh = noisy(
+      Math.min((3.6 * distanceM) / seconds, Math.max(fixes.speedKmh[from]!, fixes.speedKmh[to]!) + 10),
+    );
+    if (distanceM < 1) return ledger.add(probe, step, map.segmentAt(...placeOf(to)), speedKmh, seconds);
+    for (const [street, fromM, toM] of legs) {
+      for (let atM = fromM; atM < toM;) {
+        const pieceEndM = Math.min(toM, (Math.floor(atM / 50) + 1) * 50);
+        ledger.add(probe, step, map.segmentAt(street, atM), speedKmh, (seconds * (pieceEndM - atM)) / distanceM);
+        atM = pieceEndM;
+      }
+    }
+  }
+
+  tripsOf(day, provider.probeShare, random).forEach((trip, probe) => {
+    const parksAt = random.chance(provider.parkingChance) ? random.below(trip.length) : -1;
+    const parkedSteps = Math.round(
+      FIXES_A_MINUTE * (random.chance(0.85) ? random.between(1, 11) : random.between(11, 40)),
+    );
+    for (const [index, fix] of trip.entries()) {
+      const [step, segment] = [fixes.step[fix]!, map.segmentAt(...placeOf(fix))];
+      if (random.chance(provider.mismatchChance))
+        ledger.add(probe, step, random.below(segmentCount), fixes.speedKmh[fix]!, FIX_SEC);
+      else if (!provider.tracesPath) ledger.add(probe, step, segment, noisy(fixes.speedKmh[fix]!), FIX_SEC);
+      else if (index > 0) addPath(probe, step, trip[index - 1]!, fix);
+      if (index !== parksAt) continue;
+      for (let waited = 1; waited <= parkedSteps; waited++)
+        ledger.add(probe, step + waited, segment, noisy(0), FIX_SEC);
+      break;
+    }
+  });
+
+  const silentFrom = random.chance(provider.outageChance) ? random.below(DAY_MIN) : DAY_MIN;
+  const silentTo = silentFrom + random.between(2, 20);
+  return Array.from({ length: DAY_MIN }, (_, minuteOfDay) => minuteOfDay)
+    .filter(
+      (minuteOfDay) => minuteOfDay % provider.everyMin === 0 && (minuteOfDay < silentFrom || minuteOfDay > silentTo),
+    )
+    .map((minuteOfDay) => ledger.readingsOf(minuteOfDay, firstMinute + minuteOfDay, provider.sendsCounts));
+}
