@@ -19,7 +19,7 @@ const environmentSchema = z.object({
   TRAFFIC_PEER_URL: url(/^https?$/, 'https://host:8080'),
   TRAFFIC_METRICS_TOKEN: z.string().min(16).optional(),
   TRAFFIC_MAP_STYLE_URL: url(/^https?$/, 'https://maps.example.org/style.json'),
-  TRAFFIC_KEEP_MINUTES_DAYS: days.default(35),
+  TRAFFIC_KEEP_MINUTES_DAYS: days.default(100),
   TRAFFIC_KEEP_ROLLUPS_DAYS: days.default(800),
   TRAFFIC_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
