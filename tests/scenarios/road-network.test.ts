@@ -28,7 +28,7 @@ const preview = async ({ supervisor }: TestCity, network, mode?) =>
 const summaryOf = (city: TestCity) => city.planner(networkEndpoints.summary);
 const exportOf = async (city: TestCity) => new TextDecoder().decode(await city.supervisor(networkEndpoints.export));
 const guard = async (city: TestCity, kind: string) =>
-  (await city.inside()).network.guardRemovals((removal) => (removal.kind === kind ? [verbatim('corridor Sahil')] : []));
+  (await city.inside()).city.network.guardRemovals((removal) => (removal.kind === kind ? [verbatim('corridor Sahil')] : []));
 
 describe('importing', () => {
   test('stores nothing until it is confirmed, and a second time adds nothing', async () => {
@@ -124,7 +124,7 @@ describe('editing', () => {
 test('the network survives a restart', async () => {
   await importNetwork(standIn, signalGrid({ rows: 1, columns: 2 }));
   await draw(standIn, 'Liman Yolu', [[70, -60], [70, 60]], { twoWay: true });
-  const stateOf = async () => [await summaryOf(standIn), await exportOf(standIn), (await standIn.inside()).network.junctions()];
+  const stateOf = async () => [await summaryOf(standIn), await exportOf(standIn), (await standIn.inside()).city.network.junctions()];
   const before = await stateOf();
   await standIn.restart();
   expect(await stateOf()).toEqual(before);
