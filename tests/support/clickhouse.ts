@@ -2,18 +2,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-
-async function freePorts(count: number) {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
-}
+import { freePort } from './free-port';
 
 const configOf = (folder, { http, tcp }, nodes) => `<yandex>
   <logger><level>warning</level><log>${folder}/server.log</log></logger>
@@ -45,7 +37,8 @@ async function startShard(ports, nodes) {
     }
   }
   async function kill() {
-    if (server.exitCode === null && server.signalCode === null) await Promise.all([once(server, 'exit'), server.kill('SIGKILL')]);
+    if (server.exitCode === null && server.signalCode === null)
+      await Promise.all([once(server, 'exit'), server.kill('SIGKILL')]);
   }
 
   await start();
@@ -53,7 +46,7 @@ async function startShard(ports, nodes) {
 }
 
 export async function startClickHouse() {
-  const [firstHttp, firstTcp, secondHttp, secondTcp] = await freePorts(4);
+  const [firstHttp, firstTcp, secondHttp, secondTcp] = await Promise.all(Array.from({ length: 4 }, freePort));
   const nodes = [
     { http: firstHttp, tcp: firstTcp },
     { http: secondHttp, tcp: secondTcp },

@@ -1,5 +1,5 @@
 // History for planning: a corridor or a segment over a range of days.
-import { languages } from '@traffic/core/text';
+import { languages, searchKey, type Language } from '@traffic/core/text';
 import { z } from 'zod';
 import { instantSchema, phraseSchema } from './common';
 import { endpoint } from './endpoint';
@@ -73,6 +73,12 @@ export const analyticsReportSchema = rangeQuery.extend({
   strategies: z.array(strategyEffectSchema).describe('Newest first'),
 });
 export type AnalyticsReport = z.infer<typeof analyticsReportSchema>;
+
+/** Plain letters only, so that it is a safe name on any device. */
+export function exportFileName({ name, from, to }: AnalyticsReport, language: Language): string {
+  const words = searchKey(name[language]).match(/[a-z0-9]+/g) ?? [];
+  return `${[...words, from, to].join('-')}.csv`;
+}
 
 const shared = { topic: 'analytics', access: ['planner', 'supervisor'], method: 'GET', params: subjectParams } as const;
 

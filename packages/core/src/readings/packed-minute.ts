@@ -72,3 +72,9 @@ export function mergeMinutes(older: PackedMinute, newer: PackedMinute): PackedMi
   }
   return { minute: newer.minute, segments: segments.slice(0, count), values: values.slice(0, count) };
 }
+
+/** `wanted` is in ascending order. */
+export function keepSegments(packed: PackedMinute, wanted: Uint32Array): PackedMinute {
+  const segments = wanted.filter((segment) => valueAt(packed, segment) !== undefined);
+  return { minute: packed.minute, segments, values: segments.map((segment) => valueAt(packed, segment)!) };
+}

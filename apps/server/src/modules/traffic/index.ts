@@ -1,7 +1,7 @@
-import type { Routes } from '../../platform';
-
-export async function startTraffic() {
-  return {};
-}
-
-export function trafficRoutes(_routes: Routes<unknown>): void {}
+// Floating car data: the feed, the last hour in memory, and history.
+export { startTraffic } from './application/traffic';
+export { parseReadings, segmentFinder } from './domain/feed/parse-readings';
+export type * from './domain/traffic-types';
+export { driveSec } from './domain/travel-time';
+export { CLICKHOUSE_MARKER_TABLE, historyRowsInClickHouse } from './infrastructure/clickhouse/backup-rows';
+export { trafficRoutes } from './presentation/routes';

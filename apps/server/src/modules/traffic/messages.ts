@@ -1,5 +1,4 @@
 export const messages = {
-  unknownSegment: { en: 'There is no such segment.', tr: 'Böyle bir yol kesimi yok.' },
   feedBusy: {
     en: 'Earlier deliveries are still being stored. Send this one again in a moment.',
     tr: 'Önceki gönderimler hâlâ kaydediliyor. Bunu biraz sonra yeniden gönderin.',

@@ -2,13 +2,14 @@
 import type { SegmentReading } from '@traffic/contract/traffic';
 import {
   coverageOf,
+  isFresh,
   mergeMinutes,
   sampleCountOf,
   speedKmhOf,
   valueAt,
   type PackedMinute,
 } from '@traffic/core/readings';
-import { MINUTES_PER_HOUR, minuteToIso } from '@traffic/core/time';
+import { minuteAt, MINUTES_PER_HOUR, minuteToIso } from '@traffic/core/time';
 import type { LatestReadings } from './traffic-types';
 
 /** The minute under way and the sixty before it. */
@@ -58,6 +59,10 @@ export class LiveState {
     const whole = earlier ? mergeMinutes(earlier, delivered) : delivered;
     this.minutes.set(minute, whole);
     return whole;
+  }
+
+  newestFreshMinute(nowMs: number): number | undefined {
+    for (let minute = minuteAt(nowMs); isFresh(minute, nowMs); minute--) if (this.minutes.has(minute)) return minute;
   }
 
   /** Both ends included, oldest first. */

@@ -50,7 +50,7 @@ export interface Traffic {
   deliver(file: Uint8Array): Promise<FeedReceipt>;
   health(): FeedHealth;
   latest(): Readonly<LatestReadings>;
-  /** The mean over the last few minutes (5 unless given), weighted by probes. Undefined with no reading. */
+  /** The mean over the last few minutes (5 unless given), weighted by probes. Undefined with no reading, or a silent feed. */
   recentSpeedKmh(segment: number, windowMin?: number): number | undefined;
   /** From recent speeds, with a floor under each. */
   travelTime(segments: Iterable<number>, windowMin?: number): TravelTime;

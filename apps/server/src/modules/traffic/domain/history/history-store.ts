@@ -18,6 +18,4 @@ export interface HistoryStore {
   write(kind: ChunkKind, chunks: readonly Chunk[], readAtMs: number): Promise<void>;
   /** May keep up to a month more than asked. */
   forgetBefore(kind: ChunkKind, period: number): Promise<void>;
-  /** Every chunk, a few megabytes at a time. */
-  scan(kind: ChunkKind): AsyncIterable<Chunk[]>;
 }

@@ -1,4 +1,5 @@
 // History in ClickHouse: a ReplacingMergeTree on each server, behind a Distributed table.
+import type { Chunk } from '../../domain/history/chunk';
 import { chunkKinds, type ChunkKind, type HistoryStore } from '../../domain/history/history-store';
 import { quoteName, quoteText, readAddress, runStatement } from './connection';
 import { readRows, writeRows } from './row-binary';
@@ -14,8 +15,13 @@ const layouts = {
 
 const linesOf = (reply: Buffer) => reply.toString().split('\n').filter(Boolean);
 
+export interface ClickHouseHistory extends HistoryStore {
+  /** Every chunk, a few megabytes at a time. */
+  scan(kind: ChunkKind): AsyncIterable<Chunk[]>;
+}
+
 /** Connects on first use, so a server starts, and takes readings, while ClickHouse is away. */
-export function clickHouseHistory(url: string, tenantId: string): HistoryStore {
+export function clickHouseHistory(url: string, tenantId: string): ClickHouseHistory {
   const address = readAddress(url);
   const database = quoteName(address.database);
   const cluster = address.cluster ?? DEFAULT_CLUSTER;

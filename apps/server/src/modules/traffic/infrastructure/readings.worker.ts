@@ -1,0 +1,66 @@
+// Parsing, deflating and adding up readings, away from the thread that controls signals.
+import { MAX_FEED_BYTES } from '@traffic/contract/feed';
+import { segmentNumberOf, segmentFlags } from '@traffic/core/graph';
+import { keepSegments, type PackedMinute } from '@traffic/core/readings';
+import { transfer } from 'comlink';
+import { serveFromWorker } from '../../../platform/workers';
+import { parseReadings, segmentFinder } from '../domain/feed/parse-readings';
+import type { RowRules } from '../domain/feed/row-collector';
+import type { Chunk } from '../domain/history/chunk';
+import { compactChunks, decodeMinutes, encodeMinutes } from '../domain/history/frames';
+import { TileSet } from '../domain/history/tiles';
+import type { MinuteRange } from '../domain/traffic-types';
+import type { Leg } from '../domain/travel-time';
+
+let segmentOf: RowRules['segmentOf'] = () => undefined;
+
+const memoryOf = (minutes: PackedMinute[]) =>
+  minutes.flatMap(({ segments, values }) => [segments.buffer, values.buffer] as ArrayBuffer[]);
+
+// Handing over memory costs more than copying it when the pieces are many and small.
+const MAX_MINUTES_HANDED_OVER = 60;
+const withMinutes = <Result>(result: Result, minutes: PackedMinute[]) =>
+  minutes.length <= MAX_MINUTES_HANDED_OVER ? transfer(result, memoryOf(minutes)) : result;
+
+const api = {
+  /** The ids come joined by NUL, which none can hold: one long string crosses far faster than a million short ones. */
+  useSegments(tenantId: string, joinedIds: string, flags: Uint8Array) {
+    const byProviderId = segmentFinder({ providerIds: joinedIds.split('\0', flags.length), flags });
+    const byPublicId = (id: string) => {
+      const segment = id.length === tenantId.length ? segmentNumberOf(tenantId, id) : undefined;
+      const inUse = segment !== undefined && segment < flags.length && !(flags[segment]! & segmentFlags.archived);
+      return inUse ? segment : undefined;
+    };
+    segmentOf = (id) => byProviderId(id) ?? byPublicId(id);
+  },
+
+  parse(file: Uint8Array, rules: Omit<RowRules, 'segmentOf'>) {
+    const rows = parseReadings(file, { ...rules, segmentOf, maxBytes: MAX_FEED_BYTES });
+    return withMinutes({ ...rows, chunks: encodeMinutes(rows.minutes) }, rows.minutes);
+  },
+
+  decode(frames: Chunk[], range: MinuteRange, segments?: Uint32Array) {
+    const all = decodeMinutes(frames, range);
+    const minutes = segments ? all.map((minute) => keepSegments(minute, segments)) : all;
+    return withMinutes(
+      minutes.filter((minute) => minute.segments.length > 0),
+      minutes,
+    );
+  },
+
+  rollUp(frames: Chunk[], tiles: Chunk[]) {
+    const compacted = compactChunks(frames);
+    const tileSet = new TileSet(tiles);
+    tileSet.rollUp(compacted);
+    return { frames: compacted, tiles: tileSet.storeOpened() };
+  },
+
+  hourlyTravel(legs: Leg[], tiles: Chunk[], unrolledFrames: Chunk[], fromHour: number, toHour: number) {
+    const tileSet = new TileSet(tiles);
+    tileSet.rollUp(compactChunks(unrolledFrames));
+    return tileSet.hourlyTravel(legs, fromHour, toHour);
+  },
+};
+
+export type ReadingsWorker = typeof api;
+serveFromWorker(api);
