@@ -1,26 +1,31 @@
 // The `traffic` command.
 import { Refusal } from '@traffic/core/text';
 import { Command } from 'commander';
-import { addDemoCommand } from './demo';
-import { addNetworkCommand } from './network';
-import { addReplayCommand } from './replay';
-import { addServeCommand } from './serve';
-import { addSumoCommand } from './sumo';
-import { addTenantCommand } from './tenant';
+
+const loadBackup = async () => (await import('./backup')).addBackupCommands;
+
+// Only the command that was asked for is loaded, so that `traffic sumo` does not wait for the whole server.
+const commandLoaders = new Map([
+  ['demo', async () => (await import('./demo')).addDemoCommand],
+  ['serve', async () => (await import('./serve')).addServeCommand],
+  ['tenant', async () => (await import('./tenant')).addTenantCommand],
+  ['network', async () => (await import('./network')).addNetworkCommand],
+  ['replay', async () => (await import('./replay')).addReplayCommand],
+  ['sumo', async () => (await import('./sumo')).addSumoCommand],
+  ['backup', loadBackup],
+  ['restore', loadBackup],
+]);
 
 const program = new Command('traffic').description('Traffic Management Platform');
-addDemoCommand(program);
-addServeCommand(program);
-addTenantCommand(program);
-addNetworkCommand(program);
-addReplayCommand(program);
-addSumoCommand(program);
+const wanted = commandLoaders.get(process.argv[2] ?? '');
+for (const load of wanted ? [wanted] : new Set(commandLoaders.values())) (await load())(program);
 
 try {
   await program.parseAsync();
 } catch (error) {
   const expected = error instanceof Refusal || (error instanceof Error && 'syscall' in error);
-  const message = error instanceof Error ? error.message : String(error);
+  // A failed query's own message lists its values.
+  const { message } = ((expected ? undefined : (error as Error).cause) ?? error) as Error;
   if (process.env.TRAFFIC_LOG_LEVEL === 'debug') console.error(error);
   console.error(expected ? message : `Unexpected fault: ${message} (TRAFFIC_LOG_LEVEL=debug shows where)`);
   process.exit(1);

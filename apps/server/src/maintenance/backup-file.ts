@@ -1,0 +1,34 @@
+// A backup is gzipped JSON lines: a header, then for each table a line naming it and a line for each row.
+import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import { z } from 'zod';
+
+export const headerSchema = z.object({
+  format: z.literal('traffic-backup'),
+  /** How many migrations the database had had. */
+  version: z.int().positive(),
+  madeAt: z.string(),
+});
+
+/** A table's line is a JSON string, and a row's is an object, so the first character tells them apart. */
+export const tableLine = (table: string): string => JSON.stringify(table);
+export const tableOfLine = (line: string): string | undefined =>
+  line.startsWith('"') ? (JSON.parse(line) as string) : undefined;
+
+/** Throws at the end of a file that was cut short or damaged, since gzip carries a checksum. */
+export function linesOf(file: string): AsyncIterableIterator<string> {
+  const input = pipeline(createReadStream(file), createGunzip(), () => {});
+  return createInterface({ input })[Symbol.asyncIterator]();
+}
+
+/** Undefined when the file is not a backup. */
+export async function readHeader(lines: AsyncIterator<string>) {
+  try {
+    return headerSchema.parse(JSON.parse((await lines.next()).value as string));
+  } catch (error) {
+    if ('syscall' in (error as Error)) throw error;
+    return undefined;
+  }
+}
