@@ -185,12 +185,15 @@ export const segmentEndpoints = {
   road: endpoint({
     ...reads,
     path: '/segments/:id/road',
-    summary: 'The whole unbroken road that a segment is on',
+    summary: 'A segment with the whole unbroken road that it is on',
     params: idParams,
     response: z.object({
-      segments: z.int().describe('In both directions'),
-      lengthM: z.number(),
-      line: z.array(lonLatSchema),
+      segment: segmentSchema,
+      road: z.object({
+        segments: z.int().describe('In both directions'),
+        lengthM: z.number(),
+        line: z.array(lonLatSchema),
+      }),
     }),
   }),
   edit: endpoint({

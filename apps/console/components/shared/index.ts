@@ -11,6 +11,7 @@ export * from './fields';
 export * from './icon';
 export * from './layout';
 export * from './line-chart';
+export * from './link-row';
 export * from './list';
 export * from './notice';
 export * from './page';

@@ -1,4 +1,45 @@
 import type { users as english } from '../en/users';
 import type { Translation } from '../translation';
 
-export const users: Translation<typeof english> = {};
+export const users: Translation<typeof english> = {
+  invite: 'Kullanıcı davet et',
+  createCode: 'Davet oluştur',
+  search: 'Kullanıcı ara',
+  name: 'Ad soyad',
+  email: 'E-posta',
+  role: 'Rol',
+  roleHints: {
+    operator: 'Haritayı izler, olayları yönetir ve kavşakları kumanda eder',
+    supervisor: 'Ayrıca ağı kurar, tahminleri yayımlar ve kullanıcıları yönetir',
+    planner: 'Haritayı ve analizleri görür, hiçbir şeyi değiştiremez',
+  },
+  you: '{{name}} (siz)',
+  states: { active: 'Etkin', invited: 'Davetli', inactive: 'Devre dışı' },
+  manage: 'Yönet',
+  code: 'Kod',
+  codeFor: '{{name}} için kod',
+  consoleAddress: 'Konsol adresi',
+  codeHint: 'Kodu kendiniz iletin; e-posta gönderilmez. Giriş ekranında bir kez kullanılır. Son kullanım: {{expiry}}.',
+  resetCode: 'Parola sıfırlama kodu oluştur',
+  newInvitation: 'Yeni davet kodu oluştur',
+  deactivate: 'Devre dışı bırak',
+  deactivateTitle: '{{name}} devre dışı bırakılsın mı?',
+  deactivateHint: 'Oturumu hemen kapanır ve siz yeniden etkinleştirene kadar giriş yapamaz.',
+  reactivate: 'Yeniden etkinleştir',
+  remove: 'Belediyeden çıkar',
+  removeTitle: '{{name}} çıkarılsın mı?',
+  removeHint: 'Tüm erişimi kalkar ve bu listeden çıkar. Yaptıkları işlem kaydında kalır.',
+  removed: 'Kullanıcı çıkarıldı',
+  audit: {
+    system: 'Sistem',
+    none: 'Henüz kayıt yok',
+    noneHint: 'Konsolda yapılan her değişiklik burada listelenir.',
+  },
+  password: {
+    current: 'Geçerli parola',
+    repeat: 'Yeni parolayı yineleyin',
+    mismatch: 'İki parola aynı değil',
+    hint: 'Diğer cihazlarınızdaki oturumlar kapanır.',
+    changed: 'Parola değiştirildi',
+  },
+};

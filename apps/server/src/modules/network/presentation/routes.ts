@@ -2,12 +2,12 @@
 import { Readable } from 'node:stream';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { importEndpoints, junctionSiteEndpoints, networkEndpoints, segmentEndpoints } from '@traffic/contract/network';
-import { hasFlag, pointsOf, startOf, type RoadGraph } from '@traffic/core/graph';
-import { geoJsonChunksOf, snapToRoad, wholeRoadOf } from '@traffic/core/network';
+import { hasFlag, type RoadGraph } from '@traffic/core/graph';
+import { geoJsonChunksOf, snapToRoad } from '@traffic/core/network';
 import { Download, found, type Routes } from '../../../platform';
 import type { Network } from '../application/start-network';
 import { searchRoads } from '../domain/road-search';
-import { segmentView, siteView, summaryView } from './views';
+import { segmentView, siteView, summaryView, wholeRoadView } from './views';
 
 type NetworkRoutes = Routes<{ network: Network }>;
 
@@ -31,16 +31,25 @@ function pageOfSegments(graph: RoadGraph, from: number, limit: number) {
 
 function roadRoutes(routes: NetworkRoutes) {
   routes.handle(networkEndpoints.summary, ({ city }) => summaryView(city.network));
-  routes.handle(networkEndpoints.export, ({ city }) => new Download(Readable.from(exportOf(city.network), { objectMode: false }), { fileName: 'network.geojson' }));
+  routes.handle(
+    networkEndpoints.export,
+    ({ city }) =>
+      new Download(Readable.from(exportOf(city.network), { objectMode: false }), { fileName: 'network.geojson' }),
+  );
   routes.handle(networkEndpoints.searchRoads, ({ city: { network }, query }) =>
-    searchRoads(network.graph, query.search, query.limit).map(({ segment, ...road }) => ({ ...road, segmentId: network.segmentId(segment) })),
+    searchRoads(network.graph, query.search, query.limit).map(({ segment, ...road }) => ({
+      ...road,
+      segmentId: network.segmentId(segment),
+    })),
   );
   routes.handle(networkEndpoints.drawRoad, async ({ city: { network }, context, actor, body }) =>
     (await network.roads.draw(actor, body)).map((segment) => segmentView(network, context.tenant.id, segment)),
   );
   routes.handle(networkEndpoints.snap, ({ city: { network }, context, query: { lon, lat, radiusM } }) => {
     const snap = snapToRoad(network.graph, [lon, lat], radiusM);
-    return { match: snap ? { point: snap.point, segment: segmentView(network, context.tenant.id, snap.segment) } : null };
+    return {
+      match: snap ? { point: snap.point, segment: segmentView(network, context.tenant.id, snap.segment) } : null,
+    };
   });
 }
 
@@ -56,14 +65,9 @@ function segmentRoutes(routes: NetworkRoutes) {
   routes.handle(segmentEndpoints.get, ({ city: { network }, context, params }) =>
     segmentView(network, context.tenant.id, network.segmentNumber(params.id)),
   );
-  routes.handle(segmentEndpoints.road, ({ city: { network }, params }) => {
-    const { graph } = network;
-    const { chain, segments } = wholeRoadOf(graph, network.segmentNumber(params.id));
-    return {
-      segments: segments.length,
-      lengthM: chain.reduce((sum, segment) => sum + graph.lengthM[segment]!, 0),
-      line: [startOf(graph, chain[0]!), ...chain.flatMap((segment) => pointsOf(graph, segment).slice(1))],
-    };
+  routes.handle(segmentEndpoints.road, ({ city: { network }, context, params }) => {
+    const segment = network.segmentNumber(params.id);
+    return { segment: segmentView(network, context.tenant.id, segment), road: wholeRoadView(network.graph, segment) };
   });
   routes.handle(segmentEndpoints.edit, async ({ city: { network }, actor, params, body }) => ({
     segments: await network.roads.edit(actor, network.segmentNumber(params.id), body),
@@ -75,13 +79,19 @@ function segmentRoutes(routes: NetworkRoutes) {
 
 function junctionRoutes(routes: NetworkRoutes) {
   routes.handle(junctionSiteEndpoints.list, ({ city }) =>
-    city.network.junctions().map(({ nodes, approaches, ...junction }) => ({ ...junction, approachCount: approaches.length })),
+    city.network
+      .junctions()
+      .map(({ nodes, approaches, ...junction }) => ({ ...junction, approachCount: approaches.length })),
   );
-  routes.handle(junctionSiteEndpoints.get, ({ city: { network }, params }) => siteView(network, found(network.junction(params.id))));
+  routes.handle(junctionSiteEndpoints.get, ({ city: { network }, params }) =>
+    siteView(network, found(network.junction(params.id))),
+  );
   routes.handle(junctionSiteEndpoints.suggest, ({ city: { network }, query }) =>
     siteView(network, network.sites.suggest([query.lon, query.lat], query.junctionId)),
   );
-  routes.handle(junctionSiteEndpoints.create, async ({ city: { network }, actor, body }) => siteView(network, await network.sites.create(actor, body)));
+  routes.handle(junctionSiteEndpoints.create, async ({ city: { network }, actor, body }) =>
+    siteView(network, await network.sites.create(actor, body)),
+  );
   routes.handle(junctionSiteEndpoints.update, async ({ city: { network }, actor, params, body }) =>
     siteView(network, await network.sites.update(actor, params.id, body)),
   );

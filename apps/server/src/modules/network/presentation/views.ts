@@ -1,8 +1,17 @@
 // The network's records as the API shows them.
 import type { NetworkSummary, Segment } from '@traffic/contract/network';
 import { boundsOf, type LonLat } from '@traffic/core/geo';
-import { bearingOf, draftOf, hasFlag, levelOf, type JunctionSite, type RoadGraph } from '@traffic/core/graph';
-import { totalsOf, type NetworkTotals } from '@traffic/core/network';
+import {
+  bearingOf,
+  draftOf,
+  hasFlag,
+  levelOf,
+  pointsOf,
+  startOf,
+  type JunctionSite,
+  type RoadGraph,
+} from '@traffic/core/graph';
+import { totalsOf, wholeRoadOf, type NetworkTotals } from '@traffic/core/network';
 import type { NetworkView } from '../domain/network-types';
 
 export function segmentView({ graph, segmentId }: NetworkView, tenantId: string, segment: number): Segment {
@@ -19,10 +28,22 @@ export function segmentView({ graph, segmentId }: NetworkView, tenantId: string,
   };
 }
 
-export const siteView = <Site extends JunctionSite>({ segmentId }: NetworkView, { nodes, approaches, ...site }: Site) => ({
+export const siteView = <Site extends JunctionSite>(
+  { segmentId }: NetworkView,
+  { nodes, approaches, ...site }: Site,
+) => ({
   ...site,
   approaches: approaches.map(({ segments, ...arm }) => ({ ...arm, segmentIds: segments.map(segmentId) })),
 });
+
+export function wholeRoadView(graph: RoadGraph, start: number) {
+  const { chain, segments } = wholeRoadOf(graph, start);
+  return {
+    segments: segments.length,
+    lengthM: chain.reduce((sum, segment) => sum + graph.lengthM[segment]!, 0),
+    line: [startOf(graph, chain[0]!), ...chain.flatMap((segment) => pointsOf(graph, segment).slice(1))],
+  };
+}
 
 const knownTotals = new WeakMap<RoadGraph, NetworkTotals>();
 
