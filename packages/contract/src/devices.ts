@@ -61,6 +61,7 @@ export const deviceSchema = deviceInputSchema.extend({
 export type Device = z.infer<typeof deviceSchema>;
 
 export const credentialSchema = z.object({
+  brokerUrl: z.string(),
   username: z.string(),
   secret: z.string(),
   topicPrefix: z.string().describe('The device publishes under `up/` and subscribes to `down/command` below this'),
@@ -95,7 +96,7 @@ export const deviceEndpoints = {
   commands: endpoint({
     ...read,
     path: '/devices/:id/commands',
-    summary: 'List the commands sent to a device, newest first, without renewals and adaptive phase changes',
+    summary: 'List the commands sent to a device, newest first, without renewals and routine adaptive changes',
     params: idParams,
     query: pageQuery,
     response: pageOf(deviceCommandSchema),

@@ -131,6 +131,7 @@ const sensorReportSchema = z.object({
     .max(100)
     .optional(),
   loops: z.array(loopSchema).max(64).optional(),
+  ageSec: z.number().min(0).max(10).optional(),
 }) satisfies z.ZodType<SensorReport>;
 
 /** On `up/sensors`, once a second, from an approach sensor or from a controller that has detectors wired to it. */

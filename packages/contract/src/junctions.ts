@@ -59,7 +59,7 @@ export const junctionLiveSchema = z.object({
 });
 export type JunctionLive = z.infer<typeof junctionLiveSchema>;
 
-/** Watched with a junction's id. Sent when it changes, at most once a second besides lamp changes. */
+/** Watched with a junction's id. Sent when a lamp or the mode changes, and each second while queues are sensed. */
 export const junctionChannel: LiveChannel<JunctionLive> = { name: 'junction', schema: junctionLiveSchema };
 
 export const storedPlanSchema = z.object({
@@ -84,7 +84,7 @@ export const junctionDetailSchema = junctionSummarySchema.extend({
   /** The plan's greens, as operators have moved them. */
   splitsSec: z.array(z.number()),
   hold: z.object({ phase: z.number(), reason: z.string(), userName: z.string(), endsAt: instantSchema }).nullable(),
-  strategy: z.object({ incidentId: z.uuid(), label: phraseSchema }).nullable(),
+  strategy: z.object({ incidentId: z.uuid() }).nullable(),
   corridor: z.object({ id: z.uuid(), name: z.string() }).nullable(),
   /** The mode that would win if priority, or else the hold, ended now. */
   nextMode: z.enum(junctionModes),
@@ -144,10 +144,11 @@ export type PlanInput = z.infer<typeof planInputSchema>;
 
 export const inForceSchema = z.object({
   key: z.string(),
-  kind: z.enum(['hold', 'strategy', 'fault', 'no_contact', 'local_control', 'revert_pending']),
-  refKind: z.enum(['junction', 'incident', 'device']),
+  kind: z.enum(['hold', 'fault', 'no_contact', 'local_control', 'revert_pending']),
+  refKind: z.enum(['junction', 'device']),
   refId: z.uuid(),
-  title: phraseSchema,
+  name: z.string(),
+  /** A hold's reason, or the faults reported. */
   detail: phraseSchema,
   userName: z.string().nullable(),
   since: instantSchema.nullable(),
@@ -187,7 +188,7 @@ export const junctionEndpoints = {
     ...read,
     access: controlRoom,
     path: '/in-force',
-    summary: 'List every hold, strategy and fault in force now',
+    summary: 'List every hold, fault and pending revert; strategies in force are under /strategies',
     response: z.array(inForceSchema),
   }),
   setMode: endpoint({
@@ -208,8 +209,8 @@ export const junctionEndpoints = {
     ...setUp,
     method: 'POST',
     path: '/junctions/:id/plans',
-    summary: 'Add a plan as a draft',
-    body: planInputSchema,
+    summary: 'Add a plan as a draft; without `plan`, one is generated from the approaches',
+    body: planInputSchema.partial({ plan: true }),
   }),
   savePlan: endpoint({
     ...setUp,

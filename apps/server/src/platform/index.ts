@@ -7,6 +7,7 @@ export type { Database, Queries, Tx } from './database/database';
 export { beforeCursor, toPage } from './database/paging';
 export { tenants } from './database/tables';
 export { Download, type Actor, type KeyHolder, type Routes } from './http/routes';
+export { inSlices } from './in-slices';
 export type { Logger } from './log';
 export { found } from './messages';
 export type { Metrics } from './metrics';

@@ -1,4 +1,5 @@
 // A first signal plan from nothing but the approaches of a junction, for an engineer to check against the street.
+import { angleBetweenDeg } from '../geo';
 import { refuseProblems, validatePlan, type Phase, type SignalGroup, type SignalPlan } from '../plans';
 
 export interface DraftApproach {
@@ -23,10 +24,6 @@ interface Axis {
   facing?: number;
 }
 
-const turnDeg = (one: DraftApproach, other: DraftApproach) => {
-  const apartDeg = Math.abs(one.bearingDeg - other.bearingDeg) % 360;
-  return Math.min(apartDeg, 360 - apartDeg);
-};
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const capacityOf = ({ lanes, limitKmh }: DraftApproach) => Math.sqrt(lanes * limitKmh);
 
@@ -35,7 +32,7 @@ function axesOf(approaches: DraftApproach[]): Axis[] {
   const axes: Axis[] = [];
   const biggestFirst = [...approaches.entries()].sort(([, one], [, other]) => capacityOf(other) - capacityOf(one));
   for (const [index, approach] of biggestFirst) {
-    const turnFrom = ({ members }: Axis) => turnDeg(approaches[members[0]!]!, approach);
+    const turnFrom = ({ members }: Axis) => angleBetweenDeg(approaches[members[0]!]!.bearingDeg, approach.bearingDeg);
     const axis = axes.find((candidate) => Math.min(turnFrom(candidate), 180 - turnFrom(candidate)) <= SAME_AXIS_DEG);
     if (axis && turnFrom(axis) > 90) axis.facing ??= index;
     if (axis) axis.members.push(index);

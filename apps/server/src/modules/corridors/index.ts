@@ -1,7 +1,4 @@
-import type { Routes } from '../../platform';
-
-export async function startCorridors() {
-  return {};
-}
-
-export function corridorsRoutes(_routes: Routes<unknown>): void {}
+// Chains of junctions that can share a cycle.
+export { startCorridors, type Corridors } from './application/corridors';
+export type { Corridor } from './domain/corridor';
+export { corridorsRoutes } from './presentation/routes';

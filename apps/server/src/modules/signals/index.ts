@@ -1,7 +1,5 @@
-import type { Routes } from '../../platform';
-
-export async function startSignals() {
-  return {};
-}
-
-export function signalsRoutes(_routes: Routes<unknown>): void {}
+// Plans, modes and claims of signalised junctions, and the loop that controls them.
+export { startSignals, type Signals } from './application/signals';
+export type * from './domain/signal-types';
+export { obstacles } from './messages';
+export { signalsRoutes } from './presentation/routes';

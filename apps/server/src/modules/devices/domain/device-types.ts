@@ -1,13 +1,20 @@
 // What the modules above see of field devices.
-import type { DeviceKind, LinkState } from '@traffic/contract/devices';
-import type { DeviceFault, Order, RefusalReason } from '@traffic/contract/field';
+import type {
+  ControllerCapabilities,
+  DeviceInput,
+  DeviceKind,
+  DeviceProtocol,
+  LinkState,
+} from '@traffic/contract/devices';
+import type { DeviceFault, FieldLamps, Order, RefusalReason } from '@traffic/contract/field';
+import type { SensorReport } from '@traffic/core/plans';
 
 export interface DeviceRecord {
   id: string;
   kind: DeviceKind;
   name: string;
-  protocol: string;
-  settings: Record<string, unknown>;
+  protocol: DeviceProtocol;
+  settings: DeviceInput['settings'];
   junctionId: string | null;
   approach: number | null;
   /** A sign stands at the start of this segment. */
@@ -57,3 +64,34 @@ export interface ClaimProgress {
 
 export type ControlOrder = Extract<Order, { type: 'control' }>;
 export type PlanOrder = Extract<Order, { type: 'plan' }>;
+
+/** A junction's controller, as the signals module commands it. No call waits on the database or the device. */
+export interface Controller {
+  id: string;
+  name: string;
+  capabilities: ControllerCapabilities;
+  health(): DeviceHealth;
+  /** Null while the junction has no confirmed plan. */
+  wantPlan(order: PlanOrder | null): void;
+  /** Renewed until `untilMs`, or until something else is wanted. `afresh` asks again for the order in force. */
+  want(order: ControlOrder, options?: { untilMs?: number; afresh?: boolean }): void;
+  /** The answer to what is wanted now; undefined while there is none. */
+  answer(): Answer | undefined;
+  /** Take a mark before asking; `answerSince` then ignores answers to anything older. */
+  mark(): number;
+  answerSince(mark: number): Answer | null;
+}
+
+export interface DeviceEvents {
+  /** Its link, faults, local control or pending revert changed. */
+  health: [deviceId: string];
+  /** `progressOf` this owner has changed. */
+  progress: [ownerId: string];
+  answer: [device: DeviceRecord];
+  /** A junction's controller was added, changed or removed. */
+  controller: [junctionId: string];
+  /** A controller is about to be deleted or moved. A listener may throw a refusal. */
+  detaching: [junctionId: string];
+  lamps: [junctionId: string, lamps: FieldLamps];
+  sensors: [junctionId: string, reports: SensorReport[]];
+}

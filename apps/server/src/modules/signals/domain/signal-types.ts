@@ -36,3 +36,13 @@ export interface PriorityClaim {
 
 /** `withdrawn`: it was released, replaced or expired before the controller answered. */
 export type PriorityAnswer = 'granted' | 'no_contact' | 'fault' | 'local_control' | 'withdrawn';
+
+export interface SignalEvents {
+  /** `progressOf` this owner has changed. */
+  progress: [ownerId: string];
+  lamps: [junctionId: string, lamps: ControllerState];
+  /** Its mode or its obstacle changed. */
+  mode: [junctionId: string];
+  /** Its plan or its approaches changed. */
+  plan: [junctionId: string];
+}

@@ -1,0 +1,12 @@
+// The driver of each protocol.
+import type { DeviceProtocol } from '@traffic/contract/devices';
+import type { TenantContext } from '../../../platform';
+import type { DeviceDriver, DeviceInbox } from '../domain/driver';
+import { startMqttDriver } from './mqtt/mqtt-driver';
+
+export const startDrivers = (
+  context: TenantContext,
+  inboxFor: (protocol: DeviceProtocol) => DeviceInbox,
+): Record<DeviceProtocol, DeviceDriver> => ({
+  mqtt: startMqttDriver(context, inboxFor('mqtt')),
+});
