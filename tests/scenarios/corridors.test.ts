@@ -19,15 +19,22 @@ async function avenue() {
   const junctionIds = junctions.sort((one, other) => one.location[0] - other.location[0]).map(({ id }) => id);
   const add = (name: string, ids = junctionIds) => city.supervisor(api.create, { body: { name, junctionIds: ids } });
   const corridor = await add('Sahil');
-  const turn = (on: boolean, id = corridor.id) => city.operator(api.setCoordination, { params: { id }, body: { on, reason: 'Peak' } });
+  const turn = (on: boolean, id = corridor.id) =>
+    city.operator(api.setCoordination, { params: { id }, body: { on, reason: 'Peak' } });
   const equip = () => Promise.all(junctionIds.map((id) => makeJunctionWork(city, id)));
-  const states = async () => (await city.operator(api.get, { params: { id: corridor.id } })).stops.map(({ state }) => state);
+  const states = async () =>
+    (await city.operator(api.get, { params: { id: corridor.id } })).stops.map(({ state }) => state);
   return { city, junctionIds, corridor, params: { id: corridor.id }, add, turn, equip, states };
 }
 
 test('a corridor is the road between its junctions, with its travel time against the baseline', async () => {
   const { city, corridor } = await avenue();
-  expect(corridor).toMatchObject({ lengthM: 800, travelSec: null, baselineIsFreeFlow: true, segmentIds: { length: 16 } });
+  expect(corridor).toMatchObject({
+    lengthM: 800,
+    travelSec: null,
+    baselineIsFreeFlow: true,
+    segmentIds: { length: 16 },
+  });
   expect(corridor.stops.map(({ distanceM }) => distanceM)).toEqual([0, 400, 800]);
   await feedSpeeds(city, 20);
   expect(await city.planner(api.list)).toMatchObject([{ travelSec: 144, measuredShare: 1 }]);
@@ -56,7 +63,9 @@ test('switching on brings its controllers to one cycle and the offsets shown; a 
   expect(await states()).toEqual(['coordinated', 'manual', 'coordinated']);
   await turn(false);
   expect(await states()).toEqual(['normal', 'manual', 'normal']);
-  expect((await city.operator(junctionEndpoints.changes, held))[0]!.summary.en).toBe('Switched coordination of “Sahil” off: Peak');
+  expect((await city.operator(junctionEndpoints.changes, held))[0]!.summary.en).toBe(
+    'Switched coordination of “Sahil” off: Peak',
+  );
 });
 
 test('traffic is held back before a road that is full', async () => {
@@ -98,10 +107,18 @@ test('junctions with no mapped road between them make a corridor that says so; r
   const { city, junctionIds, add } = await avenue();
   const place = async (name: string, northM: number) => {
     const approaches = [0, 180].map((bearingDeg) => ({ name, bearingDeg }));
-    return (await city.supervisor(junctionSiteEndpoints.create, { body: { name, location: samplePoint(0, northM), approaches } })).id;
+    return (
+      await city.supervisor(junctionSiteEndpoints.create, {
+        body: { name, location: samplePoint(0, northM), approaches },
+      })
+    ).id;
   };
   const [near, far] = [await place('Near', 1000), await place('Far', 9000)];
-  expect(await add('Unmapped', [junctionIds[0]!, near])).toMatchObject({ lengthM: 1000, segmentIds: [], baselineTravelSec: 72 });
+  expect(await add('Unmapped', [junctionIds[0]!, near])).toMatchObject({
+    lengthM: 1000,
+    segmentIds: [],
+    baselineTravelSec: 72,
+  });
   await expect(add('Long', [near, far])).rejects.toThrow('more than 5 km apart');
   await expect(add('Loop', [near, junctionIds[0]!, near])).rejects.toThrow('listed twice');
 });

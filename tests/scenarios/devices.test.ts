@@ -22,7 +22,10 @@ async function cityWithSign(kind: 'speed_sign' | 'message_sign' = 'speed_sign') 
   const city = await standIn.addTenant();
   const network = await importNetwork(city, signalGrid({ rows: 1, columns: 1 }));
   const sign = await addSign(city, kind, network.segments[0]!.id);
-  const { context, city: { devices } } = city.inside();
+  const {
+    context,
+    city: { devices },
+  } = city.inside();
   return {
     ...network,
     city,
@@ -31,7 +34,9 @@ async function cityWithSign(kind: 'speed_sign' | 'message_sign' = 'speed_sign') 
     alerts: async () => (await city.operator(alertEndpoints.list)).items,
     async claim(showing: { limitKmh: number } | { text: string }, severity = 1) {
       const owner = { id: randomUUID(), incidentId: randomUUID(), severity };
-      await context.transaction((tx) => devices.claimSigns(tx, owner, [{ deviceId: sign.id, ...showing } as SignClaim]));
+      await context.transaction((tx) =>
+        devices.claimSigns(tx, owner, [{ deviceId: sign.id, ...showing } as SignClaim]),
+      );
       return {
         progress: () => devices.progressOf(owner.id)[0],
         release: () => context.transaction((tx) => devices.releaseSigns(tx, owner.id)),
@@ -97,7 +102,10 @@ describe('contact', () => {
     expect(await city.operator(junctionEndpoints.inForce)).toMatchObject([{ kind: 'no_contact', refId: sign.id }]);
     await sign.link.connect();
     await pass(20);
-    expect(await alerts()).toMatchObject([{ kind: 'device_recovered' }, { kind: 'device_fault', refKind: 'device', refId: sign.id }]);
+    expect(await alerts()).toMatchObject([
+      { kind: 'device_recovered' },
+      { kind: 'device_fault', refKind: 'device', refId: sign.id },
+    ]);
   });
 
   test('an outage of many devices is one alert', async () => {
@@ -129,7 +137,10 @@ describe('records', () => {
     expect(await alerts()).toEqual([]);
 
     const credential = await city.supervisor(api.issueCredential, { params });
-    const renewed = new SimulatedSign({ brokerUrl: credential.brokerUrl, credential, nowMs: city.clock.now }, 'speed_sign');
+    const renewed = new SimulatedSign(
+      { brokerUrl: credential.brokerUrl, credential, nowMs: city.clock.now },
+      'speed_sign',
+    );
     await renewed.link.connect();
     await expect.poll(sign.read).toMatchObject({ link: 'online' });
     expect(JSON.stringify(await city.supervisor(api.list))).not.toContain(credential.secret);
@@ -140,7 +151,9 @@ describe('records', () => {
     const { city, junctions } = await cityWithSign();
     const junctionId = junctions[0]!.id;
     const fieldOf = (body: object) =>
-      city.supervisor(api.create, { body: { name: 'New', kind: 'controller', ...body } }).catch(({ problem }) => problem.field);
+      city
+        .supervisor(api.create, { body: { name: 'New', kind: 'controller', ...body } })
+        .catch(({ problem }) => problem.field);
     await addController(city, junctionId);
     expect(await fieldOf({ junctionId })).toBe('junctionId');
     expect(await fieldOf({ junctionId: randomUUID() })).toBe('junctionId');
@@ -151,8 +164,12 @@ describe('records', () => {
   test('nothing in use can be deleted, and the refusal names what uses it', async () => {
     const { city, params, segments, junctions, claim } = await cityWithSign();
     await addController(city, junctions[0]!.id, 'Cabinet 7');
-    await expect(city.supervisor(junctionSiteEndpoints.remove, { params: { id: junctions[0]!.id } })).rejects.toThrow('Cabinet 7');
-    await expect(city.supervisor(segmentEndpoints.archive, { params: { id: segments[0]!.id } })).rejects.toThrow('Test speed_sign');
+    await expect(city.supervisor(junctionSiteEndpoints.remove, { params: { id: junctions[0]!.id } })).rejects.toThrow(
+      'Cabinet 7',
+    );
+    await expect(city.supervisor(segmentEndpoints.archive, { params: { id: segments[0]!.id } })).rejects.toThrow(
+      'Test speed_sign',
+    );
     const { release } = await claim({ limitKmh: 50 });
     await expect(city.supervisor(api.remove, { params })).rejects.toThrow('in use by a strategy');
     await release();

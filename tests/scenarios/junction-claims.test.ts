@@ -35,7 +35,8 @@ async function crossroads() {
     signals,
     controller: await makeJunctionWork(city, junctionId),
     read: () => city.operator(api.get, { params }),
-    hold: (minutes: number) => city.operator(api.setMode, { params, body: { mode: 'manual', phase: 0, minutes, reason: 'Parade' } }),
+    hold: (minutes: number) =>
+      city.operator(api.setMode, { params, body: { mode: 'manual', phase: 0, minutes, reason: 'Parade' } }),
     call: (approach: number, seconds: number) =>
       signals().callPriority({ junctionId, approach, expiresAtMs: city.clock.now() + seconds * 1000 }),
     async claim(severity: number, greensSec: number[]) {
@@ -142,7 +143,9 @@ test('a controller that loses the centre drops its hold, and cannot be deleted w
   const { city, controller, hold } = await crossroads();
   await hold(30);
   await pass(2);
-  await expect(city.supervisor(deviceEndpoints.remove, { params: { id: controller.id } })).rejects.toThrow('under a hold');
+  await expect(city.supervisor(deviceEndpoints.remove, { params: { id: controller.id } })).rejects.toThrow(
+    'under a hold',
+  );
   await controller.link.disconnect();
   await pass(61);
   expect(controller.state!.following).toBe('own_plan');
@@ -150,7 +153,10 @@ test('a controller that loses the centre drops its hold, and cannot be deleted w
 
 test('a clean stop releases the signals, and holds, claims and pending reverts come back after it', async () => {
   const { city, params, segments, controller, read, hold, claim } = await crossroads();
-  const [shown, away] = [await addSign(city, 'speed_sign', segments[0]!.id), await addSign(city, 'speed_sign', segments[1]!.id)];
+  const [shown, away] = [
+    await addSign(city, 'speed_sign', segments[0]!.id),
+    await addSign(city, 'speed_sign', segments[1]!.id),
+  ];
   const owners = [shown, away].map(() => ({ id: randomUUID(), incidentId: randomUUID(), severity: 1 }));
   const { context, city: modules } = city.inside();
   await context.transaction(async (tx) => {

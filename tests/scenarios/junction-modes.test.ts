@@ -51,7 +51,8 @@ describe('plans', () => {
   test('an unsafe plan is refused, naming the phase and the rule, and only supervisors edit plans', async () => {
     const { city, params, read } = await crossroads();
     const { id: planId, plan } = (await read()).plans[0]!;
-    const save = (caller = city.supervisor) => caller(api.savePlan, { params: { ...params, planId }, body: { name: 'Day', plan } });
+    const save = (caller = city.supervisor) =>
+      caller(api.savePlan, { params: { ...params, planId }, body: { name: 'Day', plan } });
     await expect(save(city.operator)).rejects.toMatchObject({ status: 403 });
     plan.phases[1]!.yellowSec = 1;
     await expect(save()).rejects.toMatchObject({
@@ -80,12 +81,18 @@ describe('plans', () => {
 
   test('changing the approaches sends the plan back to draft and releases the controller', async () => {
     const { city, params, read, controller } = await workingCrossroads();
-    await city.operator(api.setTiming, { params, body: { planId: (await read()).planId, greensSec: [40, 20], reason: 'Peak' } });
+    await city.operator(api.setTiming, {
+      params,
+      body: { planId: (await read()).planId, greensSec: [40, 20], reason: 'Peak' },
+    });
     await pass(3);
     expect(controller.state!.following).toBe('timing');
 
     const site = await city.supervisor(junctionSiteEndpoints.get, { params });
-    await city.supervisor(junctionSiteEndpoints.update, { params, body: { ...site, approaches: site.approaches.slice(1) } });
+    await city.supervisor(junctionSiteEndpoints.update, {
+      params,
+      body: { ...site, approaches: site.approaches.slice(1) },
+    });
     await pass(3);
     expect((await read()).obstacle).toBe('draft_plan');
     expect(controller.state!.following).toBe('own_plan');
@@ -96,7 +103,11 @@ describe('modes', () => {
   test('a hold outlasts the maximum green, and ends in adaptive whatever the mode before', async () => {
     const { city, params, read, hold, controller } = await workingCrossroads();
     await city.operator(api.setMode, { params, body: { mode: 'fixed', reason: 'Testing' } });
-    expect(await hold(1, 3)).toMatchObject({ mode: 'manual', nextMode: 'adaptive', hold: { userName: 'Test Operator' } });
+    expect(await hold(1, 3)).toMatchObject({
+      mode: 'manual',
+      nextMode: 'adaptive',
+      hold: { userName: 'Test Operator' },
+    });
     await pass(170);
     expect(controller.state).toMatchObject({ following: 'hold', phase: 1, stage: 'green' });
     expect(controller.state!.stageSec).toBeGreaterThan(120);
@@ -108,7 +119,10 @@ describe('modes', () => {
     expect(await city.operator(api.inForce)).toEqual([]);
     const [expiry, held] = await city.planner(api.changes, { params });
     expect(expiry).toMatchObject({ userName: null, summary: { en: expect.stringContaining('ran out') } });
-    expect(held).toMatchObject({ userName: 'Test Operator', summary: { en: expect.stringContaining('Police request') } });
+    expect(held).toMatchObject({
+      userName: 'Test Operator',
+      summary: { en: expect.stringContaining('Police request') },
+    });
   });
 
   test('a hold lasts 5 minutes unless told, and needs a reason, a real phase and at most 30 minutes', async () => {
@@ -117,7 +131,9 @@ describe('modes', () => {
     await expect(hold(7)).rejects.toMatchObject({ problem: { field: 'phase' } });
     const body = { mode: 'manual', phase: 0, reason: '  ' } as const;
     await expect(city.operator(api.setMode, { params, body })).rejects.toMatchObject({ problem: { field: 'reason' } });
-    await expect(city.planner(api.setMode, { params, body: { ...body, reason: 'x' } })).rejects.toMatchObject({ status: 403 });
+    await expect(city.planner(api.setMode, { params, body: { ...body, reason: 'x' } })).rejects.toMatchObject({
+      status: 403,
+    });
     expect((await read()).mode).toBe('adaptive');
     expect(Date.parse((await hold(0)).holdEndsAt!)).toBe(city.clock.now() + 300_000);
   });
@@ -126,7 +142,9 @@ describe('modes', () => {
     const { city, params, read } = await workingCrossroads();
     const { version } = await read();
     const outcomes = await Promise.allSettled(
-      [city.operator, city.supervisor].map((caller) => caller(api.setMode, { params, body: { mode: 'fixed', reason: 'Match day', version } })),
+      [city.operator, city.supervisor].map((caller) =>
+        caller(api.setMode, { params, body: { mode: 'fixed', reason: 'Match day', version } }),
+      ),
     );
     expect(outcomes.filter(({ status }) => status === 'rejected')).toMatchObject([
       { reason: { status: 409, message: expect.stringMatching(/\(Test \w+\): Switched .* Match day/) } },
@@ -136,7 +154,8 @@ describe('modes', () => {
   test('green is moved within the plan’s limits', async () => {
     const { city, params, read, controller } = await workingCrossroads();
     const { planId } = await city.operator(api.setMode, { params, body: { mode: 'fixed', reason: 'Testing' } });
-    const move = (greensSec: number[]) => city.operator(api.setTiming, { params, body: { planId, greensSec, reason: 'Queue' } });
+    const move = (greensSec: number[]) =>
+      city.operator(api.setTiming, { params, body: { planId, greensSec, reason: 'Queue' } });
     await expect(move([57, 3])).rejects.toThrow('from 7 to 60 s');
     await move([45, 15]);
     await pass(2);
