@@ -72,7 +72,7 @@ test('traffic is held back before a road that is full', async () => {
   const { city, params, turn, equip } = await avenue();
   await equip();
   await turn(true);
-  const jammed = city.inside().city.corridors.get(params.id)!.segments.slice(8);
+  const jammed = (await city.inside()).city.corridors.get(params.id)!.segments.slice(8);
   await feedSpeeds(city, (segment) => (jammed.includes(segment) ? 4 : 48), 3);
   await city.clock.advance(140_000);
   const { stops } = await city.operator(api.get, { params });

@@ -25,7 +25,7 @@ async function cityWithSign(kind: 'speed_sign' | 'message_sign' = 'speed_sign') 
   const {
     context,
     city: { devices },
-  } = city.inside();
+  } = await city.inside();
   return {
     ...network,
     city,

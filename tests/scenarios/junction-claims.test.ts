@@ -27,7 +27,8 @@ async function crossroads() {
   const { junctions, segments } = await importNetwork(city, signalGrid({ rows: 1, columns: 1 }));
   const junctionId = junctions[0]!.id;
   const params = { id: junctionId };
-  const signals = () => city.inside().city.signals;
+  const { context, city: modules } = await city.inside();
+  const { signals } = modules;
   return {
     city,
     params,
@@ -38,14 +39,15 @@ async function crossroads() {
     hold: (minutes: number) =>
       city.operator(api.setMode, { params, body: { mode: 'manual', phase: 0, minutes, reason: 'Parade' } }),
     call: (approach: number, seconds: number) =>
-      signals().callPriority({ junctionId, approach, expiresAtMs: city.clock.now() + seconds * 1000 }),
+      signals.callPriority({ junctionId, approach, expiresAtMs: city.clock.now() + seconds * 1000 }),
     async claim(severity: number, greensSec: number[]) {
       const owner = { id: randomUUID(), incidentId: randomUUID(), severity };
       const claims = [{ junctionId, timing: { greensSec, offsetSec: 0 }, approachWeights: [1, 2, 1, 2] }];
-      await city.inside().context.transaction((tx) => signals().claim(tx, owner, claims));
+      await context.transaction((tx) => signals.claim(tx, owner, claims));
       return {
-        progress: () => signals().progressOf(owner.id)[0],
-        release: () => city.inside().context.transaction((tx) => signals().release(tx, owner.id)),
+        ownerId: owner.id,
+        progress: () => signals.progressOf(owner.id)[0],
+        release: () => context.transaction((tx) => signals.release(tx, owner.id)),
       };
     },
   };
@@ -65,7 +67,7 @@ test('each claim that ends hands the junction to the next in rank', async () => 
   expect(await read()).toMatchObject({ mode: 'priority', nextMode: 'manual' });
   expect(controller.state).toMatchObject({ priorityApproach: 1, stage: 'green' });
 
-  signals().releasePriority(params.id);
+  signals.releasePriority(params.id);
   await pass(2);
   expect(controller.state!.following).toBe('hold');
   await city.operator(api.setMode, { params, body: { mode: 'fixed', reason: 'Over' } });
@@ -81,7 +83,7 @@ test('a junction with cameras stays adaptive under a strategy', async () => {
   const { city, params, signals, controller, claim } = await crossroads();
   (await addSensor(city, params.id)).reports = [0, 1, 2, 3].map((approach) => ({ approach, vehicles: [] }));
   await pass(5);
-  expect(signals().viewOf(params.id)!.sensed).toBe(true);
+  expect(signals.viewOf(params.id)!.sensed).toBe(true);
   const { progress } = await claim(3, [45, 15]);
   await expect.poll(progress).toMatchObject({ answer: { accepted: true }, overridden: false });
   await pass(2);
@@ -158,7 +160,7 @@ test('a clean stop releases the signals, and holds, claims and pending reverts c
     await addSign(city, 'speed_sign', segments[1]!.id),
   ];
   const owners = [shown, away].map(() => ({ id: randomUUID(), incidentId: randomUUID(), severity: 1 }));
-  const { context, city: modules } = city.inside();
+  const { context, city: modules } = await city.inside();
   await context.transaction(async (tx) => {
     await modules.devices.claimSigns(tx, owners[0]!, [{ deviceId: shown.id, limitKmh: 40 }]);
     await modules.devices.claimSigns(tx, owners[1]!, [{ deviceId: away.id, limitKmh: 30 }]);
@@ -181,7 +183,7 @@ test('a clean stop releases the signals, and holds, claims and pending reverts c
 
   await city.operator(api.setMode, { params, body: { mode: 'fixed', reason: 'Over' } });
   expect((await read()).timing.greensSec).toEqual([45, 15]);
-  expect(strategy.progress()).toMatchObject({ overridden: false });
+  expect((await city.inside()).city.signals.progressOf(strategy.ownerId)).toMatchObject([{ overridden: false }]);
   await away.link.connect();
   await expect.poll(away.read).toMatchObject({ revertPending: false });
   expect(away.limitKmh).toBeNull();

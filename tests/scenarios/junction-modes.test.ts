@@ -196,7 +196,7 @@ describe('adaptive control', () => {
     const { city, params, read } = await workingCrossroads();
     const { plan } = (await read()).plans[0]!;
     const slow = plan.groups[plan.phases[1]!.protectedGroups[0]!]!.approach!;
-    const { segments } = city.inside().city.network.junction(params.id)!.approaches[slow]!;
+    const { segments } = (await city.inside()).city.network.junction(params.id)!.approaches[slow]!;
     await feedSpeeds(city, (segment) => (segments.includes(segment) ? 6 : 45), 3);
     await pass(80);
     const { live, timing } = await read();

@@ -1,4 +1,5 @@
 // Scripted field devices: the simulator's own, on the real broker, running by the stand-in's clock.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { deviceEndpoints } from '@traffic/contract/devices';
 import { junctionEndpoints } from '@traffic/contract/junctions';
 import type { SensorReport } from '@traffic/core/plans';
@@ -36,9 +37,11 @@ async function install<Unit extends { link: DeviceLink }>(
   const unit = build({ brokerUrl: city.mqttUrl, credential: credential!, nowMs: city.clock.now });
   const read = () => city.supervisor(deviceEndpoints.get, { params: { id: device.id } });
   const tickSoon = (): (() => void) =>
-    city.clock.after(1000, () => {
+    city.clock.after(1000, async () => {
       cancelTick = tickSoon();
       tick(unit);
+      // `clock.advance` waits for this, so that messages keep pace with a clock that is moved by minutes.
+      for (let turn = 0; turn < 3; turn++) await nextTurn();
     });
   let cancelTick = tickSoon();
   stops.add(() => (cancelTick(), unit.link.disconnect()));

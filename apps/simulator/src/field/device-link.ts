@@ -1,4 +1,5 @@
 // What every simulated MQTT device has in common: the connection, the fencing epoch, expiry, acks and the heartbeat.
+import type { Socket } from 'node:net';
 import type { DeviceCredential } from '@traffic/contract/devices';
 import { commandSchema, EPOCH_MEMORY_SEC, HEARTBEAT_SEC } from '@traffic/contract/field';
 import type { FieldCommand, FieldStatus, Order, RefusalReason, upMessages } from '@traffic/contract/field';
@@ -52,7 +53,9 @@ export class DeviceLink {
     // The client reconnects by itself, and there is nobody in a cabinet to tell.
     client.on('error', () => {});
     client.on('message', (_, payload) => this.receive(payload));
-    client.on('connect', () => this.sendStatus());
+    const sendAtOnce = () => (client.stream as Socket).setNoDelay(true);
+    sendAtOnce();
+    client.on('connect', sendAtOnce).on('connect', () => this.sendStatus());
     await client.subscribeAsync(`${topicPrefix}/down/command`, { qos: 1 });
     this.sendStatus();
   }
