@@ -1,6 +1,6 @@
 // Emergency vehicles, their trackers and the priority that they are given at junctions.
 import { z } from 'zod';
-import { idParams, instantSchema, lonLatSchema, pageOf, pageQuery, textSchema, versionSchema } from './common';
+import { idParams, instantSchema, lonLatSchema, pageOf, pageQuery, phraseSchema, textSchema, versionSchema } from './common';
 import { controlRoom, endpoint, everyRole, supervisorOnly } from './endpoint';
 import type { LiveChannel } from './stream';
 
@@ -15,6 +15,7 @@ export const dropReasons = [
   'future',
   'out_of_order',
   'impossibly_fast',
+  'too_frequent',
   'vehicle_inactive',
 ] as const;
 export type DropReason = (typeof dropReasons)[number];
@@ -110,7 +111,7 @@ export const priorityEventSchema = z.object({
   vehicleId: z.uuid(),
   callSign: z.string(),
   vehicleKind: z.enum(vehicleKinds),
-  approachName: z.string(),
+  approachLabel: phraseSchema,
   requestedAt: instantSchema,
   greenAt: instantSchema.nullable().describe('From the lamps that the controller reported'),
   releasedAt: instantSchema.nullable(),
@@ -138,6 +139,7 @@ export const priorityCallSchema = z.object({
   junctionName: z.string(),
   approach: z.int(),
   distanceM: z.number(),
+  arrivalSec: z.number(),
   state: z
     .enum(['queued', 'requested', 'granted', 'green'])
     .describe('Behind another vehicle; sent to the controller; confirmed by it; its lamps are green'),

@@ -6,7 +6,7 @@ import type { Random } from '@traffic/core/random';
 import { isMainRoad, pathAlong, type Car, type TrafficModel } from '../traffic';
 
 const FIRST_RUN_AFTER_SEC = 20;
-const REST_SEC = 120;
+const REST_SEC = 130;
 const LONGEST_RUN_M = 2500;
 const GPS_ERROR_M = 1.5;
 

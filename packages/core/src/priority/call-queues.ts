@@ -1,19 +1,9 @@
 // Each junction's calls, first come, first served. Calls on the approach being served share its green.
 import type { StopAhead } from './signal-map';
 
-export const denialCauses = ['no_contact', 'fault', 'local_control'] as const;
-export type DenialCause = (typeof denialCauses)[number];
+export type DenialCause = 'no_contact' | 'fault' | 'local_control';
 
-export const endCauses = [
-  'passed',
-  'turned_off',
-  'tracker_silent',
-  'time_limit',
-  'waited_too_long',
-  'vehicle_removed',
-  ...denialCauses,
-] as const;
-export type EndCause = (typeof endCauses)[number];
+export type EndCause = DenialCause | 'passed' | 'turned_off' | 'tracker_silent' | 'time_limit' | 'waited_too_long' | 'vehicle_removed' | 'server_restart';
 
 export interface Call {
   readonly vehicleId: string;

@@ -19,8 +19,7 @@ export interface Track {
   intervalSec: number;
 }
 
-export const fixFaults = ['no_position', 'inaccurate', 'old', 'future', 'out_of_order', 'impossibly_fast'] as const;
-export type FixFault = (typeof fixFaults)[number];
+export type FixFault = 'no_position' | 'inaccurate' | 'old' | 'future' | 'out_of_order' | 'impossibly_fast';
 
 /** A tracker that has been quiet for this long loses its calls, and its next fix starts afresh. */
 export const SILENCE_SEC = 15;

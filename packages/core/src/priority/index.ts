@@ -1,4 +1,4 @@
 export * from './call-queues';
-export { fixFaults, SILENCE_SEC, type Fix, type Track } from './fixes';
+export { isMoving, SILENCE_SEC, type Fix, type Track } from './fixes';
 export * from './priority-control';
 export * from './signal-map';

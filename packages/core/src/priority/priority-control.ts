@@ -30,6 +30,9 @@ const CALL_AGAIN_SEC = 10;
 export class PriorityControl {
   readonly queues = new CallQueues();
   private readonly vehicles = new Map<string, Vehicle>();
+  private readonly interrupted = new Map<string, { headingDeg: number; untilMs: number }>();
+  /** Denied calls whose junction has been seen out of order, so that its recovery is news. */
+  private readonly obstructed = new WeakSet<Call>();
 
   constructor(
     private map: SignalMap,
@@ -46,6 +49,11 @@ export class PriorityControl {
     return this.vehicles.get(vehicleId)?.track;
   }
 
+  /** A restart cut this vehicle's call. If it is standing in the queue, its next fix calls again all the same. */
+  resume(vehicleId: string, headingDeg: number, untilMs: number): void {
+    this.interrupted.set(vehicleId, { headingDeg, untilMs });
+  }
+
   /** Null when the fix was used. */
   takeFix(vehicleId: string, fix: Fix, nowMs: number): FixFault | null {
     const known = this.vehicles.get(vehicleId);
@@ -53,16 +61,23 @@ export class PriorityControl {
     if (fault) return fault;
 
     const track = trackAfter(fix, known?.track, nowMs);
+    const interrupted = this.interrupted.get(vehicleId);
+    this.interrupted.delete(vehicleId);
+    const resumed = interrupted !== undefined && nowMs < interrupted.untilMs;
+    if (resumed) track.headingDeg ??= interrupted.headingDeg;
+    const underWay = resumed || isMoving(track);
     const vehicle = known ?? { track, heardAtMs: nowMs, placed: track, match: undefined, stops: [], calls: new Map() };
     this.vehicles.set(vehicleId, Object.assign(vehicle, { track, heardAtMs: nowMs }));
     const travelledM = distanceM(vehicle.placed.location, track.location);
-    if (isMoving(track) || travelledM > WANDER_M) {
+    if (underWay || travelledM > WANDER_M) {
       vehicle.placed = track;
       vehicle.match = locate(this.map.graph, track, vehicle.match);
       vehicle.stops = this.map.stopsAhead(track, vehicle.match);
     }
     this.followCalls(vehicle, travelledM, nowMs);
-    for (const stop of vehicle.stops) this.callIfDue(vehicleId, vehicle, stop, nowMs);
+    for (const stop of vehicle.stops) {
+      if (underWay || vehicle.calls.has(stop.junctionId)) this.callIfDue(vehicleId, vehicle, stop, nowMs);
+    }
     return null;
   }
 
@@ -112,7 +127,7 @@ export class PriorityControl {
     const again = earlier?.stop.approach === stop.approach;
     if (earlier && !earlier.ended) return;
     if (again && !this.mayCallAgain(earlier, conditions.obstacle, nowMs)) return;
-    if (!(again || isMoving(track)) || !isTimeToCall(stop, track, conditions)) return;
+    if (!isTimeToCall(stop, track, conditions)) return;
 
     const call: Call = {
       vehicleId,
@@ -125,10 +140,13 @@ export class PriorityControl {
     };
     vehicle.calls.set(stop.junctionId, call);
     this.queues.add(call);
-    if (conditions.obstacle) this.deny(stop.junctionId, conditions.obstacle, nowMs);
+    if (!conditions.obstacle) return;
+    this.deny(stop.junctionId, conditions.obstacle, nowMs);
+    this.obstructed.add(call);
   }
 
-  private mayCallAgain({ stop, ended }: Call, obstacle: DenialCause | null, nowMs: number): boolean {
+  private mayCallAgain(call: Call, obstacle: DenialCause | null, nowMs: number): boolean {
+ const { stop, ended } = call;
     switch (ended!.cause) {
       case 'turned_off':
         return true;
@@ -137,7 +155,8 @@ export class PriorityControl {
       case 'no_contact':
       case 'fault':
       case 'local_control':
-        return obstacle === null && nowMs - ended!.atMs >= CALL_AGAIN_SEC * 1000;
+        if (obstacle) this.obstructed.add(call);
+ return !obstacle && (this.obstructed.has(call) || nowMs - ended!.atMs >= CALL_AGAIN_SEC * 1000);
       default:
         return false;
     }

@@ -1,7 +1,3 @@
-import type { Routes } from '../../platform';
-
-export async function startPriority() {
-  return {};
-}
-
-export function priorityRoutes(_routes: Routes<unknown>): void {}
+// Emergency vehicles, and the green lights that they are given.
+export { startPriority, type Priority } from './application/priority';
+export { priorityRoutes } from './presentation/routes';

@@ -59,7 +59,7 @@ test('any input gives a named reason or a fix of finite numbers', () => {
   const fields = fc.dictionary(fc.constantFrom('lat', 'lon', ...names), value);
   fc.assert(
     fc.property(fields, fc.oneof(fc.constant(''), fc.string(), fc.json()), (given, body) => {
-      for (const fix of [readOsmAndFix({ lat: '41', lon: '29', ...given }, body, arrival), readMqttFix(body, atMs)]) {
+      for (const fix of [readOsmAndFix({ lat: '41', lon: '29', ...given }, body, arrival), readMqttFix(given, atMs)]) {
         if (typeof fix === 'string') expect(['malformed', 'no_position']).toContain(fix);
         else expect([fix.atMs, ...fix.location, fix.speedMps ?? 0].every(Number.isFinite)).toBe(true);
       }

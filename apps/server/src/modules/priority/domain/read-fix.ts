@@ -32,8 +32,8 @@ function jsonIn(text: string): unknown {
   }
 }
 
-export function readMqttFix(payload: string, nowMs: number): FixReading {
-  const { data } = trackerFixSchema.safeParse(jsonIn(payload));
+export function readMqttFix(payload: unknown, nowMs: number): FixReading {
+  const { data } = trackerFixSchema.safeParse(payload);
   return data ? fixFromJson(data, nowMs) : 'malformed';
 }
 
