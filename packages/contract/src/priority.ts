@@ -1,6 +1,15 @@
 // Emergency vehicles, their trackers and the priority that they are given at junctions.
 import { z } from 'zod';
-import { idParams, instantSchema, lonLatSchema, pageOf, pageQuery, phraseSchema, textSchema, versionSchema } from './common';
+import {
+  idParams,
+  instantSchema,
+  lonLatSchema,
+  pageOf,
+  pageQuery,
+  phraseSchema,
+  textSchema,
+  versionSchema,
+} from './common';
 import { controlRoom, endpoint, everyRole, supervisorOnly } from './endpoint';
 import type { LiveChannel } from './stream';
 

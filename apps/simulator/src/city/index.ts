@@ -1,3 +1,3 @@
-export { layOutCorridors, layOutSigns, type SignLayout } from './layout';
+export { layOutCorridors, layOutSigns, type CorridorLayout, type SignLayout } from './layout';
 export * from './simulated-city';
 export type { StreetController } from './street-junction';

@@ -3,7 +3,15 @@ import type { StopAhead } from './signal-map';
 
 export type DenialCause = 'no_contact' | 'fault' | 'local_control';
 
-export type EndCause = DenialCause | 'passed' | 'turned_off' | 'tracker_silent' | 'time_limit' | 'waited_too_long' | 'vehicle_removed' | 'server_restart';
+export type EndCause =
+  | DenialCause
+  | 'passed'
+  | 'turned_off'
+  | 'tracker_silent'
+  | 'time_limit'
+  | 'waited_too_long'
+  | 'vehicle_removed'
+  | 'server_restart';
 
 export interface Call {
   readonly vehicleId: string;

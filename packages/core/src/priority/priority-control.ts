@@ -146,7 +146,7 @@ export class PriorityControl {
   }
 
   private mayCallAgain(call: Call, obstacle: DenialCause | null, nowMs: number): boolean {
- const { stop, ended } = call;
+    const { stop, ended } = call;
     switch (ended!.cause) {
       case 'turned_off':
         return true;
@@ -156,7 +156,7 @@ export class PriorityControl {
       case 'fault':
       case 'local_control':
         if (obstacle) this.obstructed.add(call);
- return !obstacle && (this.obstructed.has(call) || nowMs - ended!.atMs >= CALL_AGAIN_SEC * 1000);
+        return !obstacle && (this.obstructed.has(call) || nowMs - ended!.atMs >= CALL_AGAIN_SEC * 1000);
       default:
         return false;
     }

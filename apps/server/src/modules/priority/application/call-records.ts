@@ -76,7 +76,11 @@ export function callRecordsOf(clock: Clock, { network, fleet, eventLog, runs, co
       const event = eventOf(call);
       if (!call.ended) return eventLog.record(event);
       const { cause, atMs } = call.ended;
-      Object.assign(event, { cause, releasedAt: isoOf(atMs), outcome: event.outcome ?? unservedOutcomes[cause] ?? null });
+      Object.assign(event, {
+        cause,
+        releasedAt: isoOf(atMs),
+        outcome: event.outcome ?? unservedOutcomes[cause] ?? null,
+      });
       const title = problemTitles[cause];
       // A junction that the vehicle only might have turned toward is nobody's problem.
       const isNews = title && call.stop.rank !== 'aside' && runs.isNews(call.vehicleId, cause);

@@ -99,7 +99,9 @@ export async function startFleet(context: TenantContext, { audit, identity }: { 
         refuseDuplicate(input, id);
         const edited = { ...input, version: version + 1 };
         const change = input.active === vehicle.active ? 'updated' : input.active ? 'reactivated' : 'deactivated';
-        await audited(actor, change, { id, ...input }, (tx) => tx.update(emergencyVehicles).set(edited).where(rowOf(id)));
+        await audited(actor, change, { id, ...input }, (tx) =>
+          tx.update(emergencyVehicles).set(edited).where(rowOf(id)),
+        );
         Object.assign(vehicle, edited);
         if (!vehicle.active) events.emit('withdrawn', id);
         return vehicle;

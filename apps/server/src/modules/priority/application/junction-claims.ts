@@ -17,7 +17,10 @@ interface Parts {
   announce(): void;
 }
 
-export function startJunctionClaims({ clock, inBackground }: TenantContext, { signals, control, records, announce }: Parts) {
+export function startJunctionClaims(
+  { clock, inBackground }: TenantContext,
+  { signals, control, records, announce }: Parts,
+) {
   const { queues } = control;
   const claims = new Map<string, { approach: number; askedAtMs: number; granted: boolean }>();
 

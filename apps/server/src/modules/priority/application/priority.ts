@@ -120,7 +120,11 @@ export async function startPriority(context: TenantContext, lower: Lower) {
     for (const { id } of onRoad.keys()) control.forget(id, 'server_restart', clock.now());
     claims.act();
   });
-  context.metrics.gauge('traffic_priority_calls', 'Emergency priority calls in force', () => control.queues.all().length);
+  context.metrics.gauge(
+    'traffic_priority_calls',
+    'Emergency priority calls in force',
+    () => control.queues.all().length,
+  );
 
   return { fleet, takeFix, now, listEvents: eventLog.list };
 }
