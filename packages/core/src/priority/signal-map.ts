@@ -1,7 +1,7 @@
 // Which stop lines a vehicle is heading for. Its route is never known, so past each fork this is a guess.
 import Flatbush from 'flatbush';
 import { angleBetweenDeg, bearingDeg, boundsAround, distanceM } from '../geo';
-import { continuationOf, segmentsAfter, type JunctionSite, type RoadGraph, type SegmentMatch } from '../graph';
+import { bearingOf, continuationOf, segmentsAfter, type JunctionSite, type RoadGraph, type SegmentMatch } from '../graph';
 import type { Track } from './fixes';
 
 export type PrioritySite = Pick<JunctionSite, 'location' | 'approaches'> & { id: string };
@@ -26,6 +26,10 @@ export const CALL_RANGE_M = 300;
 const PREPARE_RANGE_M = 450;
 /** A signal this soon after a turn could not turn green in time if it waited for the turn to be seen. */
 const ASIDE_RANGE_M = 120;
+/** Where the only way on turns back, as at the edge of the map, the vehicle is more likely to leave or stop. */
+const U_TURN_DEG = 150;
+const U_TURN_WITHIN_M = 40;
+const MOST_SEGMENTS = 200;
 const TOWARD_DEG = 30;
 const ON_APPROACH_DEG = 50;
 /** Closer than this, the bearing to the junction says nothing. */
@@ -83,11 +87,14 @@ export class SignalMap {
     const { graph } = this;
     const stops: StopAhead[] = [];
     const turns: Reach[] = [];
-    const seen = new Set<number>();
+    const driven: { headingDeg: number; untilM: number }[] = [];
     let { distanceM, freeFlowSec } = start;
-    for (let segment: number | undefined = start.segment; segment !== undefined && !seen.has(segment);) {
-      seen.add(segment);
+    for (let segment: number | undefined = start.segment; segment !== undefined && driven.length < MOST_SEGMENTS;) {
+      const headingDeg = bearingOf(graph, segment);
+      const justDriven = driven.filter(({ untilM }) => distanceM - untilM < U_TURN_WITHIN_M);
+      if (justDriven.some((earlier) => angleBetweenDeg(earlier.headingDeg, headingDeg) > U_TURN_DEG)) break;
       distanceM += graph.lengthM[segment]!;
+      driven.push({ headingDeg, untilM: distanceM });
       freeFlowSec += (3.6 * graph.lengthM[segment]!) / graph.freeFlowKmh[segment]!;
       if (distanceM > rangeM) break;
       const line = this.stopLines.get(segment);
