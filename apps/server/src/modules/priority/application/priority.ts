@@ -63,7 +63,11 @@ export async function startPriority(context: TenantContext, lower: Lower) {
       .sort((a, b) => a.requestedAtMs - b.requestedAtMs)
       .map(records.viewOf),
   });
-  const announce = () => stream.push(priorityChannel, '', now);
+  const push = () => stream.push(priorityChannel, '', now);
+  const announce = () => {
+    push();
+    stream.changed('priority-now');
+  };
   const claims = startJunctionClaims(context, { signals, control, records, announce });
 
   function tick(): void {
@@ -72,8 +76,9 @@ export async function startPriority(context: TenantContext, lower: Lower) {
     claims.act();
     claims.renew();
     for (const [vehicle, { atMs }] of onRoad) if (clock.now() - atMs > SHOWN_FOR_MS) onRoad.delete(vehicle);
-    announce();
+    push();
     if (onRoad.size > 0) return;
+    announce();
     stopTicking?.();
     stopTicking = undefined;
   }
