@@ -30,10 +30,16 @@ export function VehiclesScreen() {
     <Page fill title={t('common:screens.Vehicles')}>
       <List
         read={read}
-        items={read.data?.filter(({ callSign, trackerId }) => searchKey(`${callSign} ${trackerId}`).includes(searchKey(search)))}
+        items={read.data?.filter(({ callSign, trackerId }) =>
+          searchKey(`${callSign} ${trackerId}`).includes(searchKey(search)),
+        )}
         keyOf={({ id }) => id}
         renderItem={(vehicle) => <VehicleCard vehicle={vehicle} onPress={() => setEditing(vehicle.id)} />}
-        empty={search ? { icon: 'search-outline', title: t('common:noMatches') } : { icon: 'medkit-outline', title: t('none'), hint: t('noneHint') }}
+        empty={
+          search
+            ? { icon: 'search-outline', title: t('common:noMatches') }
+            : { icon: 'medkit-outline', title: t('none'), hint: t('noneHint') }
+        }
         header={
           <>
             <Button icon="add" label={t('add')} needsServer onPress={() => setEditing('new')} />
@@ -41,7 +47,9 @@ export function VehiclesScreen() {
           </>
         }
       />
-      {(edited || editing === 'new') && <VehicleSheet vehicle={edited} onSecret={showSecret} onClose={() => setEditing(undefined)} />}
+      {(edited || editing === 'new') && (
+        <VehicleSheet vehicle={edited} onSecret={showSecret} onClose={() => setEditing(undefined)} />
+      )}
       {issued && <TrackerSecretSheet issued={issued} onClose={() => setIssued(undefined)} />}
     </Page>
   );

@@ -17,7 +17,9 @@ export const emergencyPriority: RunHook = ({ model, simulation, signals }) => {
 
   return async () => {
     const nowMs = simulation.timeSec * 1000;
-    const fleet = [...simulation.vehicles.values()].filter(({ vehicleClass, lane }) => lane && vehicleClass === 'emergency');
+    const fleet = [...simulation.vehicles.values()].filter(
+      ({ vehicleClass, lane }) => lane && vehicleClass === 'emergency',
+    );
     const positions = fleet.length > 0 ? await simulation.positionsOf(fleet) : [];
     fleet.forEach(({ id, speedMs }, index) => {
       const { x, y, bearingDeg } = positions[index]!;

@@ -50,7 +50,9 @@ export function PriorityCard({ junctionId }: { junctionId: string }) {
   const calls = usePriorityNow().calls.filter((call) => call.junctionId === junctionId);
   const read = useRead(priorityEndpoints.events, { query: { junctionId, limit: 1 } });
   const [showsHistory, setShowsHistory] = useState(false);
-  const history = <Button variant="link" label={t('history')} spokenLabel={t('historyTitle')} onPress={() => setShowsHistory(true)} />;
+  const history = (
+    <Button variant="link" label={t('history')} spokenLabel={t('historyTitle')} onPress={() => setShowsHistory(true)} />
+  );
   return (
     <>
       {calls.length > 0 && (
@@ -62,7 +64,9 @@ export function PriorityCard({ junctionId }: { junctionId: string }) {
       )}
       <Card label={t('lastEvent')} aside={read.data?.next ? history : undefined}>
         <Loaded read={read}>
-          {({ items: [last] }) => (last ? <PriorityEventRow event={last} /> : <Text tone="quiet">{t('noEvents')}</Text>)}
+          {({ items: [last] }) =>
+            last ? <PriorityEventRow event={last} /> : <Text tone="quiet">{t('noEvents')}</Text>
+          }
         </Loaded>
       </Card>
       {showsHistory && <HistorySheet junctionId={junctionId} onClose={() => setShowsHistory(false)} />}

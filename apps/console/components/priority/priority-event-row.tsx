@@ -14,14 +14,17 @@ export function PriorityEventRow({ event }: { event: PriorityEvent }) {
   const { requestedAt, greenAt, releasedAt, cause } = event;
   const outcome = event.outcome ?? (releasedAt ? 'withdrawn' : 'waiting');
   const green = greenAt && t('greenAfter', { seconds: secondsBetween(requestedAt, greenAt) });
-  const ending = releasedAt && cause && t('endedAfter', { cause: t(`causes.${cause}`), seconds: secondsBetween(requestedAt, releasedAt) });
+  const ending =
+    releasedAt &&
+    cause &&
+    t('endedAfter', { cause: t(`causes.${cause}`), seconds: secondsBetween(requestedAt, releasedAt) });
   return (
     <Column gap={space.tight}>
       <RecordRow
         icon={vehicleIcons[event.vehicleKind]}
         tone="priority"
         title={event.callSign}
-        subtitle={[format.dateTime(requestedAt), green].filter(Boolean).join(' · ')}
+        subtitle={[`${format.date(requestedAt)} ${format.timeWithSeconds(requestedAt)}`, green].filter(Boolean).join(' · ')}
         badge={{ label: t(`outcomes.${outcome}`), tone: outcomeTones[outcome] }}
       />
       <Text variant="secondary">{[format.phrase(event.approachLabel), ending].filter(Boolean).join(' · ')}</Text>

@@ -66,12 +66,24 @@ export function VehicleSheet({ vehicle, onSecret, onClose }: VehicleSheetProps) 
     >
       <TextField control={control} name="callSign" label={t('callSign')} autoCapitalize="characters" />
       <ChoiceField control={control} name="kind" label={t('kind')} options={kinds} />
-      <TextField control={control} name="trackerId" label={t('trackerId')} hint={t('trackerIdHint')} autoCorrect={false} />
+      <TextField
+        control={control}
+        name="trackerId"
+        label={t('trackerId')}
+        hint={t('trackerIdHint')}
+        autoCorrect={false}
+      />
       <SwitchField control={control} name="active" label={t('active')} hint={t('activeHint')} />
       {vehicle && (
         <Row spread wrap>
           <Button variant="link" label={t('renew.label')} needsServer onPress={() => setConfirming('renew')} />
-          <Button variant="link" tone="danger" label={t('remove.label')} needsServer onPress={() => setConfirming('remove')} />
+          <Button
+            variant="link"
+            tone="danger"
+            label={t('remove.label')}
+            needsServer
+            onPress={() => setConfirming('remove')}
+          />
         </Row>
       )}
     </Sheet>

@@ -83,7 +83,7 @@ export const vehicles: Translation<typeof english> = {
     no_contact: 'kontrol cihazıyla bağlantı yok',
     fault: 'kontrol cihazı arızası',
     local_control: 'yerel kontrolde',
-    vehicle_removed: 'yönetici geri çekti',
+    vehicle_removed: 'amir geri çekti',
     server_restart: 'sunucu yeniden başladı',
   },
 };

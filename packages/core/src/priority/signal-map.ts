@@ -1,7 +1,14 @@
 // Which stop lines a vehicle is heading for. Its route is never known, so past each fork this is a guess.
 import Flatbush from 'flatbush';
 import { angleBetweenDeg, bearingDeg, boundsAround, distanceM } from '../geo';
-import { bearingOf, continuationOf, segmentsAfter, type JunctionSite, type RoadGraph, type SegmentMatch } from '../graph';
+import {
+  bearingOf,
+  continuationOf,
+  segmentsAfter,
+  type JunctionSite,
+  type RoadGraph,
+  type SegmentMatch,
+} from '../graph';
 import type { Track } from './fixes';
 
 export type PrioritySite = Pick<JunctionSite, 'location' | 'approaches'> & { id: string };
