@@ -12,6 +12,10 @@ export const messages = {
     en: `The request is larger than the limit of ${Math.round(limitBytes / 2 ** 20)} MB`,
     tr: `İstek, ${Math.round(limitBytes / 2 ** 20)} MB sınırından büyük`,
   }),
+  tooDeep: (levels: number): Phrase => ({
+    en: `The request is nested more than ${levels} levels deep`,
+    tr: `İstek ${levels} düzeyden fazla iç içe`,
+  }),
   malformed: (cause: string): Phrase => ({
     en: `The request could not be read: ${cause}`,
     tr: `İstek okunamadı: ${cause}`,

@@ -15,13 +15,20 @@ const STATUS_OF: Record<RefusalKind, number> = {
   too_many: 429,
   unavailable: 503,
 };
+const MAX_NESTING = 32;
 const ZOD_WORDING = { en: z.locales.en().localeError, tr: z.locales.tr().localeError };
 
 export const languageOf = (request: FastifyRequest): Language =>
   /^\s*tr\b/i.test(request.headers['accept-language'] ?? '') ? 'tr' : 'en';
 
+function isNestedPast(value: unknown, levels: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => isNestedPast(inner, levels - 1));
+}
+
 /** The parsed input, or a refusal that names the first field at fault. */
 export function parseInput(schema: z.ZodType | undefined, input: unknown): unknown {
+  if (schema && isNestedPast(input, MAX_NESTING)) throw new Refusal('invalid', messages.tooDeep(MAX_NESTING));
   const parsed = schema?.safeParse(input);
   if (!parsed || parsed.success) return parsed?.data;
   const field = parsed.error.issues[0]!.path.join('.');
