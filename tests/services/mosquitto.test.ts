@@ -7,7 +7,9 @@ import { startStandIn } from '../support/stand-in';
 let standIn, mosquitto, postgres;
 beforeAll(async () => {
   [mosquitto, postgres] = await Promise.all([startMosquitto(), startPostgres()]);
-  standIn = await startStandIn({ environment: { MQTT_URL: mosquitto.url, DATABASE_URL: await postgres.newDatabase() } });
+  standIn = await startStandIn({
+    environment: { MQTT_URL: mosquitto.url, DATABASE_URL: await postgres.newDatabase() },
+  });
 });
 afterAll(async () => {
   await standIn?.close();

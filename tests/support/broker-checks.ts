@@ -13,7 +13,8 @@ async function signIn(city: TestCity, username: string, password: string, client
 async function addDevice(city: TestCity) {
   const { city: modules, context } = await city.inside();
   const id = randomUUID();
-  const issue = () => context.transaction((tx) => modules.identity.keys.issue(tx, { kind: 'device', subjectId: id, name: '' }));
+  const issue = () =>
+    context.transaction((tx) => modules.identity.keys.issue(tx, { kind: 'device', subjectId: id, name: '' }));
   const revoke = () => context.transaction((tx) => modules.identity.keys.revoke(tx, id));
   const secret = await issue();
   const client = await signIn(city, id, secret);

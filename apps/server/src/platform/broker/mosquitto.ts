@@ -1,22 +1,14 @@
 // An outside Mosquitto, whose dynamic security plugin is kept in step with the devices in Network Setup.
-import { Refusal } from '@traffic/core/text';
 import mqtt from 'mqtt';
-import { randomUUID } from 'node:crypto';
 import type { Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from '../log';
-import { cannotStart, messages } from '../messages';
+import { cannotStart } from '../messages';
 import { deviceTopic, type Broker, type TenantLink } from './broker';
+import { mosquittoAccounts } from './mosquitto-accounts';
 
-const CONTROL_TOPIC = '$CONTROL/dynamic-security/v1';
-const REPLY_PATIENCE_MS = 5_000;
-const SERVER_ROLE = 'traffic-server';
-const HARMLESS_ERRORS = /not found|already/i;
-
-const allow = (acltype: string, topic: string) => ({ acltype, topic, allow: true });
-const removal = (deviceId: string) => [
-  { command: 'deleteClient', username: deviceId },
-  { command: 'deleteRole', rolename: deviceId },
-];
+// The commands that release the signals are still on their way out at shutdown.
+const FLUSH_PATIENCE_MS = 2_000;
 
 export async function openMosquitto(address: string, log: Logger): Promise<Broker> {
   const { protocol, host, username } = new URL(address);
@@ -27,46 +19,15 @@ export async function openMosquitto(address: string, log: Logger): Promise<Broke
   sendAtOnce();
   client.on('connect', sendAtOnce).on('error', (err) => log.warn({ err }, 'The broker is not answering'));
 
-  const links = new Map<string, TenantLink>();
-  const awaited = new Map<string, (error?: string) => void>();
-  client.on('message', (topic, payload) => {
-    if (!topic.startsWith(CONTROL_TOPIC)) return links.get(topic.split('/')[1]!)?.receive(topic, payload);
-    const { responses } = JSON.parse(payload.toString()) as {
-      responses: { correlationData?: string; error?: string }[];
-    };
-    const failure = responses.find(({ error }) => error && !HARMLESS_ERRORS.test(error));
-    awaited.get(responses[0]?.correlationData ?? '')?.(failure?.error);
-  });
-
-  function administer(commands: object[]): Promise<void> {
-    const away = new Refusal('unavailable', messages.brokerAway);
-    if (!client.connected) return Promise.reject(away);
-    const correlationData = randomUUID();
-    return new Promise<void>((resolve, reject) => {
-      setTimeout(() => reject(away), REPLY_PATIENCE_MS).unref();
-      awaited.set(correlationData, (error) => (error ? reject(new Error(`Mosquitto: ${error}`)) : resolve()));
-      client.publish(CONTROL_TOPIC, JSON.stringify({ commands: commands.map((c) => ({ ...c, correlationData })) }));
-    }).finally(() => awaited.delete(correlationData));
-  }
-
-  try {
-    await client.subscribeAsync(`${CONTROL_TOPIC}/response`);
-    const acls = [
-      allow('publishClientSend', deviceTopic('+', '+', 'down', '#')),
-      allow('subscribePattern', deviceTopic('+', '+', 'up', '#')),
-    ];
-    await administer([{ command: 'createRole', rolename: SERVER_ROLE, acls }]);
-    await grantOwnRole();
-  } catch {
+  const accounts = await mosquittoAccounts(client, decodeURIComponent(username)).catch(async () => {
     await client.endAsync(true);
     throw cannotStart('The user in MQTT_URL must be the administrator of Mosquitto’s dynamic security plugin');
-  }
-
-  async function grantOwnRole(): Promise<void> {
-    await administer([{ command: 'addClientRole', username: decodeURIComponent(username), rolename: SERVER_ROLE }]);
-  }
+  });
+  const links = new Map<string, TenantLink>();
+  client.on('message', (topic, payload) => links.get(topic.split('/')[1]!)?.receive(topic, payload));
 
   return {
+    ...accounts,
     url: `${protocol}//${host}`,
     isConnected: () => client.connected,
     async attach(tenantId, link) {
@@ -80,20 +41,10 @@ export async function openMosquitto(address: string, log: Logger): Promise<Broke
     },
     // Nothing is queued through an outage: devices are brought up to date from their reported state instead.
     publish: (topic, payload, qos) => void (client.connected && client.publish(topic, payload, { qos })),
-    admit: (tenantId, deviceId, password) =>
-      administer([
-        ...removal(deviceId),
-        {
-          command: 'createRole',
-          rolename: deviceId,
-          acls: [
-            allow('publishClientSend', deviceTopic(tenantId, deviceId, 'up', '#')),
-            allow('subscribePattern', deviceTopic(tenantId, deviceId, 'down', '#')),
-          ],
-        },
-        { command: 'createClient', username: deviceId, password, roles: [{ rolename: deviceId }] },
+    close: () =>
+      Promise.race([
+        client.endAsync(),
+        sleep(FLUSH_PATIENCE_MS, undefined, { ref: false }).then(() => void client.stream.destroy()),
       ]),
-    expel: (deviceId) => administer(removal(deviceId)),
-    close: () => client.endAsync(!client.connected),
   };
 }

@@ -9,7 +9,8 @@ import { openDurablePglite } from './durable-pglite';
 import { connectDatabase, openDatabase } from './open-database';
 
 const dataDir = fs.mkdtempSync(join(tmpdir(), 'traffic-embedded-'));
-const open = (purpose = 'real', how = openDatabase) => how(readSettings({ purpose, dataDir }, {}), createLog('silent'), '');
+const open = (purpose = 'real', how = openDatabase) =>
+  how(readSettings({ purpose, dataDir }, {}), createLog('silent'), '');
 afterAll(() => fs.rmSync(dataDir, { recursive: true }));
 
 test('a folder in use is refused, and free again after closing', async () => {
@@ -32,7 +33,9 @@ test('a long query leaves this thread free', async () => {
   const database = await open();
   let turns = 0;
   const counting = setInterval(() => turns++, 1);
-  await database.driver.withConnection((connection) => connection.run('SELECT count(*) FROM generate_series(1, 1000000)'));
+  await database.driver.withConnection((connection) =>
+    connection.run('SELECT count(*) FROM generate_series(1, 1000000)'),
+  );
   clearInterval(counting);
   await database.driver.close();
   expect(turns).toBeGreaterThan(1);
