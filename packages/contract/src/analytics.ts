@@ -11,8 +11,13 @@ export const AFTER_STRATEGY_MIN = 30;
 
 export const daysInRange = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / 86_400_000 + 1;
 
+const daySchema = z.iso.date().regex(/^20/);
+
+export type RangeFault = 'incomplete' | 'reversed' | 'too_long';
+
 /** The one rule for the form and the server. */
-export function rangeFaultOf(from: string, to: string): 'reversed' | 'too_long' | undefined {
+export function rangeFaultOf(from: string, to: string): RangeFault | undefined {
+  if (![from, to].every((day) => daySchema.safeParse(day).success)) return 'incomplete';
   const days = daysInRange(from, to);
   if (days < 1) return 'reversed';
   return days > MAX_RANGE_DAYS ? 'too_long' : undefined;
@@ -23,7 +28,6 @@ export const subjectKinds = ['corridor', 'segment'] as const;
 const subjectParams = z.object({ kind: z.enum(subjectKinds), id: z.uuid() });
 export type ReportSubject = z.infer<typeof subjectParams>;
 
-const daySchema = z.iso.date().regex(/^20/);
 const rangeQuery = z.object({
   from: daySchema.describe("The first day, in the municipality's time zone"),
   to: daySchema.describe(`The last day, included. A range has at most ${MAX_RANGE_DAYS} days`),

@@ -1,7 +1,48 @@
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/shared';
+import { RangePicker } from '@/components/analytics/range-picker';
+import { ReportCharts } from '@/components/analytics/report-charts';
+import { ReportSummary } from '@/components/analytics/report-summary';
+import { RoadPicker } from '@/components/analytics/road-picker';
+import { StrategyEffects } from '@/components/analytics/strategy-effects';
+import { Button, Loaded, Page } from '@/components/shared';
+import { useAnalytics } from '@/hooks/use-analytics';
 
-export function AnalyticsScreen(_: { segmentId?: string; corridorId?: string }) {
-  const { t } = useTranslation();
-  return <Page title={t('screens.Analytics')} />;
+interface AnalyticsProps {
+  segmentId?: string;
+  corridorId?: string;
 }
+
+function Analytics(opened: AnalyticsProps) {
+  const { t } = useTranslation('analytics');
+  const { corridors, choice, choose, hasRoad, today, range, setRange, rangeFault, report, exporting, exportCsv } =
+    useAnalytics(opened);
+  return (
+    <Page title={t('screens.Analytics', { ns: 'common' })}>
+      <RoadPicker corridors={corridors} choice={choice} onChange={choose} />
+      {hasRoad && <RangePicker today={today} range={range} fault={rangeFault} onChange={setRange} />}
+      {hasRoad && !rangeFault && (
+        <Loaded read={report}>
+          {(loaded) => (
+            <>
+              <ReportSummary report={loaded} />
+              <ReportCharts report={loaded} />
+              <StrategyEffects effects={loaded.strategies} />
+              <Button
+                variant="outline"
+                icon="download-outline"
+                label={t('exportCsv')}
+                action={exporting}
+                onPress={exportCsv}
+              />
+            </>
+          )}
+        </Loaded>
+      )}
+    </Page>
+  );
+}
+
+// The tab stays mounted, so a link from another road must start it afresh.
+export const AnalyticsScreen = ({ segmentId, corridorId }: AnalyticsProps) => (
+  <Analytics key={segmentId ?? corridorId} segmentId={segmentId} corridorId={corridorId} />
+);

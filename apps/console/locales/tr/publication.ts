@@ -1,4 +1,34 @@
 import type { publication as english } from '../en/publication';
 import type { Translation } from '../translation';
 
-export const publication: Translation<typeof english> = {};
+export const publication: Translation<typeof english> = {
+  review: 'İncelenecek tahmin',
+  issued: 'Üretildi: {{time}} · ağın {{share}} kadarını kapsar',
+  fresh: 'Güncel',
+  stale: 'Eski',
+  staleHint: 'Bu tahmin 10 dakikadan eski olduğu için yayımlanamaz. Yenisi için güncel trafik verisi gerekir.',
+  noForecast: 'Henüz tahmin yok',
+  noForecastHint: 'Trafik verisi gelmeye başlayınca her dakika bir tahmin üretilir.',
+  now: 'Şimdi',
+  inAnHour: '60 dakika sonra',
+  speed: 'Ortalama hız',
+  flowing: 'Akıcı',
+  slow: 'Yavaş',
+  jammed: 'Sıkışık',
+  congested: '{{length}}, {{speed}}',
+  noCongestion: 'Yoğunluk olan yol yok',
+  publish: 'Yayımla',
+  withhold: 'Yayımlama',
+  takeDown: 'Tahmin yayımlanmasın mı?',
+  takeDownHint: 'Daha önce yayımlanan tahmin de kaldırılır. Siz yeniden yayımlayana kadar basın hiçbir şey görmez.',
+  statuses: { published: 'Yayımlandı', withheld: 'Yayımlanmadı' },
+  addresses: 'Herkese açık adresler',
+  showing: 'Basın {{time}} tahminini görüyor.',
+  showingNothing: 'Basın şu anda hiçbir şey görmüyor.',
+  page: 'Sayfa',
+  past: 'Geçmiş yayınlar',
+  none: 'Henüz yayın yok',
+  decidedBy: 'Karar veren: {{name}}',
+  speeds: '{{now}}, ardından {{later}}',
+  view: 'Özet',
+};

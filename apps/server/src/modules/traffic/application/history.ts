@@ -14,7 +14,7 @@ import { clearFromInbox, readInbox, waitingBefore } from '../infrastructure/inbo
 import { historyOnDemand } from '../infrastructure/open-history';
 import type { OnThread } from '../infrastructure/readings-thread';
 
-const distinct = (numbers: Iterable<number>) => [...new Set(numbers)];
+const distinct = (numbers: Iterable<number>) => [...new Set(numbers)].sort((a, b) => a - b);
 
 export type History = ReturnType<typeof openHistory>;
 
@@ -35,7 +35,7 @@ export function openHistory(context: TenantContext, onThread: OnThread) {
   /** The whole of each hour and block that these inbox rows add to. */
   async function completing(waiting: Chunk[]): Promise<Chunk[]> {
     if (waiting.length === 0) return [];
-    const hours = distinct(waiting.map(({ period }) => period)).sort((a, b) => a - b);
+    const hours = distinct(waiting.map(({ period }) => period));
     const parts = distinct(waiting.map(({ part }) => part));
     const frames: Chunk[] = [];
     for (let first = 0, last = 0; last < hours.length; last++) {
@@ -81,7 +81,7 @@ export function openHistory(context: TenantContext, onThread: OnThread) {
       }),
 
     async *minutesBetween(range: MinuteRange, segments?: Iterable<number>): AsyncIterable<PackedMinute> {
-      const wanted = segments && new Uint32Array(distinct(segments)).sort();
+      const wanted = segments && new Uint32Array(distinct(segments));
       const parts = wanted && distinct(wanted.map(blockOf));
       const toMinute = Math.min(range.toMinute, minuteAt(clock.now()) + 1);
       for (let hour = hourOf(range.fromMinute); hour * MINUTES_PER_HOUR < toMinute; hour++) {

@@ -1,5 +1,5 @@
 // History in the database's own tables.
-import { and, gte, lt, sql, type Column } from 'drizzle-orm';
+import { and, between, gte, lt, sql, type Column } from 'drizzle-orm';
 import type { Queries } from '../../../platform';
 import type { Chunk } from '../domain/history/chunk';
 import type { ChunkQuery, HistoryStore } from '../domain/history/history-store';
@@ -21,7 +21,9 @@ export const matching = (table: { period: Column; part: Column }, { fromPeriod, 
   and(
     gte(table.period, fromPeriod),
     lt(table.period, toPeriod),
-    parts && sql`${table.part} = any(${`{${parts.join()}}`}::text::int[])`,
+    // With no statistics yet, the planner uses an index for a range but not for a list.
+    parts && between(table.part, parts[0] ?? 0, parts.at(-1) ?? 0),
+    parts && sql`${table.part} = any(${sql.param(parts)}::int[])`,
   );
 
 export const sqlHistory = (transact: Transact): HistoryStore => ({

@@ -12,7 +12,7 @@ export interface Chunk {
 // Readings hardly ever repeat in sequence, so searching for matches would only cost time. A small memory level makes
 // short deflate blocks, which lets each plane of bytes have a Huffman code of its own.
 export const compress = (bytes: Uint8Array): Uint8Array =>
-  deflateSync(bytes, { strategy: constants.Z_RLE, memLevel: 4, windowBits: 10 });
+  deflateSync(bytes, { strategy: constants.Z_RLE, memLevel: 5 });
 
 export const expand = (bytes: Uint8Array): Uint8Array => inflateSync(bytes);
 

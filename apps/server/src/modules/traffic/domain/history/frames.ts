@@ -26,10 +26,11 @@ function deflateRows(segments: Uint32Array, values: Uint32Array): Uint8Array {
     const offset = segments[row]! % BLOCK_SEGMENTS;
     const value = values[row]!;
     bytes[offset >>> 3]! |= 1 << (offset & 7);
-    bytes[at] = value >>> 24;
-    bytes[at + count] = value >>> 16;
-    bytes[at + 2 * count] = value >>> 8;
-    bytes[at + 3 * count] = value;
+    bytes[at] = value >>> 16;
+    bytes[at + count] = value >>> 8;
+    // The top of the speed shares a byte with the bottom of the sample count, which leaves a plane of zeros.
+    bytes[at + 2 * count] = ((value >>> 20) & 0xf0) | (value & 0x0f);
+    bytes[at + 3 * count] = value & 0xf0;
   }
   return compress(bytes);
 }
@@ -43,8 +44,13 @@ function inflateFrame({ minute, block, deflated }: Frame): PackedMinute {
     for (let bits = bytes[index]!; bits !== 0; bits &= bits - 1, row++) {
       const at = BITMAP_BYTES + row;
       segments[row] = block * BLOCK_SEGMENTS + 8 * index + 31 - Math.clz32(bits & -bits);
+      const shared = bytes[at + 2 * count]!;
       values[row] =
-        (bytes[at]! << 24) | (bytes[at + count]! << 16) | (bytes[at + 2 * count]! << 8) | bytes[at + 3 * count]!;
+        ((shared & 0xf0) << 20) |
+        (bytes[at]! << 16) |
+        (bytes[at + count]! << 8) |
+        bytes[at + 3 * count]! |
+        (shared & 0x0f);
     }
   }
   return { minute, segments, values };

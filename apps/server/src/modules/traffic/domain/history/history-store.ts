@@ -8,7 +8,7 @@ export interface ChunkQuery {
   fromPeriod: number;
   /** Not included. */
   toPeriod: number;
-  /** All of them unless given. */
+  /** In ascending order. All of them unless given. */
   parts?: readonly number[];
 }
 

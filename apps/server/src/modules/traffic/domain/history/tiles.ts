@@ -96,7 +96,8 @@ export class TileSet {
     let tiles: Tile[] = [];
     return Array.from({ length: toHour - fromHour }, (_, index) => {
       const hour = fromHour + index;
-      if (index === 0 || hour % HOURS_PER_DAY === 0) tiles = legs.map(({ segment }) => this.at(dayOf(hour), tileOf(segment)));
+      if (index === 0 || hour % HOURS_PER_DAY === 0)
+        tiles = legs.map(({ segment }) => this.at(dayOf(hour), tileOf(segment)));
       return travelTimeOver(legs, (segment, position) => tiles[position]!.speedKmh(segment, hour));
     });
   }
