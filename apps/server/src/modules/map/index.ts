@@ -1,7 +1,3 @@
-import type { Routes } from '../../platform';
-
-export async function startMap() {
-  return {};
-}
-
-export function mapRoutes(_routes: Routes<unknown>): void {}
+// The map: cacheable tiles of roads, and their colours now and as forecast.
+export { startMap } from './application/map';
+export { mapRoutes } from './presentation/routes';
