@@ -44,13 +44,13 @@ export function* play({ city, map, incidentsByDay }: LabelledCity, provider: Pro
     .sort((a, b) => a.place - b.place)
     .map(({ day }) => day);
   const order = warm ? [...WARM_UP_DAYS, ...shuffled.filter((day) => !WARM_UP_DAYS.includes(day))] : shuffled;
-  const memory = new TrafficMemory(map.graph, 'UTC');
   const accidents: { fromMinute: number; toMinute: number; zone: Set<number> }[] = [];
   // Stands in for the tracker, which keeps the queues that it finds out of what is learned.
   const unusual = (minute: number) =>
     accidents.flatMap(({ fromMinute, toMinute, zone }) =>
       minute >= fromMinute && minute <= toMinute ? [...zone] : [],
     );
+  const memory = new TrafficMemory(map.graph, 'UTC', unusual);
 
   for (const [dayNumber, day] of order.entries()) {
     const firstMinute = FIRST_MINUTE + (dayNumber + 2 * Math.floor(dayNumber / 5)) * MINUTES_PER_DAY;
@@ -61,7 +61,7 @@ export function* play({ city, map, incidentsByDay }: LabelledCity, provider: Pro
     for (const readings of drawFeed(city, map, city.days[day]!, provider, firstMinute, random)) {
       const nowMin = readings.minute - firstMinute + 1;
       if (nowMin <= FILLING_MIN) continue;
-      memory.add(readings, unusual);
+      memory.add(readings);
       if (warm && dayNumber < WARM_UP_DAYS.length) continue;
       yield { scene: new Scene(memory, readings.minute), nowMin, dayNumber, incidents } satisfies Moment;
     }

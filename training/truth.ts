@@ -1,6 +1,5 @@
 // What really happened on each simulated day, judged from every vehicle. Only labels and scores may use it.
-import type { ModelledCause } from '@traffic/core/detection';
-import { walk } from '@traffic/core/graph';
+import { walkWithoutUTurns, type ModelledCause } from '@traffic/core/detection';
 import { seededRandom } from '@traffic/core/random';
 import type { MinuteReadings } from '@traffic/core/readings';
 import { DAY_MIN, drawFeed, perfectProvider } from './probes';
@@ -71,11 +70,11 @@ export function trueIncidentsOf(city: SimulatedCity, map: RoadMap): TrueIncident
     const first = map.segmentAt(street, map.alongStreetM(street, positionM - 1));
     const last = map.segmentAt(street, map.alongStreetM(street, positionM + lengthM));
     const blocked = Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
-    const behind = (withinM: number) => walk(graph, first, 'upstream', withinM).map(({ segment }) => segment);
+    const behind = (withinM: number) => walkWithoutUTurns(graph, first, 'upstream', withinM).map(({ segment }) => segment);
     const zone = new Set([
       ...blocked,
       ...behind(500),
-      ...walk(graph, last, 'downstream', 150).map(({ segment }) => segment),
+      ...walkWithoutUTurns(graph, last, 'downstream', 150).map(({ segment }) => segment),
     ]);
     const [startMin, endMin] = [obstacle.startSec / 60, obstacle.endSec / 60];
     const minutesFromStart = (count: number, step = 1) =>

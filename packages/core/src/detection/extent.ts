@@ -1,6 +1,7 @@
 // How far a queue reaches back from its head, and how bad it is.
-import { followRoad, roadClasses, walk } from '../graph';
+import { followRoad, roadClasses } from '../graph';
 import type { Scene } from './scene';
+import { walkWithoutUTurns } from './surroundings';
 
 const MAX_REACH_M = 4000;
 const MAX_SEGMENTS = 400;
@@ -26,7 +27,7 @@ export interface Extent {
 /** Walks upstream for as long as slow segments keep coming, at most `bridgeM` apart. */
 function slowTrail(scene: Scene, head: number, bridgeM: number) {
   const sinceSlowM = new Map([[head, 0]]);
-  const steps = walk(scene.graph, head, 'upstream', MAX_REACH_M, (segment, via) => {
+  const steps = walkWithoutUTurns(scene.graph, head, 'upstream', MAX_REACH_M, (segment, via) => {
     const gapM = sinceSlowM.get(via)!;
     if (gapM >= bridgeM) return false;
     const slow = (scene.speedRatio([segment], WINDOW_MIN) ?? 1) < QUEUED_RATIO;
@@ -50,8 +51,8 @@ export function extentOf(scene: Scene, head: number): Extent {
   const reachM = Math.max(0, ...queue.map(({ segment, gapM }) => gapM + graph.lengthM[segment]!));
   const segments = [head, ...queue.map(({ segment }) => segment)];
   const around = [
-    ...segments.flatMap((segment) => walk(graph, segment, 'upstream', WAKE_BEHIND_M, (next) => !leadsToSlow.has(next))),
-    ...walk(graph, head, 'downstream', WAKE_AHEAD_M),
+    ...segments.flatMap((segment) => walkWithoutUTurns(graph, segment, 'upstream', WAKE_BEHIND_M, (next) => !leadsToSlow.has(next))),
+    ...walkWithoutUTurns(graph, head, 'downstream', WAKE_AHEAD_M),
   ];
   return {
     segments,

@@ -9,3 +9,5 @@ export * from './scene';
 export * from './screen';
 export type { Track } from './track';
 export * from './tracker';
+export { walkWithoutUTurns } from './surroundings';
+export * from './trained-model';

@@ -1,5 +1,6 @@
 // The stretches of road around a segment that the model compares.
-import { followRoad, segmentsAfter, segmentsBefore, walk, type RoadGraph, type WalkDirection } from '../graph';
+import { angleBetweenDeg } from '../geo';
+import { bearingOf, followRoad, segmentsAfter, segmentsBefore, walk, type RoadGraph, type WalkDirection } from '../graph';
 
 export const bandNames = ['here', 'behind', 'farBehind', 'ahead', 'beyond', 'turnings'] as const;
 export type BandName = (typeof bandNames)[number];
@@ -21,10 +22,23 @@ const AHEAD_M = 140;
 /** Stands for "none within reach". */
 const OUT_OF_REACH_M = 600;
 
-const isJunction = (graph: RoadGraph, arriving: number): boolean => {
-  const next = segmentsAfter(graph, arriving);
-  return next.length !== 1 || segmentsBefore(graph, next[0]!).length !== 1;
-};
+const U_TURN_DEG = 155;
+
+/** A provider's two directions often share only their junction nodes, so the graph alone does not show a U-turn. */
+export function isUTurn(graph: RoadGraph, segment: number, neighbour: number): boolean {
+  const node = graph.toNode[segment] === graph.fromNode[neighbour] ? graph.toNode[segment]! : graph.fromNode[segment]!;
+  const ways = ({ start }: RoadGraph['leaving']) => start[node + 1]! - start[node]!;
+  if (ways(graph.leaving) === 1 && ways(graph.entering) === 1) return false;
+  return angleBetweenDeg(bearingOf(graph, segment), bearingOf(graph, neighbour)) > U_TURN_DEG;
+}
+
+export const walkWithoutUTurns: typeof walk = (graph, start, direction, withinM, mayEnter = () => true) =>
+  walk(graph, start, direction, withinM, (segment, via) => !isUTurn(graph, via, segment) && mayEnter(segment, via));
+
+function isJunction(graph: RoadGraph, arriving: number): boolean {
+  const next = segmentsAfter(graph, arriving).filter((each) => !isUTurn(graph, arriving, each));
+  return next.length !== 1 || segmentsBefore(graph, next[0]!).filter((each) => !isUTurn(graph, each, next[0]!)).length !== 1;
+}
 
 /** How many segments from the start of a chain it takes to cover a length. */
 function countWithin(graph: RoadGraph, chain: number[], lengthM: number): number {
@@ -49,7 +63,7 @@ export function surroundingsOf(graph: RoadGraph, segment: number): Surroundings 
   const rest = downstream.slice(aheadCount);
   const nearCount = countWithin(graph, upstream, NEAR_M);
   const turnsNear = junctionAt >= 0 && junctionAt === aheadCount;
-  const turnings = turnsNear ? walk(graph, downstream[aheadCount - 1] ?? segment, 'downstream', NEAR_M) : [];
+  const turnings = turnsNear ? walkWithoutUTurns(graph, downstream[aheadCount - 1] ?? segment, 'downstream', NEAR_M) : [];
   const lanes = graph.lanes[segment]!;
   return {
     bands: {

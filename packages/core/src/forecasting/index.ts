@@ -1,1 +1,2 @@
 export * from './city-forecast';
+export * from './forecaster';

@@ -18,6 +18,8 @@ export class TrafficMemory {
   constructor(
     public graph: RoadGraph,
     timezone: string,
+    /** The segments not to learn from in a minute. */
+    private readonly unusual: (minute: number) => Iterable<number>,
   ) {
     this.usual = new UsualTraffic(graph, timezone);
     this.setGraph(graph);
@@ -38,20 +40,20 @@ export class TrafficMemory {
     this.learnedThrough = this.usual.foldedThrough = minute;
   }
 
-  /** Takes a new minute, more of a recent one, or history. `unusual` lists the segments not to learn from now. */
-  add(readings: MinuteReadings, unusual: (minute: number) => Iterable<number>): MinuteFrame {
+  /** Takes a new minute, more of a recent one, or history. */
+  add(readings: MinuteReadings): MinuteFrame {
     const frame = frameOf(readings, this.graph.segmentCount);
     const isNewHistory =
       frame.minute <= this.learnedThrough && this.frames.every(({ minute }) => minute !== frame.minute);
-    if (isNewHistory) this.learn(frame, unusual);
-    this.keep(frame, unusual);
+    if (isNewHistory) this.learn(frame);
+    this.keep(frame);
     return frame;
   }
 
   /** Takes a stored minute again after a restart, without learning from it twice. */
-  recall(readings: MinuteReadings, unusual: (minute: number) => Iterable<number>): MinuteFrame {
+  recall(readings: MinuteReadings): MinuteFrame {
     const frame = frameOf(readings, this.graph.segmentCount);
-    this.keep(frame, unusual);
+    this.keep(frame);
     return frame;
   }
 
@@ -60,21 +62,21 @@ export class TrafficMemory {
     return this.frames.filter((frame) => frame.minute <= minute && frame.minute > minute - RECENT_MIN);
   }
 
-  private keep(frame: MinuteFrame, unusual: (minute: number) => Iterable<number>): void {
+  private keep(frame: MinuteFrame): void {
     const frames = [frame, ...this.frames.filter(({ minute }) => minute !== frame.minute)];
     frames.sort((a, b) => b.minute - a.minute);
     const newest = frames[0]!.minute;
     for (const ripe of frames.toReversed()) {
       if (ripe.minute <= this.learnedThrough || ripe.minute > newest - LEARNING_DELAY_MIN) continue;
-      this.learn(ripe, unusual);
+      this.learn(ripe);
       this.learnedThrough = ripe.minute;
     }
     this.frames = frames.filter(({ minute }) => minute > newest - RECENT_MIN);
   }
 
-  private learn(frame: MinuteFrame, unusual: (minute: number) => Iterable<number>): void {
+  private learn(frame: MinuteFrame): void {
     this.skipped.fill(0);
-    for (const segment of unusual(frame.minute)) this.skipped[segment] = 1;
+    for (const segment of this.unusual(frame.minute)) this.skipped[segment] = 1;
     this.usual.learn(frame, this.skipped);
   }
 }
