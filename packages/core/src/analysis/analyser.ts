@@ -35,6 +35,12 @@ export class Analyser {
     this.tracker.advance(scene, this.tracker.findSuspects(scene), this.knownCauses.worksAt(minute));
   }
 
+  /** Tracks an incident that somebody reported, or moves a tracked one. */
+  follow(id: string, segments: number[], onsetAtMs: number): void {
+    const minute = this.memory.newestMinute;
+    this.tracker.follow(id, segments, onsetAtMs, minute === undefined ? undefined : new Scene(this.memory, minute));
+  }
+
   /** What has been learned since the last call, to be stored. It is empty until a half hour is complete. */
   takeLearned(): LearnedPart[] {
     const usual = this.memory.usual.takeChanges();

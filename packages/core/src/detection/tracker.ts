@@ -1,6 +1,7 @@
 // Turns the model's scores into incidents: one for each queue, at its head, for as long as it lasts.
 import { MINUTE_MS } from '../time';
 import { logOddsOf } from './boosted-trees';
+import { beginEvidence, extendEvidence } from './evidence';
 import { extentOf, severityOf } from './extent';
 import { featuresOf, Surveyor, type Site } from './features';
 import { isWorse, Lessons, type Lesson } from './lessons';
@@ -74,14 +75,18 @@ export class Tracker {
     }
   }
 
-  follow(id: string, segments: number[], onsetAtMs: number): void {
+  /** `scene` is the newest, from which the evidence begins. */
+  follow(id: string, segments: number[], onsetAtMs: number, scene: Scene | undefined): void {
     const known = this.tracks.get(id);
     if (known?.queue.segments[0] === segments[0]) return;
-    const track = reportedTrack(id, segments, onsetAtMs);
-    this.tracks.set(
-      id,
-      known ? { ...known, queue: { ...known.queue, segments }, wake: [...known.wake, ...segments] } : track,
-    );
+    const track = known ?? reportedTrack(id, segments, onsetAtMs);
+    track.queue = { ...track.queue, segments };
+    track.wake = [...new Set([...track.wake, ...segments])];
+    if (scene && !(track.queue.raisedByDetection && track.evidence)) {
+      track.evidence = beginEvidence(scene, segments[0]!);
+      extendEvidence(track.evidence, scene);
+    }
+    this.tracks.set(id, track);
   }
 
   /** `track` may be one that has been let go. Returns what the verdict teaches, if anything. */

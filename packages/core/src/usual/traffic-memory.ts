@@ -35,6 +35,10 @@ export class TrafficMemory {
     }
   }
 
+  get newestMinute(): number | undefined {
+    return this.frames[0]?.minute;
+  }
+
   /** After a restart: the stored usual already holds everything up to this minute. */
   resumeAfter(minute: number): void {
     this.learnedThrough = this.usual.foldedThrough = minute;

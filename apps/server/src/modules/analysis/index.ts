@@ -1,7 +1,4 @@
-import type { Routes } from '../../platform';
-
-export async function startAnalysis() {
-  return {};
-}
-
-export function analysisRoutes(_routes: Routes<unknown>): void {}
+// Usual speeds, incident detection and forecasts, renewed with every fresh minute of readings.
+export { startAnalysis } from './application/start-analysis';
+export type * from './domain/analysis-types';
+export { analysisRoutes } from './presentation/routes';

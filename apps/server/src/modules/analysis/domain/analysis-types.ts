@@ -1,6 +1,6 @@
 // What higher modules see of detection, forecasts and usual speeds.
 import type { EventEmitter } from 'node:events';
-import type { KnownCause, TrackedQueue, Verdict } from '@traffic/core/detection';
+import type { KnownCause, Track, TrackedQueue, Verdict } from '@traffic/core/detection';
 import type { CityForecast } from '@traffic/core/forecasting';
 
 export interface AnalysisEvents {
@@ -12,6 +12,8 @@ export interface AnalysisEvents {
 export interface Analysis {
   events: EventEmitter<AnalysisEvents>;
   queues(): readonly TrackedQueue[];
+  /** A queue with its evidence, also after it has closed. */
+  trackOf(id: string): Promise<Track | undefined>;
   /** Tracks a reported incident under the given id, or moves a tracked one. Nothing new is raised on its queue. */
   follow(id: string, segments: number[], onsetAtMs: number): Promise<void>;
   /** Safe to repeat. `resolved` and `false_alarm` close the queue; an unknown id is ignored. */
@@ -22,4 +24,6 @@ export interface Analysis {
   forecast(): CityForecast | undefined;
   /** In the order of `segments`. A segment with no history answers from its road class. */
   usualSpeedsKmh(segments: ArrayLike<number>, atMs: number): Promise<Float32Array>;
+  /** Resolves once every delivery so far has been analysed. */
+  settled(): Promise<void>;
 }
