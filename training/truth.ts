@@ -70,7 +70,8 @@ export function trueIncidentsOf(city: SimulatedCity, map: RoadMap): TrueIncident
     const first = map.segmentAt(street, map.alongStreetM(street, positionM - 1));
     const last = map.segmentAt(street, map.alongStreetM(street, positionM + lengthM));
     const blocked = Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
-    const behind = (withinM: number) => walkWithoutUTurns(graph, first, 'upstream', withinM).map(({ segment }) => segment);
+    const behind = (withinM: number) =>
+      walkWithoutUTurns(graph, first, 'upstream', withinM).map(({ segment }) => segment);
     const zone = new Set([
       ...blocked,
       ...behind(500),

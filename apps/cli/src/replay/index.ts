@@ -22,10 +22,12 @@ function parseTimezone(timezone: string): string {
 
 /** A time with no offset is on the city's own clock, which is only known once every option has been read. */
 function parseTime(text: string): ReplayOptions['forecastsFrom'] {
-  const [, date, time = '00:00', offset] = /^(\d{4}-\d\d-\d\d)(?:[T ]([\d:.]+)(Z|[+-][\d:]+)?)?$/i.exec(text.trim()) ?? [];
+  const [, date, time = '00:00', offset] =
+    /^(\d{4}-\d\d-\d\d)(?:[T ]([\d:.]+)(Z|[+-][\d:]+)?)?$/i.exec(text.trim()) ?? [];
   const minute = Math.ceil(Date.parse(`${date}T${time}${offset ?? 'Z'}`) / MINUTE_MS);
   if (Number.isNaN(minute)) throw new InvalidArgumentError('Give a time such as 2026-10-12T06:00:00Z.');
-  return (timezone) => (offset ? minute : (minutesShowing(minute, timezone)[0] ?? minutesShowing(minute + 60, timezone)[0]!));
+  return (timezone) =>
+    offset ? minute : (minutesShowing(minute, timezone)[0] ?? minutesShowing(minute + 60, timezone)[0]!);
 }
 
 export function addReplayCommand(program: Command): void {
@@ -39,7 +41,14 @@ export function addReplayCommand(program: Command): void {
     .option('--forecasts-from <time>', 'also write a forecast for each quarter hour from this time', parseTime)
     .action(async ({ network, readings, out, timezone, forecastsFrom }: ReplayOptions) => {
       const inputs = await readInputs(network, readings, timezone);
-      const { incidents, forecasts } = await replay({ ...inputs, out, timezone, forecastsFromMinute: forecastsFrom?.(timezone) });
-      console.log(`Replayed ${inputs.minutes.length} minutes: ${incidents} incidents and ${forecasts} forecasts, written to ${out}`);
+      const { incidents, forecasts } = await replay({
+        ...inputs,
+        out,
+        timezone,
+        forecastsFromMinute: forecastsFrom?.(timezone),
+      });
+      console.log(
+        `Replayed ${inputs.minutes.length} minutes: ${incidents} incidents and ${forecasts} forecasts, written to ${out}`,
+      );
     });
 }

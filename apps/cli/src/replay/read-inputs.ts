@@ -25,7 +25,9 @@ export async function readInputs(networkPath: string, readingsPaths: string[], t
   const byMinute = new Map<number, PackedMinute>();
   for (const [index, path] of readingsPaths.entries()) {
     const { minutes, rejected, problems } = await reading(path, (file) => parseReadings(file, { segmentOf, timezone }));
-    console.error(`Read ${path} (${index + 1} of ${readingsPaths.length})${rejected > 0 ? `, leaving out ${rejected} rows` : ''}`);
+    console.error(
+      `Read ${path} (${index + 1} of ${readingsPaths.length})${rejected > 0 ? `, leaving out ${rejected} rows` : ''}`,
+    );
     for (const { message } of problems.slice(0, PROBLEMS_SHOWN)) console.error(`  ${message.en}`);
     for (const packed of minutes) {
       const earlier = byMinute.get(packed.minute);

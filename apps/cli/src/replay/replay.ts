@@ -37,7 +37,8 @@ function* forecastRows(quotedIds: string[], { layers }: CityForecast, issuedAt: 
   for (const horizonMin of horizonsMin.filter((each) => each > 0)) {
     const { speedKmh, confidencePct } = layers[horizonMin];
     yield quotedIds.map(
-      (id, segment) => `${id},${issuedAt},${horizonMin},${speedKmh[segment]!.toFixed(1)},${confidencePct[segment]! / 100}\n`,
+      (id, segment) =>
+        `${id},${issuedAt},${horizonMin},${speedKmh[segment]!.toFixed(1)},${confidencePct[segment]! / 100}\n`,
     );
   }
 }
@@ -55,7 +56,8 @@ export async function replay({ graph, minutes, timezone, out, forecastsFromMinut
       const { minute } = packed;
       analyser.add(unpackMinute(packed));
       analyser.judge(minute);
-      for (const [id, { queue }] of analyser.tracker.tracks) if (!raised.has(id)) raised.set(id, incidentRow(graph, queue));
+      for (const [id, { queue }] of analyser.tracker.tracks)
+        if (!raised.has(id)) raised.set(id, incidentRow(graph, queue));
 
       if (forecastsFile && minute >= forecastsFromMinute! && minute % FORECAST_EVERY_MIN === 0) {
         for (const rows of forecastRows(quotedIds, analyser.forecaster.forecast(minute), minuteToIso(minute))) {

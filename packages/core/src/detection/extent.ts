@@ -51,7 +51,9 @@ export function extentOf(scene: Scene, head: number): Extent {
   const reachM = Math.max(0, ...queue.map(({ segment, gapM }) => gapM + graph.lengthM[segment]!));
   const segments = [head, ...queue.map(({ segment }) => segment)];
   const around = [
-    ...segments.flatMap((segment) => walkWithoutUTurns(graph, segment, 'upstream', WAKE_BEHIND_M, (next) => !leadsToSlow.has(next))),
+    ...segments.flatMap((segment) =>
+      walkWithoutUTurns(graph, segment, 'upstream', WAKE_BEHIND_M, (next) => !leadsToSlow.has(next)),
+    ),
     ...walkWithoutUTurns(graph, head, 'downstream', WAKE_AHEAD_M),
   ];
   return {

@@ -1,6 +1,14 @@
 // The stretches of road around a segment that the model compares.
 import { angleBetweenDeg } from '../geo';
-import { bearingOf, followRoad, segmentsAfter, segmentsBefore, walk, type RoadGraph, type WalkDirection } from '../graph';
+import {
+  bearingOf,
+  followRoad,
+  segmentsAfter,
+  segmentsBefore,
+  walk,
+  type RoadGraph,
+  type WalkDirection,
+} from '../graph';
 
 export const bandNames = ['here', 'behind', 'farBehind', 'ahead', 'beyond', 'turnings'] as const;
 export type BandName = (typeof bandNames)[number];
@@ -37,7 +45,9 @@ export const walkWithoutUTurns: typeof walk = (graph, start, direction, withinM,
 
 function isJunction(graph: RoadGraph, arriving: number): boolean {
   const next = segmentsAfter(graph, arriving).filter((each) => !isUTurn(graph, arriving, each));
-  return next.length !== 1 || segmentsBefore(graph, next[0]!).filter((each) => !isUTurn(graph, each, next[0]!)).length !== 1;
+  return (
+    next.length !== 1 || segmentsBefore(graph, next[0]!).filter((each) => !isUTurn(graph, each, next[0]!)).length !== 1
+  );
 }
 
 /** How many segments from the start of a chain it takes to cover a length. */
@@ -63,7 +73,9 @@ export function surroundingsOf(graph: RoadGraph, segment: number): Surroundings 
   const rest = downstream.slice(aheadCount);
   const nearCount = countWithin(graph, upstream, NEAR_M);
   const turnsNear = junctionAt >= 0 && junctionAt === aheadCount;
-  const turnings = turnsNear ? walkWithoutUTurns(graph, downstream[aheadCount - 1] ?? segment, 'downstream', NEAR_M) : [];
+  const turnings = turnsNear
+    ? walkWithoutUTurns(graph, downstream[aheadCount - 1] ?? segment, 'downstream', NEAR_M)
+    : [];
   const lanes = graph.lanes[segment]!;
   return {
     bands: {

@@ -74,19 +74,25 @@ export class Forecaster {
         const regressionCase = horizon * REGIMES + situation.regime;
         const layer = layers[horizon]!;
         layer.speedKmh[segment] = this.speedKmh(regressionCase, situation);
-        layer.confidencePct[segment] = 100 * this.confidence[regressionCase * SPREAD_CLASSES + situation.spreadClass]! + 0.5;
+        layer.confidencePct[segment] =
+          100 * this.confidence[regressionCase * SPREAD_CLASSES + situation.spreadClass]! + 0.5;
       }
     }
     return {
       issuedAtMs: (minute + 1) * MINUTE_MS,
-      layers: Object.fromEntries(horizonsMin.map((horizonMin, index) => [horizonMin, layers[index]])) as CityForecast['layers'],
+      layers: Object.fromEntries(
+        horizonsMin.map((horizonMin, index) => [horizonMin, layers[index]]),
+      ) as CityForecast['layers'],
     };
   }
 
   /** The bytes are not copies. */
   learnedParts(): LearnedPart[] {
     const parts = { weights: this.regression.sums, confidence: this.confidence, checks: this.checkCounts };
-    return Object.entries(parts).map(([name, values]) => ({ name: `forecast-${name}`, bytes: new Uint8Array(values.buffer) }));
+    return Object.entries(parts).map(([name, values]) => ({
+      name: `forecast-${name}`,
+      bytes: new Uint8Array(values.buffer),
+    }));
   }
 
   restore({ name, bytes }: LearnedPart): void {
@@ -130,7 +136,10 @@ export class Forecaster {
     });
   }
 
-  private learn({ segment, regressionCase, confidenceCase, inputs, usualKmh, forecastKmh }: Check, frame: MinuteFrame): void {
+  private learn(
+    { segment, regressionCase, confidenceCase, inputs, usualKmh, forecastKmh }: Check,
+    frame: MinuteFrame,
+  ): void {
     if (frame.probes[segment] === 0) return;
     const measuredKmh = frame.speedKmh[segment]!;
     this.regression.learn(regressionCase, inputs, measuredKmh - usualKmh);

@@ -13,7 +13,8 @@ function solve(rows: Float64Array, size: number): number[] {
     for (let row = 0; row < size; row++) {
       if (row === pivot) continue;
       const factor = rows[row * width + pivot]! / rows[pivot * width + pivot]!;
-      for (let column = pivot; column < width; column++) rows[row * width + column]! -= factor * rows[pivot * width + column]!;
+      for (let column = pivot; column < width; column++)
+        rows[row * width + column]! -= factor * rows[pivot * width + column]!;
     }
   }
   return Array.from({ length: size }, (_, row) => rows[row * width + size]! / rows[row * width + row]!);
@@ -55,7 +56,8 @@ export class MedianRegression {
     }
     if (++this.sums[cell]! < REFIT_EVERY) return;
     this.sums[cell] = 0;
-    for (let each = regressionCase * this.stride; each < cell; each++) this.sums[each]! *= 1 - REFIT_EVERY / MEMORY_EXAMPLES;
+    for (let each = regressionCase * this.stride; each < cell; each++)
+      this.sums[each]! *= 1 - REFIT_EVERY / MEMORY_EXAMPLES;
     this.refit(regressionCase);
   }
 

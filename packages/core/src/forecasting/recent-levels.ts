@@ -6,7 +6,9 @@ const SLOW_MIN = 45;
 const FORGOTTEN_MIN = 240;
 
 const fading = (timeConstantMin: number) =>
-  Float32Array.from({ length: FORGOTTEN_MIN + 1 }, (_, age) => (age < FORGOTTEN_MIN ? Math.exp(-age / timeConstantMin) : 0));
+  Float32Array.from({ length: FORGOTTEN_MIN + 1 }, (_, age) =>
+    age < FORGOTTEN_MIN ? Math.exp(-age / timeConstantMin) : 0,
+  );
 
 /** A mean that fades with time and shrinks towards zero when it rests on few readings. */
 class FadingMean {

@@ -3,7 +3,15 @@
 import type { RoadGraph } from '../graph';
 import { CRAWL_KMH, padded, type MinuteFrame } from './minute-frame';
 
-export const allDayColumns = ['speedKmh', 'medianKmh', 'variance', 'crawlShare', 'readings', 'probesPerMin', 'minutes'] as const;
+export const allDayColumns = [
+  'speedKmh',
+  'medianKmh',
+  'variance',
+  'crawlShare',
+  'readings',
+  'probesPerMin',
+  'minutes',
+] as const;
 export type AllDay = Record<(typeof allDayColumns)[number], Float32Array>;
 
 /** Speed over free flow, by road class, before there is any reading. */

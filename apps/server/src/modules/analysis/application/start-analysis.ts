@@ -11,9 +11,13 @@ import type { Analysis, AnalysisEvents } from '../domain/analysis-types';
 import { analyserThread, type RemoteAnalyser } from '../infrastructure/analyser-thread';
 import { analysisStore } from '../infrastructure/analysis-store';
 
-const openQueuesOf = (tracks: Track[]): TrackedQueue[] => tracks.filter(({ closed }) => !closed).map(({ queue }) => queue);
+const openQueuesOf = (tracks: Track[]): TrackedQueue[] =>
+  tracks.filter(({ closed }) => !closed).map(({ queue }) => queue);
 
-export async function startAnalysis(context: TenantContext, lower: { network: NetworkView; traffic: Traffic }): Promise<Analysis> {
+export async function startAnalysis(
+  context: TenantContext,
+  lower: { network: NetworkView; traffic: Traffic },
+): Promise<Analysis> {
   const { clock, metrics } = context;
   const store = analysisStore(context);
   const thread = await analyserThread(context, lower, store);

@@ -12,7 +12,9 @@ export type AnalysisStore = ReturnType<typeof analysisStore>;
 
 export const analysisStore = ({ transaction, clock }: TenantContext) => ({
   partList: () =>
-    transaction((tx) => tx.select({ name: learnedParts.name, throughMinute: learnedParts.throughMinute }).from(learnedParts)),
+    transaction((tx) =>
+      tx.select({ name: learnedParts.name, throughMinute: learnedParts.throughMinute }).from(learnedParts),
+    ),
 
   /** One at a time, since a large city's come to hundreds of megabytes. */
   async part(name: string): Promise<LearnedPart> {
@@ -48,8 +50,14 @@ export const analysisStore = ({ transaction, clock }: TenantContext) => ({
   saveTracked: (tracks: Track[]) =>
     transaction(async (tx) => {
       const rows = tracks.map((track) => ({ id: track.queue.id, track, tracked: true }));
-      const others = notInArray(queueTracks.id, tracks.map(({ queue }) => queue.id));
-      await tx.update(queueTracks).set({ tracked: false }).where(and(eq(queueTracks.tracked, true), others));
+      const others = notInArray(
+        queueTracks.id,
+        tracks.map(({ queue }) => queue.id),
+      );
+      await tx
+        .update(queueTracks)
+        .set({ tracked: false })
+        .where(and(eq(queueTracks.tracked, true), others));
       for (let first = 0; first < rows.length; first += TRACKS_A_STATEMENT) {
         await tx
           .insert(queueTracks)

@@ -52,5 +52,7 @@ export function analysisRoutes(routes: Routes<{ analysis: Analysis; network: Net
     return { ...issueOf(forecast, context.clock.now()), items, next: end < count ? end : null };
   });
 
-  routes.handle(analysisEndpoints.evidence, async ({ city, params }) => evidenceOf(found(await city.analysis.trackOf(params.id))));
+  routes.handle(analysisEndpoints.evidence, async ({ city, params }) =>
+    evidenceOf(found(await city.analysis.trackOf(params.id))),
+  );
 }
