@@ -14,6 +14,26 @@ CREATE TABLE "alerts" (
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "learned_parts" (
+	"tenant_id" uuid DEFAULT nullif(current_setting('traffic.tenant', true), '')::uuid NOT NULL,
+	"name" text NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	"through_minute" integer NOT NULL,
+	CONSTRAINT "learned_parts_tenant_id_name_pk" PRIMARY KEY("tenant_id","name")
+);
+--> statement-breakpoint
+ALTER TABLE "learned_parts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "queue_tracks" (
+	"tenant_id" uuid DEFAULT nullif(current_setting('traffic.tenant', true), '')::uuid NOT NULL,
+	"id" text NOT NULL,
+	"track" jsonb NOT NULL,
+	"tracked" boolean NOT NULL,
+	"lesson" jsonb,
+	"lesson_minute" integer,
+	CONSTRAINT "queue_tracks_tenant_id_id_pk" PRIMARY KEY("tenant_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "queue_tracks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"tenant_id" uuid DEFAULT nullif(current_setting('traffic.tenant', true), '')::uuid NOT NULL,
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -281,6 +301,8 @@ CREATE TABLE "tenants" (
 --> statement-breakpoint
 ALTER TABLE "tenants" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "learned_parts" ADD CONSTRAINT "learned_parts_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queue_tracks" ADD CONSTRAINT "queue_tracks_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "corridors" ADD CONSTRAINT "corridors_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_commands" ADD CONSTRAINT "device_commands_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -309,6 +331,8 @@ ALTER TABLE "reading_tiles" ADD CONSTRAINT "reading_tiles_tenant_id_tenants_id_f
 ALTER TABLE "leases" ADD CONSTRAINT "leases_tenant_id_tenants_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."tenants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_user_id_sequence_index" ON "alerts" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "alerts_unread" ON "alerts" USING btree ("user_id","ref_id") WHERE not read;--> statement-breakpoint
+CREATE INDEX "queue_tracks_tracked" ON "queue_tracks" USING btree ("tenant_id") WHERE tracked;--> statement-breakpoint
+CREATE INDEX "queue_tracks_tenant_id_lesson_minute_index" ON "queue_tracks" USING btree ("tenant_id","lesson_minute");--> statement-breakpoint
 CREATE INDEX "audit_entries_tenant_id_sequence_index" ON "audit_entries" USING btree ("tenant_id","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_ref_id_sequence_index" ON "audit_entries" USING btree ("ref_id","sequence");--> statement-breakpoint
 CREATE INDEX "device_commands_device_id_sequence_index" ON "device_commands" USING btree ("device_id","sequence");--> statement-breakpoint
@@ -324,6 +348,8 @@ CREATE INDEX "priority_events_open" ON "priority_events" USING btree ("tenant_id
 CREATE INDEX "signal_plans_junction_id_index" ON "signal_plans" USING btree ("junction_id");--> statement-breakpoint
 CREATE INDEX "reading_inbox_tenant_id_period_part_index" ON "reading_inbox" USING btree ("tenant_id","period","part");--> statement-breakpoint
 CREATE POLICY "own_tenant" ON "alerts" AS PERMISSIVE FOR ALL TO public USING (tenant_id = nullif(current_setting('traffic.tenant', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_tenant" ON "learned_parts" AS PERMISSIVE FOR ALL TO public USING (tenant_id = nullif(current_setting('traffic.tenant', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_tenant" ON "queue_tracks" AS PERMISSIVE FOR ALL TO public USING (tenant_id = nullif(current_setting('traffic.tenant', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_tenant" ON "audit_entries" AS PERMISSIVE FOR ALL TO public USING (tenant_id = nullif(current_setting('traffic.tenant', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_tenant" ON "corridors" AS PERMISSIVE FOR ALL TO public USING (tenant_id = nullif(current_setting('traffic.tenant', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_tenant" ON "device_commands" AS PERMISSIVE FOR ALL TO public USING (tenant_id = nullif(current_setting('traffic.tenant', true), '')::uuid);--> statement-breakpoint
