@@ -15,7 +15,11 @@ export async function settledImport(supervisor: Caller, started: NetworkImport):
 }
 
 /** Uploads and confirms. Throws the server's reason when the import fails. */
-export async function importNetworkFile(supervisor: Caller, file: Uint8Array | string, mode?: ImportMode): Promise<NetworkImport> {
+export async function importNetworkFile(
+  supervisor: Caller,
+  file: Uint8Array | Blob | string,
+  mode?: ImportMode,
+): Promise<NetworkImport> {
   let latest = await settledImport(supervisor, await supervisor(importEndpoints.start, { file, query: { mode } }));
   if (latest.state === 'ready') {
     latest = await settledImport(supervisor, await supervisor(importEndpoints.confirm, { params: { id: latest.id } }));
