@@ -1,5 +1,5 @@
 // What the sensors of one approach make of SUMO's vehicles. They see 200 m, and know no routes.
-import type { SensorReport } from '@traffic/core/plans';
+import { lanePathsOf, type LanePath, type SensorReport } from '@traffic/core/plans';
 import { seededRandom, type Random } from '@traffic/core/random';
 import { SENSING_RANGE_M, type ApproachZone } from './approach-zone';
 import { loopPlacesOf, readLoop, type LoopPlace, type Movement } from './loop-emulation';
@@ -10,21 +10,23 @@ export type SensingKind = (typeof sensingKinds)[number];
 
 const noise = { missedShare: 0.1, positionErrorM: 3 };
 const PRESENCE_RANGE_M = 12;
+const HELD_UP_MS = 3;
 
 interface Seen extends Movement {
   /** The lane that it was in a second ago. */
   laneBefore: number;
-  /** A noisy sensor misses a vehicle for the whole of its approach. */
-  missed: boolean;
 }
 
 export class ApproachSensors {
   /** The groups that someone stands waiting for, as the cabinet's own stop-line detectors would call them. */
   waitingGroups: number[] = [];
   private seen = new Map<SumoVehicle, Seen>();
+  /** A noisy sensor misses a vehicle for the whole of its approach. */
+  private readonly missed = new WeakSet<SumoVehicle>();
   private heldBack: SensorReport;
   private readonly loopPlaces: LoopPlace[];
   private readonly random: Random;
+  private readonly paths: LanePath[];
 
   constructor(
     private readonly zone: ApproachZone,
@@ -34,6 +36,7 @@ export class ApproachSensors {
   ) {
     this.loopPlaces = loopPlacesOf(zone);
     this.random = seededRandom(seed);
+    this.paths = lanePathsOf(zone.layout);
     this.heldBack = { approach, vehicles: [] };
   }
 
@@ -42,23 +45,26 @@ export class ApproachSensors {
     const { approach, random } = this;
     const approaching = [...this.seen].filter(([, { toM }]) => toM >= 0);
     this.waitingGroups = approaching.flatMap(([{ speedMs }, { lane, toM }]) =>
-      speedMs < 1 && toM < PRESENCE_RANGE_M
-        ? this.stopLanesOf(lane).flatMap((stop) => this.zone.layout.lanes[stop]!.groups)
-        : [],
+      speedMs < 1 && toM < PRESENCE_RANGE_M ? this.paths[lane]!.groups : [],
     );
     if (this.kind === 'loops') return { approach, loops: this.readLoops() };
     const errorM = () => (this.kind === 'noisy' ? random.normal(0, noise.positionErrorM) : 0);
     const vehicles = approaching
-      .filter(([, { missed }]) => !missed)
+      .filter(([vehicle]) => !this.missed.has(vehicle))
       .map(([{ serial, speedMs }, { lane, toM }]) => ({
         id: serial,
         lane,
         distanceM: Math.min(SENSING_RANGE_M, Math.max(0, toM + errorM())),
         speedKmh: 3.6 * speedMs,
       }));
-    if (this.kind === 'tracked') return { approach, vehicles, departures };
+    const inside: number[] = [];
+    for (const [lane, group] of this.zone.inside) {
+      for (const vehicle of vehiclesByLane.get(lane) ?? [])
+        if (vehicle.speedMs < HELD_UP_MS && !this.missed.has(vehicle)) inside.push(group);
+    }
+    if (this.kind === 'tracked') return { approach, vehicles, departures, inside };
     const late = this.heldBack;
-    this.heldBack = { approach, vehicles, departures, ageSec: 1 };
+    this.heldBack = { approach, vehicles, departures, inside, ageSec: 1 };
     return late;
   }
 
@@ -71,16 +77,16 @@ export class ApproachSensors {
         const toM = Math.max(0, startM - vehicle.positionM);
         if (toM > SENSING_RANGE_M) continue;
         const last = before.get(vehicle);
-        const missed = last?.missed ?? (this.kind === 'noisy' && this.random.chance(noise.missedShare));
+        if (!last && this.kind === 'noisy' && this.random.chance(noise.missedShare)) this.missed.add(vehicle);
         const [fromM, laneBefore] = [last?.toM ?? toM + vehicle.speedMs, last?.lane ?? lane];
-        this.seen.set(vehicle, { lane, laneBefore, fromM, toM, lengthM: vehicle.lengthM, missed });
+        this.seen.set(vehicle, { lane, laneBefore, fromM, toM, lengthM: vehicle.lengthM });
       }
     }
     const departures = [];
     for (const [vehicle, last] of before) {
       const exit = vehicle.lane && this.zone.exits.get(vehicle.lane);
       if (this.seen.has(vehicle) || !exit || last.toM < -last.lengthM) continue;
-      if (last.toM >= 0 && !last.missed) departures.push({ id: vehicle.serial, group: exit.group });
+      if (last.toM >= 0 && !this.missed.has(vehicle)) departures.push({ id: vehicle.serial, group: exit.group });
       const toM = Math.min(-0.01, last.toM - vehicle.speedMs);
       this.seen.set(vehicle, {
         ...last,
@@ -98,14 +104,10 @@ export class ApproachSensors {
     return this.loopPlaces.map((place) =>
       readLoop(place, movements, (movement) => {
         const { lane, laneBefore } = movement as Seen;
-        if (place.distanceM === 0) return this.stopLanesOf(lane)[0]!;
+        if (place.distanceM === 0) return this.paths[lane]!.stops[0]!;
         // The body of a vehicle that has just entered the next lane still lies in the one before.
         return laneBefore === place.lane && this.zone.layout.lanes[laneBefore]!.leadsTo ? laneBefore : lane;
       }),
     );
-  }
-
-  private stopLanesOf(lane: number): number[] {
-    return this.zone.layout.lanes[lane]!.leadsTo ?? [lane];
   }
 }

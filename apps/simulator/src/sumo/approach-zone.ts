@@ -23,6 +23,8 @@ export interface ApproachZone {
   lanes: Map<SumoLane, { lane: number; startM: number }>;
   /** The lanes just past the stop line, with the signal group that leads to each and the lane that it leaves from. */
   exits: Map<SumoLane, { group: number; lane: number }>;
+  /** The paths through the junction itself, with their signal groups. */
+  inside: [lane: SumoLane, group: number][];
   upstream: UpstreamSignal[];
 }
 
@@ -45,19 +47,19 @@ export function zoneOf(edge: SumoEdge, links: SumoLink[], groupOf: (link: SumoLi
   for (const [lane, { lane: number }] of lanes) {
     const layoutLane = layoutLanes[number]!;
     if (!layoutLane.leadsTo || lane.edge.kind === 'internal') continue;
-    const leadsTo = new Set(
-      lane.outgoing.flatMap(({ to }) => {
-        const onward = lanes.get(to)?.lane;
-        return onward === undefined || onward >= number ? [] : (layoutLanes[onward]!.leadsTo ?? [onward]);
-      }),
-    );
-    // A lane that merely runs beside the way there leads wherever a change of lane takes it.
-    layoutLane.leadsTo = leadsTo.size > 0 ? [...leadsTo] : [...stopLanes.keys()];
+    const onward = lane.outgoing.flatMap(({ to }) => lanes.get(to)?.lane ?? []);
+    layoutLane.leadsTo = [...new Set(onward.filter((next) => next < number))];
   }
   const speedLimitKmh = 3.6 * Math.max(...stopLanes.map((lane) => lane.speedLimitMs));
   const exits = exitsOf(links, (link) => ({ group: groupOf(link), lane: stopLanes.indexOf(link.from) }));
-  return { edge, layout: { speedLimitKmh, lanes: layoutLanes }, lanes, exits, upstream };
+  const inside = links.flatMap((link) =>
+    pathInside(link.next).map((lane): [SumoLane, number] => [lane, groupOf(link)]),
+  );
+  return { edge, inside, layout: { speedLimitKmh, lanes: layoutLanes }, lanes, exits, upstream };
 }
+
+const pathInside = (lane?: SumoLane): SumoLane[] =>
+  lane?.edge.kind === 'internal' ? [lane, ...pathInside(lane.outgoing[0]?.next)] : [];
 
 /** Nearest first, so a lane always comes after the one that it leads to. */
 function walkUpstream(stopLanes: SumoLane[]) {

@@ -15,9 +15,11 @@ export function planOf({ steps, offsetSec }: SumoProgram, groups: SignalGroup[],
   const onFoot = (group: number) => groups[group]!.kind === 'pedestrian';
 
   // A step that only takes greens away, straight before a clearance, is the pedestrian clearance of the phase before.
+  // One whose greens control no road in the model is left out.
   const kinds = steps.map(({ lamps }, index) => {
     if (/[yY]/.test(lamps)) return 'yellow';
     const green = showing(lamps, 'Ggs');
+    if (green.length === 0 && lamps.includes('G')) return 'unused';
     const before = steps.at(index - 1)!.lamps;
     const stopped = showing(before, 'Ggs').filter((group) => !green.includes(group));
     const nothingStarts = green.every((group) => showsGreen(before[linkIndexes[group]!]));
@@ -30,7 +32,7 @@ export function planOf({ steps, offsetSec }: SumoProgram, groups: SignalGroup[],
   const phases = steps.flatMap(({ lamps, durationSec, minSec, maxSec }, index): Phase[] => {
     if (kinds[index] !== 'green') return [];
     const after = { yellow: 0, red: 0, pedestrian: 0 };
-    for (let next = (index + 1) % steps.length; kinds[next] !== 'green'; next = (next + 1) % steps.length) {
+    for (let next = (index + 1) % steps.length; kinds[next]! in after; next = (next + 1) % steps.length) {
       after[kinds[next] as keyof typeof after] += steps[next]!.durationSec;
     }
     const greenSec = clamp(durationSec, limits.minGreenSec, limits.maxGreenSec);

@@ -49,6 +49,8 @@ export interface SensorReport {
   approach: number;
   vehicles?: TrackedVehicle[];
   departures?: Departure[];
+  /** For a sensor that sees the junction itself: the group of each vehicle that is held up inside it. */
+  inside?: number[];
   loops?: LoopReading[];
   /** How old the picture already was when it was sent. */
   ageSec?: number;
@@ -57,7 +59,7 @@ export interface SensorReport {
 export interface LaneLayout {
   /** The signal groups that can be reached from this lane at the stop line. Empty for a lane that ends before it. */
   groups: number[];
-  /** For a lane that ends before the stop line: the stop-line lanes that it leads to. */
+  /** For a lane that ends before the stop line: the lanes that it runs into. */
   leadsTo?: number[];
 }
 

@@ -1,4 +1,5 @@
 export * from './field-reports';
+export * from './lane-paths';
 export * from './plan-timing';
 export * from './signal-plan';
 export * from './validate-plan';

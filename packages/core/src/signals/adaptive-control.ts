@@ -13,12 +13,14 @@ import { ExpectedTraffic } from './expected-traffic';
 import { flowRatiosOf } from './flow-ratios';
 import { modelOf, type JunctionModel } from './junction-model';
 import { PhaseSearch, type ScheduledGreen } from './phase-search';
-import { inflowOf, Outflow, type Feeder } from './platoons';
+import { inflowOf, spillbackOf, tellRoom, Outflow, type Feeder } from './platoons';
 import { Playout } from './playout';
 import { QueueModel, type Packet } from './queue-model';
 import { SensedApproach } from './sensed-approach';
 import { tuneSplits } from './splits';
 import { tuning } from './tuning';
+
+const LONGEST_CLEARING_SEC = 15;
 
 const queues = new QueueModel();
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
@@ -61,6 +63,8 @@ export class AdaptiveControl {
       approach.speedRatio = speedRatios?.[index] ?? null;
     });
     this.outflow.tick(approaches.flatMap(({ sensor, traffic }) => (sensor ? traffic.departed : [])));
+    this.outflow.held.fill(0);
+    for (const expected of this.expected) expected.addHeld(this.outflow.held);
     this.model.lanes.forEach(({ groups }, lane) => {
       this.redSec[lane] = groups.every((group) => isGreen(controller.lamps[group])) ? 0 : this.redSec[lane]! + 1;
     });
@@ -83,13 +87,18 @@ export class AdaptiveControl {
     // Asking one second before the minimum green ends covers the trip to the controller.
     if (controller.stage === 'clearance' || shownSec + 1 < minGreenSec) return { kind: 'phase', phase };
 
-    const flows = this.laneFlows();
-    queues.load(model, this.packets(weights, flows));
-    const giveWaySec = model.opposing.map((byLane) =>
-      byLane.map((lanes) => tuning.giveWaySecPerFlow * sum(lanes.map((lane) => sum(flows[lane]!)))),
+    // Turners from both roads inside the junction at once can lock it for good, so the earlier ones leave first.
+    const inside = this.approaches.flatMap(({ traffic }) => traffic.inside);
+    if (shownSec < LONGEST_CLEARING_SEC && inside.some((group) => controller.lamps[group] === 'red'))
+      return { kind: 'phase', phase };
+    const obstructedSec = model.lamps.map(
+      (shown) => tuning.boxSec * Math.max(0, inside.filter((group) => shown[group] === 'red').length - 1),
     );
-    const playout = new Playout(model, queues, giveWaySec);
-    const schedule = new PhaseSearch(model, queues, playout).schedule(phase, -shownSec);
+
+    const flows = this.laneFlows();
+    queues.load(model, this.packets(weights, flows), this.headwaysSec(flows));
+    const playout = new Playout(model, queues);
+    const schedule = new PhaseSearch(model, queues, playout, obstructedSec).schedule(phase, -shownSec);
     this.announce(schedule, playout);
     const [running, next] = schedule;
     const endsNow = running && next && running.endSec <= Math.max(0, minGreenSec - shownSec);
@@ -117,6 +126,25 @@ export class AdaptiveControl {
     return flows;
   }
 
+  /** By phase, lane and the lane's groups. */
+  private headwaysSec(flows: number[][]): number[][][] {
+    const { lamps, lanes, opposing } = this.model;
+    const totals = flows.map(sum);
+    return lamps.map((shown, phase) =>
+      lanes.map(({ approach, groups }, lane) => {
+        const traffic = this.approaches[approach ?? -1]?.traffic;
+        const giveWaySec = tuning.giveWaySecPerFlow * sum(opposing[phase]![lane]!.map((other) => totals[other]!));
+        return groups.map((group) => {
+          const lamp = shown[group] === 'permissive' ? 'permissive' : 'protected';
+          const learnedSec = tuning.learn
+            ? traffic?.discharge.headwaySec[lamp][traffic.turning.groups.indexOf(group)]
+            : undefined;
+          return (learnedSec ?? tuning.headwaySec) + (lamp === 'permissive' ? giveWaySec : 0);
+        });
+      }),
+    );
+  }
+
   private packets(weights: number[], flows: number[][]): Packet[][] {
     // Someone whom no sensor saw may be waiting at any red, and the longer the red the likelier that is.
     const byLane = this.model.lanes.map(({ approach }, lane): Packet[] => {
@@ -127,8 +155,9 @@ export class AdaptiveControl {
     });
     this.expected.forEach((expected, approach) => {
       const weight = weights[approach] ?? 1;
-      expected.addSeen(byLane, weight);
-      expected.addUnseen(byLane, weight, inflowOf(this.feeders[approach]!, this.approaches[approach]!.traffic));
+      const { traffic } = this.approaches[approach]!;
+      expected.addSeen(byLane, weight, spillbackOf(this.feeders[approach]!, traffic), this.outflow.roomInSec);
+      expected.addUnseen(byLane, weight, inflowOf(this.feeders[approach]!, traffic));
     });
     return byLane;
   }
@@ -136,8 +165,11 @@ export class AdaptiveControl {
   /** Plays the chosen schedule once more, to tell the junctions downstream what is coming. */
   private announce(schedule: ScheduledGreen[], playout: Playout): void {
     this.outflow.startPlan();
+    const movesInSec = this.approaches.map((): number[] => []);
     playout.onDeparture = (lane, packet, departureSec) => {
       const { vehicles, mix } = queues.packets[packet]!;
+      const stop = this.model.lanes[lane]!;
+      if (stop.approach !== null && vehicles > 0.5) movesInSec[stop.approach]![stop.lane] ??= departureSec;
       this.model.lanes[lane]!.groups.forEach((group, turn) =>
         this.outflow.plan(group, departureSec, vehicles * mix[turn]!),
       );
@@ -146,5 +178,8 @@ export class AdaptiveControl {
       playout.clearingSec(level, green);
       playout.serve(level, green, green.endSec);
     });
+    this.approaches.forEach(({ traffic }, approach) =>
+      tellRoom(this.feeders[approach]!, traffic, movesInSec[approach]!),
+    );
   }
 }

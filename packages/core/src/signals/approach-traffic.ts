@@ -1,17 +1,17 @@
 // The vehicles on one approach, followed from second to second, and what they teach about its flows.
-import type { ApproachLayout, Departure, Lamp, SensorReport } from '../plans';
+import { lanePathsOf } from '../plans';
+import type { ApproachLayout, Departure, Lamp, LanePath, SensorReport } from '../plans';
+import { DischargeRates } from './discharge-rates';
 import { RecentRate } from './recent-rate';
+import { explainStanding, STANDING_MS } from './standing-vehicles';
 import { tuning } from './tuning';
 import { placeOf, TurningShares } from './turning-shares';
 
-const STANDING_MS = 1;
+const CRAWLING_MS = 5;
 /** A vehicle that the sensor has lost is carried on for this long. */
 const COAST_SEC = 2;
 /** How far a measured position corrects the predicted one. */
 const POSITION_GAIN = 0.5;
-/** With this much room ahead, a standing vehicle is not waiting for the one in front. */
-const FREE_WAY_M = 17;
-const REACTION_SEC = 3;
 
 export interface Vehicle {
   id: number;
@@ -23,6 +23,10 @@ export interface Vehicle {
   stalledSec: number;
   /** By turn: how well its standing still on green fits that turn. Null until it has done so. */
   fit: number[] | null;
+  /** It stood still on a protected green for every turn that it might take. */
+  exitBlocked: boolean;
+  /** The stalled vehicle at the head of the queue that it stands in. */
+  heldBy: Vehicle | null;
   unseenSec: number;
   places: number[];
 }
@@ -33,30 +37,41 @@ export interface Entrance {
   distanceM: number;
   /** Vehicles thought to be queueing out of view. */
   backlog: number;
+  /** For how long vehicles have been entering nose to tail, and for how long none has. */
+  crowdedSec: number;
+  freeSec: number;
 }
 
 export class ApproachTraffic {
   /** Nearest the stop line first. */
   vehicles: Vehicle[] = [];
   readonly turning: TurningShares;
+  readonly discharge: DischargeRates;
   /** By lane. */
   readonly entrances: Entrance[];
   /** By turn. */
   readonly flows: RecentRate[];
-  /** By lane, a bit for each stop-line lane that it leads to. */
-  readonly reaches: number[];
+  /** By lane. */
+  readonly paths: LanePath[];
   readonly speedLimitMs: number;
   /** The groups of the vehicles that crossed the stop line in the last second. */
   departed: number[] = [];
+  /** The groups of those held up inside the junction. */
+  inside: number[] = [];
   private readonly byId = new Map<number, Vehicle>();
 
   constructor(readonly layout: ApproachLayout) {
     this.turning = new TurningShares(layout);
-    this.entrances = layout.lanes.map(() => ({ flow: new RecentRate(), distanceM: 0, backlog: 0 }));
+    this.discharge = new DischargeRates(this.turning.groups.length);
+    this.entrances = layout.lanes.map(() => ({
+      flow: new RecentRate(),
+      distanceM: 0,
+      backlog: 0,
+      crowdedSec: 0,
+      freeSec: 0,
+    }));
     this.flows = this.turning.groups.map(() => new RecentRate());
-    this.reaches = layout.lanes.map(({ leadsTo }, lane) =>
-      (leadsTo ?? [lane]).reduce((bits, to) => bits | (1 << to), 0),
-    );
+    this.paths = lanePathsOf(layout);
     this.speedLimitMs = Math.max(layout.speedLimitKmh, 10) / 3.6;
   }
 
@@ -67,13 +82,16 @@ export class ApproachTraffic {
   /** One second has passed; `reports` are the usable ones that came in it. */
   update(reports: SensorReport[], lamps: Lamp[]): void {
     this.departed = [];
+    this.discharge.tick();
     for (const vehicle of this.vehicles) vehicle.unseenSec++;
-    for (const report of reports) for (const departure of report.departures ?? []) this.depart(departure);
+    for (const report of reports) for (const departure of report.departures ?? []) this.depart(departure, lamps);
     const latest = reports.at(-1);
     if (latest) this.see(latest);
+    this.inside = latest?.inside ?? [];
     this.vehicles = this.vehicles.filter((vehicle) => this.byId.has(vehicle.id) && this.carryOn(vehicle, !!latest));
     this.vehicles.sort((a, b) => a.distanceM - b.distanceM);
-    this.watchStanding(lamps);
+    explainStanding(this, lamps);
+    this.watchEntrances();
     for (const flow of this.flows) flow.tick();
     for (const entrance of this.entrances) entrance.flow.tick();
   }
@@ -84,12 +102,15 @@ export class ApproachTraffic {
     this.byId.clear();
   }
 
-  private depart({ id, group }: Departure): void {
+  private depart({ id, group }: Departure, lamps: Lamp[]): void {
     const turn = this.turning.groups.indexOf(group);
     if (turn < 0) return;
     this.flows[turn]!.add();
     this.departed.push(group);
-    for (const place of this.byId.get(id)?.places ?? []) this.turning.learn(place, group);
+    const vehicle = this.byId.get(id);
+    if (!vehicle) return;
+    for (const place of vehicle.places) this.turning.learn(place, group);
+    this.discharge.learn(vehicle.lane, turn, lamps[group], vehicle.waitedSec > 0);
     this.byId.delete(id);
   }
 
@@ -118,6 +139,8 @@ export class ApproachTraffic {
       waitedSec: 0,
       stalledSec: 0,
       fit: null,
+      exitBlocked: false,
+      heldBy: null,
       unseenSec: 0,
       places: [],
     };
@@ -141,48 +164,19 @@ export class ApproachTraffic {
     return false;
   }
 
-  private watchStanding(lamps: Lamp[]): void {
-    let fullEntrances = 0n;
-    this.vehicles.forEach((vehicle, index) => {
-      if (vehicle.speedMs >= STANDING_MS) {
-        vehicle.stalledSec = 0;
-        return;
-      }
-      vehicle.waitedSec++;
-      const entrance = this.entrances[vehicle.lane]!;
-      if (vehicle.waitedSec > 2 && vehicle.distanceM > entrance.distanceM - 2 * tuning.vehicleSpacingM) {
-        fullEntrances |= 1n << BigInt(vehicle.lane);
-      }
-      this.judgeStall(vehicle, index, lamps);
-    });
-    this.entrances.forEach((entrance, lane) => {
-      if (fullEntrances && fullEntrances & (1n << BigInt(lane))) entrance.backlog += entrance.flow.perSec;
-      else entrance.backlog *= 0.95;
-    });
-  }
-
-  /** A vehicle that stays put on green with room ahead is waiting for another turn, or its exit is full. */
-  private judgeStall(vehicle: Vehicle, index: number, lamps: Lamp[]): void {
-    const { groups } = this.turning;
-    let heldUp = 0;
-    for (let ahead = index - 1; ahead >= 0; ahead--) {
-      const other = this.vehicles[ahead]!;
-      if (vehicle.distanceM - other.distanceM > FREE_WAY_M) break;
-      heldUp |= other.lane === vehicle.lane ? -1 : other.speedMs < STANDING_MS ? this.reaches[other.lane]! : 0;
+  private watchEntrances(): void {
+    for (const entrance of this.entrances) entrance.freeSec++;
+    for (const { lane, speedMs, distanceM } of this.vehicles) {
+      const entrance = this.entrances[lane]!;
+      if (speedMs < CRAWLING_MS && distanceM > entrance.distanceM - 2 * tuning.vehicleSpacingM) entrance.freeSec = 0;
     }
-    const open = this.reaches[vehicle.lane]! & ~heldUp;
-    const isOpen = (group: number) =>
-      this.layout.lanes.some((lane, n) => n < 31 && open & (1 << n) && lane.groups.includes(group));
-    const couldGo = open
-      ? groups.filter((group) => isOpen(group) && (lamps[group] === 'protected' || vehicle.distanceM > FREE_WAY_M))
-      : [];
-    if (couldGo.length === 0) {
-      vehicle.stalledSec = open ? Math.max(0, vehicle.stalledSec - 0.25) : 0;
-      return;
+    for (const entrance of this.entrances) {
+      if (entrance.freeSec > 2) entrance.backlog = entrance.crowdedSec = 0;
+      else if (++entrance.crowdedSec > 4) {
+        // A queue that has kept coming for a long time is likely to keep coming.
+        const likely = Math.min(tuning.mostBacklog, (entrance.crowdedSec - 4) * entrance.flow.perSec);
+        entrance.backlog = Math.max(entrance.backlog + entrance.flow.perSec, likely);
+      }
     }
-    if (++vehicle.stalledSec <= REACTION_SEC) return;
-    vehicle.fit = groups.map((group, turn) =>
-      Math.max(1e-3, (vehicle.fit?.[turn] ?? 1) * (couldGo.includes(group) ? 0.3 : 1)),
-    );
   }
 }

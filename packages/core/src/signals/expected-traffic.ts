@@ -1,7 +1,8 @@
 // Turns one approach's vehicles, learned flows and platoons from upstream into packets for the queue model.
-import type { ApproachTraffic, Vehicle } from './approach-traffic';
+import type { ApproachTraffic } from './approach-traffic';
 import type { StopLane } from './junction-model';
 import type { Packet } from './queue-model';
+import { likelyTurnsOf } from './standing-vehicles';
 import { tuning } from './tuning';
 import { placeOf } from './turning-shares';
 
@@ -14,8 +15,12 @@ export interface Inflow {
   explainedShare: number;
 }
 
+export interface Spillback {
+  vehicles: number;
+  stops: number[];
+}
+
 const NEGLIGIBLE_VEHICLES = 0.04;
-const SETTLED_WITHIN_M = 20;
 
 /** Seconds to cover a distance, speeding up to the limit on the way. */
 export function travelSec(distanceM: number, speedMs: number, limitMs: number): number {
@@ -42,11 +47,11 @@ export class ExpectedTraffic {
         ? [{ index, lane, turns: groups.map((group) => traffic.turning.groups.indexOf(group)) }]
         : [],
     );
-    this.parts = traffic.reaches.map((reach) =>
+    this.parts = traffic.paths.map((path) =>
       this.stops.map((stop) =>
         stop.turns.map((turn) => {
           const offering = this.stops.filter(({ turns }) => turns.includes(turn));
-          const reached = offering.filter(({ lane }) => reach & (1 << lane));
+          const reached = offering.filter(({ lane }) => path.stops.includes(lane));
           const used = reached.length > 0 ? reached : offering;
           return used.includes(stop) ? 1 / used.length : 0;
         }),
@@ -64,22 +69,42 @@ export class ExpectedTraffic {
     }));
   }
 
-  addSeen(byLane: Packet[][], weight: number): void {
-    const { vehicles, speedLimitMs, reaches } = this.traffic;
+  /** Adds to each group the vehicles that stand behind one whose exit is full. */
+  addHeld(held: number[]): void {
+    const { vehicles, turning, entrances } = this.traffic;
+    for (const head of vehicles) {
+      if (!head.exitBlocked || head.heldBy) continue;
+      const behind = vehicles.filter(({ heldBy }) => heldBy === head);
+      const waiting = 1 + behind.length + entrances[(behind.at(-1) ?? head).lane]!.backlog;
+      likelyTurnsOf(this.traffic, head).forEach((share, turn) => (held[turning.groups[turn]!]! += share * waiting));
+    }
+  }
+
+  /** `roomInSec` is, by group, when its exit is known to have room. */
+  addSeen(byLane: Packet[][], weight: number, spillback: Spillback, roomInSec: (number | null)[]): void {
+    const { vehicles, speedLimitMs, paths, turning } = this.traffic;
     const lastArrivalSec: number[] = [];
-    let blocked: { reach: number; untilSec: number }[] = [];
+    const toBlame = vehicles.filter(({ lane }) => paths[lane]!.stops.some((stop) => spillback.stops.includes(stop)));
     for (const vehicle of vehicles) {
       const { lane, distanceM, speedMs, waitedSec } = vehicle;
-      const shares = this.sharesOf(vehicle);
-      let arrivalSec = Math.max(travelSec(distanceM, speedMs, speedLimitMs), (lastArrivalSec[lane] ?? -1) + 0.5);
-      if (vehicle.stalledSec > 3 && Math.max(...(vehicle.fit ?? [1]).filter((_, turn) => shares[turn]! > 0.05)) < 0.2) {
-        blocked = [...blocked, { reach: reaches[lane]!, untilSec: arrivalSec + tuning.blockedSec }];
+      // Whatever their own turn, those behind a stalled vehicle need the green that it needs.
+      const head = vehicle.heldBy ?? vehicle;
+      const shares = likelyTurnsOf(this.traffic, head);
+      const cruising = tuning.ownSpeed && speedMs > 0.7 * speedLimitMs;
+      let arrivalSec = travelSec(distanceM, speedMs, cruising ? (speedMs * 3 + speedLimitMs) / 4 : speedLimitMs);
+      if (head.exitBlocked) {
+        const toldSec = tuning.room ? (roomInSec[turning.groups[shares.indexOf(Math.max(...shares))]!] ?? null) : null;
+        arrivalSec +=
+          toldSec !== null && toldSec > 0
+            ? toldSec
+            : head.stalledSec > (toldSec === null ? 3 : 8)
+              ? tuning.blockedSec
+              : 0;
       }
-      for (const { reach, untilSec } of blocked)
-        if ((reaches[lane]! & ~reach) === 0) arrivalSec = Math.max(arrivalSec, untilSec + distanceM / 100);
-      lastArrivalSec[lane] = arrivalSec;
-      const urgency = weight * (1 + (waitedSec / tuning.patienceSec) ** 2);
-      this.spread(byLane, lane, shares, 1, arrivalSec, urgency, speedMs > 0.4 * speedLimitMs);
+      arrivalSec = lastArrivalSec[lane] = Math.max(arrivalSec, (lastArrivalSec[lane] ?? -1) + 0.5);
+      const holdsUp = toBlame.includes(vehicle) ? (tuning.pressure * spillback.vehicles) / toBlame.length : 0;
+      const urgency = weight * (1 + (waitedSec / tuning.patienceSec) ** 2) + holdsUp;
+      this.spread(byLane, head.lane, shares, 1, arrivalSec, urgency, speedMs > 0.4 * speedLimitMs);
     }
   }
 
@@ -90,8 +115,8 @@ export class ExpectedTraffic {
       const shares = turning.shares[placeOf(lane, distanceM)]!;
       const fedShare = inflow && distanceM >= inflow.fromM ? inflow.explainedShare : 0;
       const fromSec = travelSec(distanceM, speedLimitMs / 2, speedLimitMs);
-      for (let left = backlog * (1 - fedShare), n = 0; left > NEGLIGIBLE_VEHICLES && n < 20; left--, n++) {
-        this.spread(byLane, lane, shares, Math.min(1, left), fromSec + n, weight, false);
+      for (let left = backlog * (1 - fedShare), n = 0; left > NEGLIGIBLE_VEHICLES && n < 30; left--, n++) {
+        this.spread(byLane, lane, shares, Math.min(1, left), fromSec + n * tuning.backlogGapSec, weight, false);
       }
       return [{ lane, shares, fromSec, ownFlow: flow.perSec * (1 - fedShare), fedFlow: flow.perSec * fedShare }];
     });
@@ -130,21 +155,6 @@ export class ExpectedTraffic {
         vehicles = moment = 0;
       }
     });
-  }
-
-  private sharesOf({ lane, distanceM, fit, speedMs }: Vehicle): number[] {
-    const { turning, layout } = this.traffic;
-    const learned = turning.shares[placeOf(lane, distanceM)]!;
-    const own = layout.lanes[lane]!.groups;
-    const settled = own.length > 0 && (distanceM < SETTLED_WITHIN_M || speedMs < 1);
-    if (!fit && !settled) return learned;
-    const shares = learned.map((share, turn) => {
-      const marked = own.includes(turning.groups[turn]!);
-      return (settled ? (marked ? share + 0.01 : 0) : share) * (fit?.[turn] ?? 1);
-    });
-    const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
-    const scale = (settled ? 1 : sum(learned)) / (sum(shares) || 1);
-    return shares.map((share) => share * scale);
   }
 
   private spread(

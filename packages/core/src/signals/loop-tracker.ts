@@ -1,5 +1,6 @@
 // Makes likely vehicles out of loop counts: each is born at an advance loop, joins the queue, and leaves at a stop-line loop.
-import { isGreen, type ApproachLayout, type Departure, type Lamp, type LoopReading, type SensorReport } from '../plans';
+import { isGreen, lanePathsOf } from '../plans';
+import type { ApproachLayout, Departure, Lamp, LanePath, LoopReading, SensorReport } from '../plans';
 import { tuning } from './tuning';
 
 const STOP_LOOP_WITHIN_M = 8;
@@ -21,7 +22,11 @@ export class LoopTracker {
   private departures: Departure[] = [];
   private serial = 0;
 
-  constructor(private readonly layout: ApproachLayout) {}
+  private readonly paths: LanePath[];
+
+  constructor(private readonly layout: ApproachLayout) {
+    this.paths = lanePathsOf(layout);
+  }
 
   /** Call it with each second's readings. */
   follow(approach: number, loops: LoopReading[], lamps: Lamp[]): SensorReport {
@@ -113,7 +118,7 @@ export class LoopTracker {
   }
 
   private stopLanesOf(lane: number): number[] {
-    const { leadsTo } = this.layout.lanes[lane]!;
-    return leadsTo?.length ? leadsTo : [lane];
+    const { stops } = this.paths[lane]!;
+    return stops.length > 0 ? stops : [lane];
   }
 }

@@ -9,98 +9,122 @@ export interface ScheduledGreen extends Green {
 }
 
 /** Greens after this are not played out; whoever still waits is charged a rough sum. */
-const LAST_START_SEC = 100;
+const LAST_START_SEC = 80;
 const LONGEST_EXTENSION_SEC = 30;
+/** A second in which fewer vehicles than this leave counts as a gap. */
+const GAP_VEHICLES = 0.45;
+
+const departing = new Float64Array(LONGEST_EXTENSION_SEC + 3);
+const path = Array.from({ length: MAX_LEVELS }, (): ScheduledGreen => ({
+  phase: 0,
+  after: 0,
+  afterEndSec: 0,
+  startSec: 0,
+  endSec: 0,
+}));
 
 /**
- * Branch and bound over the next few greens, each tried at a few telling lengths.
+ * Branch and bound over the running green and the next, each tried at a few telling lengths.
  * From there on a simple rule serves everybody, so that no schedule looks good by leaving a queue behind.
  */
 export class PhaseSearch {
   private bestCost = Infinity;
   private best: ScheduledGreen[] = [];
-  private readonly path: ScheduledGreen[] = [];
 
+  /** `obstructedSec` is, by phase, how long turners inside the junction would hold up its start. */
   constructor(
     private readonly model: JunctionModel,
     private readonly queues: QueueModel,
     private readonly playout: Playout,
+    private readonly obstructedSec: number[],
   ) {}
 
   /** `startSec` is when the running green began, so it is negative. */
   schedule(phase: number, startSec: number): ScheduledGreen[] {
-    this.explore(0, { phase, after: phase, afterEndSec: 0, startSec, endSec: 0 }, 0);
+    Object.assign(path[0]!, { phase, after: phase, afterEndSec: 0, startSec });
+    this.explore(0, 0);
     return this.best;
   }
 
-  private explore(level: number, green: ScheduledGreen, costBefore: number): void {
-    this.path[level] = green;
-    for (const endSec of this.endsOf(level, green)) {
-      green.endSec = endSec;
-      const cost = costBefore + this.playout.serve(level, green, endSec);
-      const owed = this.playout.owed(level + 1, endSec, tuning.headwaySec);
-      if (cost + Math.max(0, owed) >= this.bestCost) continue;
-      if (owed < 0) this.keep(level, cost);
-      else if (endSec > LAST_START_SEC || level === MAX_LEVELS - 1) {
-        this.keep(level, cost + this.playout.owed(level + 1, endSec + 10, 2 * tuning.headwaySec));
-      } else {
-        for (const phase of this.phasesAfter(level, green)) {
-          const startSec = endSec + this.model.clearanceSec[green.phase]![phase]!;
-          this.explore(level + 1, { phase, after: green.phase, afterEndSec: endSec, startSec, endSec: 0 }, cost);
-        }
+  private explore(level: number, costBefore: number): void {
+    const green = path[level]!;
+    const { minGreenSec, maxGreenSec } = this.model.plan.phases[green.phase]!;
+    const earliestSec = Math.max(0, green.startSec + minGreenSec);
+    const latestSec = Math.max(earliestSec + 2, green.startSec + maxGreenSec);
+    const clearedSec = Math.min(latestSec, Math.max(earliestSec, Math.ceil(this.playout.clearingSec(level, green))));
+    if (level >= tuning.searchDepth) return this.end(level, clearedSec, costBefore);
+    // Staying comes before leaving, so that a tie changes nothing.
+    const ends =
+      level === 0 ? [Math.max(clearedSec, earliestSec + 1), earliestSec, earliestSec + 2] : [clearedSec, earliestSec];
+    this.addPlatoonEnds(ends, level, earliestSec, latestSec);
+    ends.forEach((endSec, n) => ends.indexOf(endSec) === n && this.end(level, endSec, costBefore));
+  }
+
+  private end(level: number, endSec: number, costBefore: number): void {
+    const { playout, model } = this;
+    const green = path[level]!;
+    green.endSec = endSec;
+    const cost = costBefore + playout.serve(level, green, endSec);
+    const owed = playout.owed(level + 1, endSec, tuning.headwaySec);
+    if (cost + Math.max(0, owed) >= this.bestCost) return;
+    if (owed < 0) return this.keep(level, cost);
+    if (endSec > LAST_START_SEC || level === MAX_LEVELS - 1) {
+      return this.keep(level, cost + playout.owed(level + 1, endSec + 10, 2 * tuning.headwaySec));
+    }
+    // The running phase goes on only when no other has anyone to serve.
+    const searching = level < tuning.phaseDepth;
+    let worthiest = green.phase;
+    let mostWorth = 0;
+    for (let phase = 0; phase < model.plan.phases.length; phase++) {
+      if (phase === green.phase) continue;
+      const lostSec = model.clearanceSec[green.phase]![phase]!;
+      const bySec = endSec + lostSec + model.plan.phases[phase]!.minGreenSec + (searching ? 10 : 0);
+      const worth = playout.worth(level + 1, phase, bySec, lostSec);
+      if (worth > 0 && searching) this.follow(level, phase, cost);
+      if (worth > mostWorth) {
+        worthiest = phase;
+        mostWorth = worth;
       }
     }
+    if (!searching || mostWorth === 0) this.follow(level, worthiest, cost);
+  }
+
+  private follow(level: number, phase: number, cost: number): void {
+    const before = path[level]!;
+    const green = path[level + 1]!;
+    green.phase = phase;
+    green.after = before.phase;
+    green.afterEndSec = before.endSec;
+    green.startSec =
+      before.endSec + this.model.clearanceSec[before.phase]![phase]! + (level === 0 ? this.obstructedSec[phase]! : 0);
+    this.explore(
+      level + 1,
+      cost +
+        (level === 0 ? tuning.hasteCost * Math.max(0, 1 - before.endSec) : 0) +
+        (phase === before.phase ? 0 : tuning.changeCost),
+    );
   }
 
   private keep(level: number, cost: number): void {
     if (cost >= this.bestCost - 1e-6) return;
     this.bestCost = cost;
-    this.best = this.path.slice(0, level + 1).map((green) => ({ ...green }));
+    this.best = path.slice(0, level + 1).map((green) => ({ ...green }));
   }
 
-  /** The most promising first. The running phase goes on only when no other has anyone to serve. */
-  private phasesAfter(level: number, { phase: current, endSec }: ScheduledGreen): number[] {
-    const { plan, clearanceSec } = this.model;
-    const searching = level < tuning.searchDepth;
-    const options: { phase: number; worth: number }[] = [];
-    for (let phase = 0; phase < plan.phases.length; phase++) {
-      if (phase === current) continue;
-      const lostSec = clearanceSec[current]![phase]!;
-      const bySec = endSec + lostSec + plan.phases[phase]!.minGreenSec + (searching ? 10 : 0);
-      const worth = this.playout.worth(level + 1, phase, bySec, lostSec);
-      if (worth > 0) options.push({ phase, worth });
-    }
-    if (options.length === 0) return [current];
-    options.sort((a, b) => b.worth - a.worth);
-    return searching ? options.map(({ phase }) => phase) : [options[0]!.phase];
-  }
-
-  /** When its queues have cleared, at its minimum, and just after each of the next platoons. */
-  private endsOf(level: number, green: Green): number[] {
-    const { minGreenSec, maxGreenSec } = this.model.plan.phases[green.phase]!;
-    const earliestSec = Math.max(0, green.startSec + minGreenSec);
-    const latestSec = Math.max(earliestSec + 2, green.startSec + maxGreenSec);
-    const clearedSec = Math.min(latestSec, Math.max(earliestSec, Math.ceil(this.playout.clearingSec(level, green))));
-    if (level >= tuning.searchDepth) return [clearedSec];
-
-    // Staying comes before leaving, so that a tie changes nothing.
-    const ends =
-      level === 0 ? [Math.max(clearedSec, earliestSec + 1), earliestSec, earliestSec + 2] : [clearedSec, earliestSec];
-    const departing = new Float64Array(LONGEST_EXTENSION_SEC + 2);
+  /** A green is worth ending just after a platoon has passed. */
+  private addPlatoonEnds(ends: number[], level: number, earliestSec: number, latestSec: number): void {
+    departing.fill(0);
     this.playout.onDeparture = (_, packet, departureSec) => {
       const extensionSec = Math.ceil(departureSec - tuning.usedYellowSec) - earliestSec;
       if (extensionSec > 0) departing[extensionSec]! += this.queues.vehicles[packet]!;
     };
-    this.playout.serve(level, green, Math.min(latestSec, earliestSec + LONGEST_EXTENSION_SEC));
+    this.playout.serve(level, path[level]!, Math.min(latestSec, earliestSec + LONGEST_EXTENSION_SEC));
     this.playout.onDeparture = null;
-    let room = level === 0 ? tuning.firstEnds : tuning.laterEnds;
-    for (let sec = 1; sec <= LONGEST_EXTENSION_SEC && room > 0; sec++) {
-      const platoonEnds = departing[sec]! >= 0.45 && departing[sec + 1]! < 0.45 && !(departing[sec + 2]! >= 0.45);
-      if (platoonEnds && !ends.includes(earliestSec + sec)) {
-        ends.push(earliestSec + sec);
-        room--;
-      }
+    const most = ends.length + (level === 0 ? tuning.firstEnds : tuning.laterEnds);
+    for (let sec = 1; sec <= LONGEST_EXTENSION_SEC && ends.length < most; sec++) {
+      const platoonEnds =
+        departing[sec]! >= GAP_VEHICLES && Math.max(departing[sec + 1]!, departing[sec + 2]!) < GAP_VEHICLES;
+      if (platoonEnds && !ends.includes(earliestSec + sec)) ends.push(earliestSec + sec);
     }
-    return [...new Set(ends)];
   }
 }

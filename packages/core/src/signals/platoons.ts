@@ -1,6 +1,6 @@
 // What one junction tells the next: the vehicles that it has sent on, and those that it plans to send.
 import type { ApproachTraffic } from './approach-traffic';
-import { travelSec, type Inflow } from './expected-traffic';
+import { travelSec, type Inflow, type Spillback } from './expected-traffic';
 import { RecentRate } from './recent-rate';
 import { tuning } from './tuning';
 
@@ -12,12 +12,18 @@ const PLAN_LIFE_SEC = 20;
 /** Departures by signal group and second. */
 export class Outflow {
   readonly flows: RecentRate[];
+  /** By group: vehicles standing behind one whose exit is full. */
+  readonly held: number[];
+  /** By group, as told by the junction downstream: when its exit will have room. Null where none tells. */
+  readonly roomInSec: (number | null)[];
   private readonly ring: Float32Array;
   private nowSec = RING_SEC;
   private plannedAtSec = -Infinity;
 
   constructor(groups: number) {
     this.flows = Array.from({ length: groups }, () => new RecentRate());
+    this.held = this.flows.map(() => 0);
+    this.roomInSec = this.flows.map(() => null);
     this.ring = new Float32Array(groups * RING_SEC);
   }
 
@@ -25,6 +31,8 @@ export class Outflow {
   tick(departed: number[]): void {
     this.flows.forEach((flow, group) => {
       flow.tick();
+      const roomInSec = this.roomInSec[group]!;
+      this.roomInSec[group] = roomInSec === null || roomInSec < -PLAN_LIFE_SEC ? null : roomInSec - 1;
       this.ring[this.slot(group, 0)] = this.ring[this.slot(group, RING_SEC / 2)] = 0;
     });
     for (const group of departed) {
@@ -79,4 +87,34 @@ export function inflowOf(feeders: Feeder[], { entrances, speedLimitMs }: Approac
     }
   }
   return { bySec, fromM, explainedShare: Math.min(1, sentFlow / seenFlow) };
+}
+
+/** A queue that ends this near a neighbour's stop line fills the road, since part of that distance is the junction itself. */
+const FULL_WITHIN_M = 30;
+
+function fillingVehicles({ distanceM }: Feeder, { vehicles }: ApproachTraffic) {
+  return vehicles.filter((vehicle) => vehicle.speedMs < 2 && vehicle.distanceM > distanceM - FULL_WITHIN_M);
+}
+
+/** Upstream vehicles that this approach's queue is holding up, and the stop-line lanes that are to blame. */
+export function spillbackOf(feeders: Feeder[], traffic: ApproachTraffic): Spillback {
+  const spillback: Spillback = { vehicles: 0, stops: [] };
+  for (const feeder of feeders) {
+    const held = feeder.outflow.held[feeder.group]!;
+    const filling = held > 0 ? fillingVehicles(feeder, traffic) : [];
+    if (filling.length > 0) spillback.vehicles += held;
+    for (const { lane } of filling) spillback.stops.push(...traffic.paths[lane]!.stops);
+  }
+  return spillback;
+}
+
+/** `movesInSec` is, by stop-line lane, when its queue is planned to start moving. */
+export function tellRoom(feeders: Feeder[], traffic: ApproachTraffic, movesInSec: number[]): void {
+  for (const feeder of feeders.filter(({ distanceM }) => distanceM <= SENSING_RANGE_M)) {
+    const waitsSec = fillingVehicles(feeder, traffic).map(({ lane, distanceM }) => {
+      const { stops } = traffic.paths[lane]!;
+      return Math.max(...stops.map((stop) => movesInSec[stop] ?? 0)) + distanceM / tuning.vehicleSpacingM;
+    });
+    feeder.outflow.roomInSec[feeder.group] = Math.max(0, ...waitsSec);
+  }
 }

@@ -28,8 +28,6 @@ export class Playout {
   constructor(
     private readonly model: JunctionModel,
     private readonly queues: QueueModel,
-    /** By phase and lane. */
-    private readonly giveWaySec: number[][],
   ) {
     this.laneCount = model.lanes.length;
     this.packetCount = queues.packets.length;
@@ -78,7 +76,8 @@ export class Playout {
   /** The least that those still waiting will cost, if none leaves before `fromSec`; -1 when nobody is left. */
   owed(level: number, fromSec: number, secPerVehicle: number): number {
     const { arrivalSec, cost, vehicles, first } = this.queues;
-    let [total, anyone] = [0, false];
+    let total = 0;
+    let anyone = false;
     for (let lane = 0; lane < this.laneCount; lane++) {
       let sec = fromSec;
       for (let packet = this.next[level * this.laneCount + lane]!; packet < first[lane + 1]!; packet++) {
@@ -95,9 +94,11 @@ export class Playout {
   worth(level: number, phase: number, bySec: number, clearanceSec: number): number {
     const { arrivalSec, cost, vehicles, first, green, givingWay } = this.queues;
     const row = phase * this.packetCount;
-    let [relief, most] = [0, 0];
+    let relief = 0;
+    let most = 0;
     for (const lane of this.model.served[phase]!) {
-      let [count, passing] = [0, 1];
+      let count = 0;
+      let passing = 1;
       for (let packet = this.next[level * this.laneCount + lane]!; packet < first[lane + 1]!; packet++) {
         passing *= 1 - Math.min(1, vehicles[packet]!) * (1 - green[row + packet]!);
         if (arrivalSec[packet]! > bySec || passing < 0.5) break;
@@ -111,7 +112,7 @@ export class Playout {
 
   /** With an end, it serves the lane and returns the cost. With NaN, it returns when its queue has cleared, or 0. */
   private run(level: number, lane: number, { phase, after, afterEndSec, startSec }: Green, endSec: number): number {
-    const { arrivalSec, cost, vehicles, moving, first, green, givingWay } = this.queues;
+    const { arrivalSec, cost, vehicles, moving, first, green, givingWay, takesSec } = this.queues;
     const at = level * this.laneCount + lane;
     const last = first[lane + 1]!;
     let packet = this.next[at]!;
@@ -121,9 +122,12 @@ export class Playout {
     const probing = endSec !== endSec;
     const opensSec = startSec + tuning.startLossSec;
     const opposedSec = this.opposedSec[at]!;
-    const giveWaySec = this.giveWaySec[phase]![lane]!;
+
     let readySec = Math.max(this.readySec[at]!, this.model.runsOn[after]![phase]![lane] ? afterEndSec : opensSec);
-    let [result, passing, passingBefore, turners] = [0, 1, 1, 0];
+    let result = 0;
+    let passing = 1;
+    let passingBefore = 1;
+    let turners = 0;
     let chainSec = Math.max(readySec, opensSec);
 
     for (; packet < last; packet++) {
@@ -139,14 +143,14 @@ export class Playout {
       if (leavesSec < opposedSec && (turners += count * turning) > tuning.giveWayStorage) leavesSec = opposedSec;
       if (probing) {
         if (dueSec > chainSec + tuning.gapSec) break;
-        if (dueSec <= chainSec + tuning.gapSec * presence) chainSec = (result = leavesSec) + count * tuning.headwaySec;
+        if (dueSec <= chainSec + tuning.gapSec * presence) chainSec = (result = leavesSec) + takesSec[row + packet]!;
       } else {
         if (leavesSec > endSec) break;
         const delaySec = leavesSec - dueSec;
         result += cost[packet]! * (delaySec + (moving[packet] ? Math.min(delaySec, tuning.stopCostSec) : 0));
         this.onDeparture?.(lane, packet, leavesSec);
       }
-      readySec = leavesSec + count * (tuning.headwaySec + turning * giveWaySec);
+      readySec = leavesSec + takesSec[row + packet]!;
     }
     if (!probing) {
       this.next[at + this.laneCount] = packet;

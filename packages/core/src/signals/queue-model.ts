@@ -22,11 +22,13 @@ export class QueueModel {
   /** By phase, then packet: the share that has green, and the share that has to give way. */
   green = new Float64Array(0);
   givingWay = new Float64Array(0);
+  /** By phase, then packet: how long it takes to cross. */
+  takesSec = new Float64Array(0);
   packets: Packet[] = [];
   /** By lane, its first packet; one more entry ends the last lane. */
   first: number[] = [];
 
-  load({ lanes, lamps }: JunctionModel, byLane: Packet[][]): void {
+  load({ lanes, lamps }: JunctionModel, byLane: Packet[][], headwaysSec: number[][][]): void {
     const count = byLane.reduce((total, packets) => total + packets.length, 0);
     this.reserve(count, lamps.length);
     this.packets = [];
@@ -42,14 +44,18 @@ export class QueueModel {
         this.moving[index] = Number(packet.moving);
         let mostGreen = 1e-9;
         for (let phase = 0; phase < lamps.length; phase++) {
-          let [green, givingWay] = [0, 0];
+          let green = 0;
+          let givingWay = 0;
+          let headwaySec = 0;
           for (let turn = 0; turn < groups.length; turn++) {
             const lamp = lamps[phase]![groups[turn]!];
+            headwaySec += packet.mix[turn]! * headwaysSec[phase]![lane]![turn]!;
             if (lamp !== 'red') green += packet.mix[turn]!;
             if (lamp === 'permissive') givingWay += packet.mix[turn]!;
           }
           this.green[phase * count + index] = green;
           this.givingWay[phase * count + index] = givingWay;
+          this.takesSec[phase * count + index] = packet.vehicles * headwaySec;
           mostGreen = Math.max(mostGreen, green);
         }
         // A packet whose turns share no phase must still be able to leave in its likeliest one.
@@ -68,6 +74,7 @@ export class QueueModel {
       new Float64Array(size),
     ];
     [this.green, this.givingWay] = [new Float64Array(size * phases), new Float64Array(size * phases)];
+    this.takesSec = new Float64Array(size * phases);
     this.moving = new Uint8Array(size);
   }
 }

@@ -13,7 +13,7 @@ export const tuning = {
   /** A queue has cleared when the next vehicle is further behind than this. */
   gapSec: 2.5,
   /** Extra headway for a turn that gives way, per opposing vehicle a second. */
-  giveWaySecPerFlow: 8,
+  giveWaySecPerFlow: 4,
   /** Give-way turners that can wait inside the junction without blocking their lane. */
   giveWayStorage: 0.8,
   /** How far ahead vehicles not yet seen are expected. */
@@ -35,4 +35,15 @@ export const tuning = {
   firstEnds: 6,
   laterEnds: 2,
   feed: 1,
+  phaseDepth: 2,
+  hasteCost: 0,
+  changeCost: 0,
+  boxSec: 1.5,
+  ownSpeed: 1,
+  backlogGapSec: 2.8,
+  learn: 1,
+  mostBacklog: 8,
+  pressure: 1,
+  movingLossSec: 1,
+  room: 1,
 };

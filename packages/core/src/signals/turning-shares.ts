@@ -1,5 +1,5 @@
 // Where vehicles go from each lane of an approach, learned from those that went before.
-import type { ApproachLayout } from '../plans';
+import { lanePathsOf, type ApproachLayout } from '../plans';
 
 /** Nearer than this, drivers have mostly chosen their lane. */
 const CHOSEN_WITHIN_M = 45;
@@ -17,11 +17,9 @@ export class TurningShares {
   readonly shares: number[][];
   private readonly vehicles: number[];
 
-  constructor({ lanes }: ApproachLayout) {
-    this.groups = [...new Set(lanes.flatMap((lane) => lane.groups))];
-    this.shares = lanes.flatMap(({ groups, leadsTo }) => {
-      const marked = leadsTo?.flatMap((lane) => lanes[lane]?.groups ?? []) ?? groups;
-      const open = marked.length > 0 ? [...new Set(marked)] : this.groups;
+  constructor(layout: ApproachLayout) {
+    this.groups = [...new Set(layout.lanes.flatMap((lane) => lane.groups))];
+    this.shares = lanePathsOf(layout).flatMap(({ groups: open }) => {
       const prior = this.groups.map((group) => (open.includes(group) ? 1 / open.length : 0));
       return [prior, [...prior]];
     });
