@@ -130,6 +130,7 @@ const sensorReportSchema = z.object({
     .array(z.object({ id: z.int(), group: groupIndexSchema }))
     .max(100)
     .optional(),
+  inside: z.array(groupIndexSchema).max(100).optional(),
   loops: z.array(loopSchema).max(64).optional(),
   ageSec: z.number().min(0).max(10).optional(),
 }) satisfies z.ZodType<SensorReport>;
