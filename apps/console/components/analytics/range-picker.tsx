@@ -22,9 +22,9 @@ export function RangePicker({ today, range, fault, onChange }: RangePickerProps)
       <Row wrap align="flex-end" gap={space.between}>
         <Row gap={space.between} style={styles.half}>
           {(['from', 'to'] as const).map((end) => (
-                          <FieldFrame grow key={end} label={t(end)}>
-                <DateInput label={t(end)} value={range[end]} onChange={(day) => onChange({ ...range, [end]: day })} />
-              </FieldFrame>
+            <FieldFrame grow key={end} label={t(end)}>
+              <DateInput label={t(end)} value={range[end]} onChange={(day) => onChange({ ...range, [end]: day })} />
+            </FieldFrame>
           ))}
         </Row>
         <Column style={styles.half}>

@@ -1,7 +1,3 @@
-import type { Routes } from '../../platform';
-
-export async function startPublication() {
-  return {};
-}
-
-export function publicationRoutes(_routes: Routes<unknown>): void {}
+// Traffic estimates for the media.
+export { startPublication, type Publication } from './application/publication';
+export { publicationRoutes } from './presentation/routes';

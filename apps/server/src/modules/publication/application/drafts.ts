@@ -1,0 +1,35 @@
+// A forecast is renewed every minute, so the summaries that were reviewed are kept until they go stale.
+import { isForecastStale } from '@traffic/contract/analysis';
+import type { Analysis } from '../../analysis';
+import type { NetworkView } from '../../network';
+import type { Traffic } from '../../traffic';
+import { summarise, type Snapshot } from '../domain/summarise';
+
+export interface DraftSources {
+  network: NetworkView;
+  traffic: Traffic;
+  analysis: Analysis;
+}
+
+export function keepDrafts({ network, traffic, analysis }: DraftSources) {
+  const byIssuedAtMs = new Map<number, Snapshot>();
+
+  function newest(): Snapshot | undefined {
+    const forecast = analysis.forecast();
+    if (!forecast) return undefined;
+    const { issuedAtMs } = forecast;
+    for (const kept of byIssuedAtMs.keys()) if (isForecastStale(kept, issuedAtMs)) byIssuedAtMs.delete(kept);
+    if (!byIssuedAtMs.has(issuedAtMs)) {
+      byIssuedAtMs.set(issuedAtMs, summarise(network.graph, forecast, traffic.latest().minute));
+    }
+    return byIssuedAtMs.get(issuedAtMs);
+  }
+
+  return {
+    newest,
+    issuedAt(issuedAt: string): Snapshot | undefined {
+      newest();
+      return byIssuedAtMs.get(Date.parse(issuedAt));
+    },
+  };
+}
