@@ -69,13 +69,13 @@ export async function startStandIn({ startMs, flowing, environment, ...options }
       environment: { TRAFFIC_LOG_LEVEL: 'error', ...environment, ...more.environment },
     });
   let server = await launch({});
-  const { url, mqttUrl } = server;
+  const { url, mqttUrl, rsmpPort } = server;
 
   async function addCity(name?: string, timezone?: string) {
     const staff = await addTenant(server, name, timezone);
     /** The modules and their context, to look behind the API. */
     const inside = () => server.cityOf(staff.tenant.id);
-    return { ...staff, url, mqttUrl, clock, inside };
+    return { ...staff, url, mqttUrl, rsmpPort, clock, inside };
   }
 
   return {
@@ -87,7 +87,7 @@ export async function startStandIn({ startMs, flowing, environment, ...options }
       await whileDown?.();
       server = await launch({
         port: Number(new URL(url).port),
-        environment: { TRAFFIC_MQTT_PORT: new URL(mqttUrl).port },
+        environment: { TRAFFIC_MQTT_PORT: new URL(mqttUrl).port, TRAFFIC_RSMP_PORT: rsmpPort?.toString() },
       });
     },
     close: () => server.close(),

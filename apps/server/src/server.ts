@@ -18,6 +18,7 @@ import { serveStream } from './platform/http/stream-route';
 import { explainListenError, localUrl } from './platform/listen';
 import { createLog } from './platform/log';
 import { metricsByTenant } from './platform/metrics';
+import { openRsmpListener, type RsmpSites } from './platform/rsmp/listener';
 import { readSettings, type LaunchOptions } from './platform/settings';
 import { citiesIn } from './platform/tenancy/cities';
 import { openOwnership } from './platform/tenancy/open-ownership';
@@ -45,9 +46,12 @@ export async function startServer({ environment = {}, clock = systemClock, ...op
     closers.push(() => database.driver.close());
     const broker = await (settings.mqttUrl ? openMosquitto(settings.mqttUrl, log) : openEmbeddedBroker(settings));
     closers.push(() => broker.close());
+    const rsmpSites: RsmpSites = new Map();
+    const rsmp = await openRsmpListener(settings, rsmpSites, log);
+    if (rsmp) closers.push(rsmp.close);
 
     const registry = new Registry();
-    const services = { settings, clock, log, database, broker, metricsFor: metricsByTenant(registry) };
+    const services = { settings, clock, log, database, broker, rsmpSites, metricsFor: metricsByTenant(registry) };
     const cities = citiesIn(services, startCity);
     let ownership: Ownership | undefined = undefined;
     let started = false;
@@ -81,6 +85,7 @@ export async function startServer({ environment = {}, clock = systemClock, ...op
     return {
       url,
       mqttUrl: broker.url,
+      rsmpPort: rsmp?.port,
       close,
       listTenants: () => database.asSystem((queries) => queries.select().from(tenants)),
       /** Returns the tenant, and the code with which its first supervisor sets a password. */

@@ -8,7 +8,7 @@ import { approachIndexSchema } from './plans';
 export const deviceKinds = ['controller', 'speed_sign', 'message_sign', 'sensor'] as const;
 export type DeviceKind = (typeof deviceKinds)[number];
 
-export const deviceProtocols = ['mqtt'] as const;
+export const deviceProtocols = ['mqtt', 'rsmp'] as const;
 export type DeviceProtocol = (typeof deviceProtocols)[number];
 
 export const linkStates = ['never_seen', 'online', 'no_contact'] as const;

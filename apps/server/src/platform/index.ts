@@ -11,6 +11,7 @@ export { inSlices } from './in-slices';
 export type { Logger } from './log';
 export { found } from './messages';
 export type { Metrics } from './metrics';
+export { NotAcknowledged, type RsmpConnection } from './rsmp/connection';
 export { hashSecret, newSecret } from './secrets';
 export type { Settings } from './settings';
 export type { TenantContext } from './tenancy/tenant-context';

@@ -1,5 +1,6 @@
 // Every setting of the server, read from the environment and checked before anything starts.
 import { readFileSync } from 'node:fs';
+import { BlockList, isIPv6 } from 'node:net';
 import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
 import { cannotStart } from './messages';
@@ -13,6 +14,18 @@ const environmentSchema = z.object({
   MQTT_URL: url(/^mqtts?$/, 'mqtts://user:password@host:8883'),
   CLICKHOUSE_URL: url(/^https?$/, 'http://user:password@host:8123'),
   TRAFFIC_MQTT_PORT: port.optional(),
+  TRAFFIC_RSMP_PORT: port.optional(),
+  TRAFFIC_RSMP_HOST: z.string().default('127.0.0.1'),
+  TRAFFIC_RSMP_CLIENT_CA: z.string().optional(),
+  TRAFFIC_RSMP_ALLOW: z
+    .string()
+    .transform((list) => list.trim().split(/[\s,;]+/))
+    .pipe(
+      z.array(
+        z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses, such as 10.2.0.7, 10.3.0.0/24'),
+      ),
+    )
+    .optional(),
   TRAFFIC_TLS_CERT: z.string().optional(),
   TRAFFIC_TLS_KEY: z.string().optional(),
   TRAFFIC_BEHIND_PROXY: z.stringbool().default(false),
@@ -49,6 +62,28 @@ function readTls(certFile?: string, keyFile?: string) {
   }
 }
 
+function addressListOf(entries: string[]): BlockList {
+  const list = new BlockList();
+  for (const [address, prefix] of entries.map((entry) => entry.split('/') as [string, string?])) {
+    const family = isIPv6(address) ? 'ipv6' : 'ipv4';
+    if (prefix) list.addSubnet(address, Number(prefix), family);
+    else list.addAddress(address, family);
+  }
+  return list;
+}
+
+function readRsmp(env: z.infer<typeof environmentSchema>) {
+  const { TRAFFIC_RSMP_PORT: port, TRAFFIC_RSMP_HOST: host, TRAFFIC_RSMP_CLIENT_CA: authorityFile } = env;
+  if (port === undefined) return undefined;
+  // A site id is no secret, so it proves nothing.
+  if (!isLoopback(host) && !authorityFile && !env.TRAFFIC_RSMP_ALLOW) {
+    throw cannotStart(`RSMP on ${host} needs TRAFFIC_RSMP_CLIENT_CA for client certificates, or TRAFFIC_RSMP_ALLOW`);
+  }
+  if (authorityFile && !env.TRAFFIC_TLS_CERT) throw cannotStart('TRAFFIC_RSMP_CLIENT_CA needs TRAFFIC_TLS_CERT too');
+  const allowed = env.TRAFFIC_RSMP_ALLOW && addressListOf(env.TRAFFIC_RSMP_ALLOW);
+  return { host, port, allowed, clientAuthority: authorityFile && readFileSync(authorityFile) };
+}
+
 export function readSettings(options: LaunchOptions, environment: Record<string, string | undefined>) {
   const parsed = environmentSchema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, v]) => v)));
   if (!parsed.success) {
@@ -72,6 +107,7 @@ export function readSettings(options: LaunchOptions, environment: Record<string,
     clickhouseUrl: env.CLICKHOUSE_URL,
     /** Devices need a port that stays put; a demo or a test takes any free one. */
     mqttPort: env.TRAFFIC_MQTT_PORT ?? (options.purpose === 'real' && port !== 0 ? (tls ? 8883 : 1883) : 0),
+    rsmp: readRsmp(env),
     behindProxy: env.TRAFFIC_BEHIND_PROXY,
     peerUrl: env.TRAFFIC_PEER_URL,
     metricsToken: env.TRAFFIC_METRICS_TOKEN,

@@ -5,6 +5,7 @@ import type { Cancel, Clock } from '../clock';
 import type { Database, Tx } from '../database/database';
 import type { Logger } from '../log';
 import type { Metrics, metricsByTenant } from '../metrics';
+import type { RsmpSites } from '../rsmp/listener';
 import type { Settings } from '../settings';
 import { tenantStream, type TenantStream } from './tenant-stream';
 
@@ -20,6 +21,8 @@ export interface TenantContext {
   metrics: Metrics;
   stream: TenantStream;
   broker: TenantBroker;
+  /** Shared by every tenant of the process, since a controller gives only its site id. */
+  rsmpSites: RsmpSites;
   /** Sees and writes only this tenant's rows. */
   transaction<Result>(work: (tx: Tx) => Promise<Result>, options?: { acrossTenants?: boolean }): Promise<Result>;
   /** Timers log their failures and end with the tenant. */
@@ -39,6 +42,7 @@ export interface ProcessServices {
   log: Logger;
   database: Database;
   broker: Broker;
+  rsmpSites: RsmpSites;
   metricsFor: ReturnType<typeof metricsByTenant>;
 }
 
@@ -117,6 +121,7 @@ export async function openTenantContext(services: ProcessServices, { tenant, epo
     metrics: services.metricsFor(tenant.id, onStop),
     stream,
     broker,
+    rsmpSites: services.rsmpSites,
     after,
     every,
     inBackground: (task) => void track(task),

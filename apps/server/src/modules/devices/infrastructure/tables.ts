@@ -25,6 +25,8 @@ export const devices = tenantTable(
     uniqueIndex('devices_one_controller')
       .on(table.junctionId)
       .where(sql`kind = 'controller'`),
+    // Across tenants, or one municipality could answer for another's cabinet.
+    uniqueIndex('devices_one_site').on(sql`(settings ->> 'siteId')`),
   ],
 );
 

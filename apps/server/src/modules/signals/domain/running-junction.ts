@@ -146,7 +146,10 @@ export class RunningJunction {
 
     if (!this.timed || nowMs >= this.timed.untilMs) {
       const timing = this.timingFor(winner, adaptive && capabilities.adaptive !== 'none');
-      const isOwnPlan = winner.kind === 'base' && isDeepStrictEqual(timing, timingOf(planInUse(this.settings).plan));
+      // A controller that takes only timings cannot store the plan, so it is sent even the plan's own.
+      const storesPlan = capabilities.adaptive === 'phases';
+      const isOwnPlan =
+        storesPlan && winner.kind === 'base' && isDeepStrictEqual(timing, timingOf(planInUse(this.settings).plan));
       const untilMs = nowMs + 1000 * cycleSecOf(this.plan, timing.greensSec);
       this.timed = { request: isOwnPlan ? null : { kind: 'timing', timing }, untilMs };
     }

@@ -1,0 +1,1 @@
+export { SimulatedRsmpController } from './rsmp-controller';
