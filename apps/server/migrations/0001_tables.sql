@@ -354,6 +354,7 @@ CREATE INDEX "audit_entries_ref_id_sequence_index" ON "audit_entries" USING btre
 CREATE INDEX "device_commands_device_id_sequence_index" ON "device_commands" USING btree ("device_id","sequence");--> statement-breakpoint
 CREATE INDEX "device_commands_sent_at_index" ON "device_commands" USING btree ("sent_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "devices_one_controller" ON "devices" USING btree ("junction_id") WHERE kind = 'controller';--> statement-breakpoint
+CREATE UNIQUE INDEX "devices_one_site" ON "devices" USING btree ((settings ->> 'siteId'));--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_tenant_id_index" ON "users" USING btree ("tenant_id");--> statement-breakpoint
 CREATE INDEX "priority_events_tenant_id_sequence_index" ON "priority_events" USING btree ("tenant_id","sequence");--> statement-breakpoint
