@@ -32,7 +32,7 @@ export type CorridorSummary = z.infer<typeof corridorSummarySchema>;
 const greenWindowSchema = z.object({ startSec: z.number(), durationSec: z.number() });
 
 export const corridorStopSchema = junctionSummarySchema
-  .pick({ id: true, name: true, state: true, obstacle: true })
+  .pick({ id: true, name: true, location: true, state: true, obstacle: true })
   .extend({
     /** Along the corridor from its first junction. */
     distanceM: z.number(),

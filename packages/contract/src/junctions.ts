@@ -77,6 +77,8 @@ export const junctionDetailSchema = junctionSummarySchema.extend({
   version: versionSchema,
   baseMode: z.enum(baseModes),
   approaches: z.array(z.object({ name: z.string(), bearingDeg: z.number() })),
+  /** The direction of travel on each road that leaves it. */
+  exitBearingsDeg: z.array(z.number()),
   /** `planId` names the one in use. */
   plans: z.array(storedPlanSchema),
   /** The greens and offset in force, after splits, corridor and strategy. */

@@ -26,6 +26,7 @@ export type ScreenParams = {
   PlanSetup: { junctionId: string };
   CorridorSetup: { id?: string } | None;
   Devices: None;
+  DeviceSetup: { id?: string; junctionId?: string } | None;
   Vehicles: None;
   Import: None;
   Keys: None;
@@ -64,6 +65,7 @@ export const routes: Record<ScreenName, RouteFacts> = {
   PlanSetup: { path: 'setup/plans/:junctionId', roles: supervisorOnly, pane: 'page' },
   CorridorSetup: { path: 'setup/corridors/:id?', roles: supervisorOnly, pane: 'page' },
   Devices: { path: 'devices', roles: controlRoom, pane: 'list' },
+  DeviceSetup: { path: 'setup/devices/:id?', roles: supervisorOnly, pane: 'page' },
   Vehicles: { path: 'setup/vehicles', roles: supervisorOnly, pane: 'page' },
   Import: { path: 'setup/import', roles: supervisorOnly, pane: 'page' },
   Keys: { path: 'setup/keys', roles: supervisorOnly, pane: 'page' },

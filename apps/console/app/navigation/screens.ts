@@ -3,6 +3,7 @@ import { AuditScreen } from '../audit';
 import { CorridorScreen } from '../corridor';
 import { CorridorSetupScreen } from '../corridor-setup';
 import { DeviceScreen } from '../device';
+import { DeviceSetupScreen } from '../device-setup';
 import { DevicesScreen } from '../devices';
 import { ImportScreen } from '../import';
 import { IncidentScreen } from '../incident';
@@ -52,6 +53,7 @@ export const screens: { [Name in ScreenName]: ComponentType<PropsOf<Name>> } = {
   PlanSetup: PlanSetupScreen,
   CorridorSetup: CorridorSetupScreen,
   Devices: DevicesScreen,
+  DeviceSetup: DeviceSetupScreen,
   Vehicles: VehiclesScreen,
   Import: ImportScreen,
   Keys: KeysScreen,

@@ -83,6 +83,7 @@ export const common: Translation<typeof english> = {
     PlanSetup: 'Sinyal planı',
     CorridorSetup: 'Koridor kurulumu',
     Devices: 'Cihazlar',
+    DeviceSetup: 'Cihaz kurulumu',
     Vehicles: 'Acil durum araçları',
     Import: 'Ağı içe aktar',
     Keys: 'Anahtarlar',

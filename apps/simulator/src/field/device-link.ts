@@ -48,7 +48,8 @@ export class DeviceLink {
     const { username, secret, topicPrefix } = this.address.credential;
     const will = { topic: `${topicPrefix}/up/offline`, payload: Buffer.from('{}'), qos: 1 } as const;
     const options = { username, password: secret, clientId: username, will, queueQoSZero: false };
-    const client = await connectAsync(this.address.brokerUrl, options, false);
+    // A server that is still starting refuses even a good secret.
+    const client = await connectAsync(this.address.brokerUrl, { ...options, reconnectOnConnackError: true }, false);
     this.client = client;
     // The client reconnects by itself, and there is nobody in a cabinet to tell.
     client.on('error', () => {});

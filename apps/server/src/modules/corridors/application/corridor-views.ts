@@ -66,6 +66,7 @@ export function corridorViews({ network, traffic, signals }: Lower, coordination
       return {
         id,
         name: summary.name,
+        location: summary.location,
         state: summary.state,
         obstacle: summary.obstacle,
         distanceM: Math.round(sumOver(route.outbound.slice(0, index), (leg) => leg.lengthM)),

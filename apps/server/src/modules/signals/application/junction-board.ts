@@ -2,30 +2,17 @@
 import { EventEmitter } from 'node:events';
 import { junctionChannel } from '@traffic/contract/junctions';
 import { modeOf } from '@traffic/core/claims';
-import type { RoadGraph } from '@traffic/core/graph';
 import { Refusal } from '@traffic/core/text';
 import { inSlices, type TenantContext } from '../../../platform';
 import type { Devices } from '../../devices';
-import type { JunctionRecord, Network } from '../../network';
-import { untouchedSettings, type JunctionSettings, type Site } from '../domain/junction-settings';
+import type { Network } from '../../network';
+import { untouchedSettings, type JunctionSettings } from '../domain/junction-settings';
 import { liveOf } from '../domain/junction-views';
 import { RunningJunction } from '../domain/running-junction';
 import type { SignalEvents } from '../domain/signal-types';
+import { siteOf, type Site } from '../domain/site';
 import { deleteSettings, loadSettings } from '../infrastructure/settings-store';
 import { messages } from '../messages';
-
-const UNMAPPED_APPROACH = { lanes: 1, limitKmh: 50 };
-
-const siteOf = (graph: RoadGraph, { id, name, location, approaches }: JunctionRecord): Site => ({
-  id,
-  name,
-  location,
-  approaches: approaches.map((approach) => {
-    const [stopLine] = approach.segments;
-    if (stopLine === undefined) return { ...approach, ...UNMAPPED_APPROACH };
-    return { ...approach, lanes: graph.lanes[stopLine]!, limitKmh: graph.limitKmh[stopLine]! };
-  }),
-});
 
 export type JunctionBoard = Awaited<ReturnType<typeof startJunctionBoard>>;
 

@@ -1,17 +1,10 @@
 // What people have decided about a junction, and the plan that follows from it. A value is never changed in place.
 import type { PlanInput } from '@traffic/contract/junctions';
 import type { BaseMode } from '@traffic/core/claims';
-import { angleBetweenDeg, type LonLat } from '@traffic/core/geo';
-import { draftPlan, type DraftApproach } from '@traffic/core/plan-drafts';
+import { angleBetweenDeg } from '@traffic/core/geo';
+import { draftPlan } from '@traffic/core/plan-drafts';
 import type { SignalPlan } from '@traffic/core/plans';
-
-/** A junction as the road network describes it. */
-export interface Site {
-  id: string;
-  name: string;
-  location: LonLat;
-  approaches: (DraftApproach & { segments: number[] })[];
-}
+import type { Site } from './site';
 
 export interface PlanRecord extends PlanInput {
   id: string;

@@ -72,6 +72,7 @@ export function detailOf(junction: RunningJunction, nowMs: number): JunctionDeta
     version: settings.version,
     baseMode: settings.hold && !hold ? 'adaptive' : settings.baseMode,
     approaches: site.approaches.map(({ name, bearingDeg }) => ({ name, bearingDeg })),
+    exitBearingsDeg: site.exitBearingsDeg,
     plans: settings.plans.map((record) => ({
       id: record.id,
       name: record.name,

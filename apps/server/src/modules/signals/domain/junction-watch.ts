@@ -9,7 +9,7 @@ import {
   type SignalPlan,
 } from '@traffic/core/plans';
 import { AdaptiveControl, type JunctionLayout, type JunctionLoad, type JunctionPicture } from '@traffic/core/signals';
-import type { Site } from './junction-settings';
+import type { Site } from './site';
 
 /** Several seconds of every approach. Beyond that a sensor is flooding, and the rest is dropped. */
 const MAX_WAITING_REPORTS = 200;

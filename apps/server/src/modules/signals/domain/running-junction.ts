@@ -7,8 +7,9 @@ import { arbitrate, type JunctionClaims, type StrategyShaping, type Winner } fro
 import { cycleSecOf, timingOf, validateTiming, type SignalPlan, type Timing } from '@traffic/core/plans';
 import { tuneSplits } from '@traffic/core/signals';
 import type { ClaimOwner, Controller } from '../../devices';
-import { isConfirmed, planInUse, planWithSplits, type JunctionSettings, type Site } from './junction-settings';
+import { isConfirmed, planInUse, planWithSplits, type JunctionSettings } from './junction-settings';
 import { JunctionWatch } from './junction-watch';
+import type { Site } from './site';
 
 export interface HeldStrategy extends StrategyShaping, Pick<ClaimOwner, 'incidentId'> {
   /** The controller that the strategy was applied to, and its mark at that time. */
