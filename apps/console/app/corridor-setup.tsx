@@ -9,7 +9,11 @@ export function CorridorSetupScreen({ id }: { id?: string }) {
   const read = useRead(corridorEndpoints.get, { params: { id: id! } }, { enabled: id !== undefined });
   return (
     <Page fill title={t(id ? 'common:screens.CorridorSetup' : 'add')}>
-      {id ? <Loaded read={read}>{(corridor) => <CorridorEditor key={id} corridor={corridor} />}</Loaded> : <CorridorEditor />}
+      {id ? (
+        <Loaded read={read}>{(corridor) => <CorridorEditor key={id} corridor={corridor} />}</Loaded>
+      ) : (
+        <CorridorEditor />
+      )}
     </Page>
   );
 }

@@ -16,7 +16,10 @@ export function CorridorScreen({ id }: { id: string }) {
   const [format, mayEdit] = [useFormat(), useMayCall(corridorEndpoints.update)];
   const read = useRead(corridorEndpoints.get, { params: { id } });
   return (
-    <DetailPage title={read.data?.name ?? t('common:screens.Corridor')} badges={read.data && [coordinationBadge(read.data)]}>
+    <DetailPage
+      title={read.data?.name ?? t('common:screens.Corridor')}
+      badges={read.data && [coordinationBadge(read.data)]}
+    >
       <Loaded read={read}>
         {(corridor) => (
           <>
@@ -25,17 +28,30 @@ export function CorridorScreen({ id }: { id: string }) {
               label={corridor.name}
               focus={corridor.path}
               segmentIds={corridor.segmentIds}
-              markers={corridor.stops.map((stop, index) => ({ id: stop.id, position: stop.location, label: stop.name, text: String(index + 1), tone: 'info' }))}
+              markers={corridor.stops.map((stop, index) => ({
+                id: stop.id,
+                position: stop.location,
+                label: stop.name,
+                text: String(index + 1),
+                tone: 'info',
+              }))}
             />
             <Card>
               <TravelFacts corridor={corridor} />
               <Text variant="secondary">
-                {[t('restsOn', { share: format.percent(corridor.measuredShare) }), corridor.baselineIsFreeFlow && t('freeFlowBaseline')].filter(Boolean).join(' · ')}
+                {[
+                  t('restsOn', { share: format.percent(corridor.measuredShare) }),
+                  corridor.baselineIsFreeFlow && t('freeFlowBaseline'),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
               </Text>
             </Card>
             <CoordinationSwitch key={`switch ${id}`} corridor={corridor} />
             <OffsetPlan key={`plan ${id}`} corridor={corridor} />
-            {mayEdit && <Button variant="outline" label={t('edit')} needsServer onPress={() => go('CorridorSetup', { id })} />}
+            {mayEdit && (
+              <Button variant="outline" label={t('edit')} needsServer onPress={() => go('CorridorSetup', { id })} />
+            )}
           </>
         )}
       </Loaded>

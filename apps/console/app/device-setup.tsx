@@ -9,7 +9,11 @@ export function DeviceSetupScreen({ id, junctionId }: { id?: string; junctionId?
   const read = useRead(deviceEndpoints.get, { params: { id: id! } }, { enabled: id !== undefined });
   return (
     <Page fill title={t(id ? 'common:screens.DeviceSetup' : 'add')}>
-      {id ? <Loaded read={read}>{(device) => <DeviceEditor key={id} device={device} />}</Loaded> : <DeviceEditor junctionId={junctionId} />}
+      {id ? (
+        <Loaded read={read}>{(device) => <DeviceEditor key={id} device={device} />}</Loaded>
+      ) : (
+        <DeviceEditor junctionId={junctionId} />
+      )}
     </Page>
   );
 }

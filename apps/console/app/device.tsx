@@ -20,11 +20,16 @@ export function DeviceScreen({ id }: { id: string }) {
     <DetailPage title={read.data?.name ?? t('common:screens.Device')} badges={read.data && [deviceBadge(read.data)]}>
       <Loaded read={read}>
         {(device) => {
-          const { kind, name, place, location, junctionId, segmentId, link, lastSeenAt, faults, wanted, reported } = device;
+          const { kind, name, place, location, junctionId, segmentId, link, lastSeenAt, faults, wanted, reported } =
+            device;
           const icon = deviceIcons[kind];
           return (
             <>
-              <InsetMap label={name} focus={[location]} markers={[{ id, position: location, label: name, icon, tone: 'accent', prominent: true }]} />
+              <InsetMap
+                label={name}
+                focus={[location]}
+                markers={[{ id, position: location, label: name, icon, tone: 'accent', prominent: true }]}
+              />
               {link !== 'online' && <Notice icon="cloud-offline-outline" text={contactLine(lastSeenAt, format, now)} />}
               {device.protocol === 'mqtt' && !device.hasCredential && <Notice icon="key-outline" text={t('revoked')} />}
               {device.revertPending && <Notice icon="arrow-undo-outline" text={t('revertPending')} />}
@@ -42,7 +47,11 @@ export function DeviceScreen({ id }: { id: string }) {
                   <Facts
                     facts={[
                       { label: t('wanted'), value: format.phrase(wanted) },
-                      { label: t('reported'), value: reported ? format.phrase(reported) : t('unknown'), tone: device.inSync ? undefined : 'caution' },
+                      {
+                        label: t('reported'),
+                        value: reported ? format.phrase(reported) : t('unknown'),
+                        tone: device.inSync ? undefined : 'caution',
+                      },
                     ]}
                   />
                 )}

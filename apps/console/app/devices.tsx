@@ -20,7 +20,11 @@ export function DevicesScreen() {
   const all = read.data ?? [];
   const isWell = (device: (typeof all)[number]) => Number(deviceBadge(device).tone === 'good');
   const shown = all
-    .filter((device) => (kind === 'all' || device.kind === kind) && searchKey(`${device.name} ${device.place}`).includes(searchKey(search)))
+    .filter(
+      (device) =>
+        (kind === 'all' || device.kind === kind) &&
+        searchKey(`${device.name} ${device.place}`).includes(searchKey(search)),
+    )
     .map((device) => ({ device, well: isWell(device) }))
     .sort((one, other) => one.well - other.well || byName(one.device.name, other.device.name));
   const online = all.filter(({ link }) => link === 'online').length;
@@ -64,7 +68,12 @@ export function DevicesScreen() {
         empty={
           all.length > 0
             ? { icon: 'search-outline', title: t('common:noMatches') }
-            : { icon: 'hardware-chip-outline', title: t('none'), hint: t('noneHint'), children: mayAdd && <Button {...add} /> }
+            : {
+                icon: 'hardware-chip-outline',
+                title: t('none'),
+                hint: t('noneHint'),
+                children: mayAdd && <Button {...add} />,
+              }
         }
       />
     </Page>

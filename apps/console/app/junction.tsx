@@ -8,8 +8,10 @@ import { ModeCard } from '@/components/junctions/mode-card';
 import { PlanCard } from '@/components/junctions/plan-card';
 import { RecentChanges } from '@/components/junctions/recent-changes';
 import { InsetMap } from '@/components/map/inset-map';
+import { PriorityCard } from '@/components/priority/priority-card';
 import { Card, DetailPage, Loaded } from '@/components/shared';
 import { useJunctionLive } from '@/hooks/use-junction-live';
+import { usePriorityNow } from '@/hooks/use-priority-now';
 import { useRead } from '@/hooks/use-read';
 import { useIsDesk } from '@/hooks/use-theme';
 import { junctionBadge, stateLooks } from '@/utils/junction-look';
@@ -22,6 +24,7 @@ export function JunctionScreen({ id }: { id: string }) {
   const isDesk = useIsDesk();
   const read = useRead(junctionEndpoints.get, { params: { id } }, { everyMs: TIMING_POLL_MS });
   const live = useJunctionLive(id);
+  const calls = usePriorityNow().calls.filter(({ junctionId }) => junctionId === id);
   return (
     <DetailPage title={read.data?.name ?? t('screens.Junction')} badges={read.data && [junctionBadge(read.data)]}>
       <Loaded read={read}>
@@ -31,15 +34,24 @@ export function JunctionScreen({ id }: { id: string }) {
               <InsetMap
                 label={junction.name}
                 focus={[junction.location]}
-                markers={[{ id, position: junction.location, label: junction.name, prominent: true, ...stateLooks[junction.state] }]}
+                markers={[
+                  {
+                    id,
+                    position: junction.location,
+                    label: junction.name,
+                    prominent: true,
+                    ...stateLooks[junction.state],
+                  },
+                ]}
               />
             )}
             <JunctionNotices junction={junction} />
             <Card>
-              <JunctionDiagram {...junction} live={live} />
+              <JunctionDiagram {...junction} live={live} calls={calls} />
             </Card>
             <PlanCard key={`plan ${id}`} junction={junction} live={live} />
             <ModeCard key={`mode ${id}`} junction={junction} />
+            <PriorityCard junctionId={id} />
             <ApproachesCard approaches={junction.approaches} live={live} />
             <RecentChanges junctionId={id} />
             <EquipmentCard junctionId={id} />

@@ -22,8 +22,21 @@ export function PlanSetupScreen({ junctionId }: { junctionId: string }) {
           const body = { name: t('editor.newName', { number: plans.length + 1 }) };
           const picker = (isDirty: boolean) => (
             <Row wrap spread>
-              <Chips label={t('equipment.plans')} options={plans.map(({ id, name }) => ({ value: id, label: name }))} value={stored.id} disabled={isDirty} onChange={setChosenId} />
-              <Button variant="link" icon="add" label={t('editor.addPlan')} action={add} disabled={isDirty} onPress={() => add.run({ params, body })} />
+              <Chips
+                label={t('equipment.plans')}
+                options={plans.map(({ id, name }) => ({ value: id, label: name }))}
+                value={stored.id}
+                disabled={isDirty}
+                onChange={setChosenId}
+              />
+              <Button
+                variant="link"
+                icon="add"
+                label={t('editor.addPlan')}
+                action={add}
+                disabled={isDirty}
+                onPress={() => add.run({ params, body })}
+              />
             </Row>
           );
           return <PlanEditor key={stored.id} junction={junction} stored={stored} picker={picker} />;

@@ -10,23 +10,41 @@ import { goBack, goInstead } from './use-go';
 import { useRead } from './use-read';
 import { useZodForm } from './use-zod-form';
 
+const schema = deviceInputSchema.omit({ settings: true });
+
 export function useDeviceForm(device: Device | undefined, atJunctionId: string | undefined) {
   const { t } = useTranslation();
   const junctions = useRead(junctionEndpoints.list).data ?? [];
   const hasController = junctions.some(({ id, obstacle }) => id === atJunctionId && obstacle !== 'no_controller');
   const form = useZodForm(
-    deviceInputSchema,
-    device ?? { kind: hasController ? 'sensor' : 'controller', name: '', protocol: 'mqtt', junctionId: atJunctionId ?? null, approach: null, segmentId: null },
+    schema,
+    device ?? {
+      kind: hasController ? 'sensor' : 'controller',
+      name: '',
+      protocol: 'mqtt',
+      junctionId: atJunctionId ?? null,
+      approach: null,
+      segmentId: null,
+    },
   );
   const [kind, junctionId, segmentId] = useWatch({ control: form.control, name: ['kind', 'junctionId', 'segmentId'] });
   const isSign = kind === 'speed_sign' || kind === 'message_sign';
-  const site = useRead(junctionSiteEndpoints.get, { params: { id: junctionId! } }, { enabled: !isSign && Boolean(junctionId) }).data;
-  const segment = useRead(segmentEndpoints.get, { params: { id: segmentId! } }, { enabled: isSign && Boolean(segmentId) }).data;
+  const site = useRead(
+    junctionSiteEndpoints.get,
+    { params: { id: junctionId! } },
+    { enabled: !isSign && Boolean(junctionId) },
+  ).data;
+  const segment = useRead(
+    segmentEndpoints.get,
+    { params: { id: segmentId! } },
+    { enabled: isSign && Boolean(segmentId) },
+  ).data;
 
   const [added, setAdded] = useState<{ id: string; credential: DeviceCredential }>();
   const create = useAction(deviceEndpoints.create, {
     form,
-    onDone: ({ device: { id }, credential }) => (credential ? setAdded({ id, credential }) : goInstead('Device', { id })),
+    onDone: ({ device: { id }, credential }) =>
+      credential ? setAdded({ id, credential }) : goInstead('Device', { id }),
   });
   const update = useAction(deviceEndpoints.update, { form, success: t('saved'), onDone: goBack });
 
@@ -40,7 +58,9 @@ export function useDeviceForm(device: Device | undefined, atJunctionId: string |
     credential: added?.credential,
     action: device ? update : create,
     placeOn: (id: string) => form.setValue('segmentId', id, { shouldValidate: true }),
-    save: form.handleSubmit((body) => (device ? update.run({ params: { id: device.id }, body }) : create.run({ body }))),
+    save: form.handleSubmit((body) =>
+      device ? update.run({ params: { id: device.id }, body }) : create.run({ body }),
+    ),
     finish: () => added && goInstead('Device', { id: added.id }),
   };
 }

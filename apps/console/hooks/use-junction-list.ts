@@ -31,7 +31,9 @@ export function useJunctionList() {
   const words = searchKey(search).split(/\s+/);
   const found = all.filter(({ name }) => words.every((word) => searchKey(name).includes(word)));
   const inGroup = (group: Group | 'all') => found.filter((junction) => group === 'all' || groupOf(junction) === group);
-  const others = (['no_contact', 'local_control', 'not_set_up'] as const).filter((group) => group === filter || inGroup(group).length > 0);
+  const others = (['no_contact', 'local_control', 'not_set_up'] as const).filter(
+    (group) => group === filter || inGroup(group).length > 0,
+  );
 
   return {
     read,

@@ -23,7 +23,10 @@ export function usePlanForm(junction: JunctionDetail, stored: StoredPlan) {
   const groups = useFieldArray({ control, name: 'groups' });
   const { isDirty } = useFormState({ control });
   // The junction's version also rises with each change of mode, which is no reason to refuse an edit of its plan.
-  const basisOf = ({ version, plans }: JunctionDetail) => ({ version, json: JSON.stringify(plans.find(({ id }) => id === stored.id)?.plan) });
+  const basisOf = ({ version, plans }: JunctionDetail) => ({
+    version,
+    json: JSON.stringify(plans.find(({ id }) => id === stored.id)?.plan),
+  });
   const [basis, setBasis] = useState(basisOf(junction));
   const version = basis.json === basisOf(junction).json ? junction.version : basis.version;
   const action = useAction(junctionEndpoints.savePlan, {
@@ -40,7 +43,10 @@ export function usePlanForm(junction: JunctionDetail, stored: StoredPlan) {
     // Lane markings name groups by index, so they hold only while the groups keep their places.
     const placesOf = (of: SignalPlan) => String(of.groups.map(({ approach }) => approach));
     const lanes = placesOf(plan) === placesOf(stored.plan) ? stored.lanes : null;
-    const saved = await action.run({ params: { id: junction.id, planId: stored.id }, body: { name, plan, lanes, version } });
+    const saved = await action.run({
+      params: { id: junction.id, planId: stored.id },
+      body: { name, plan, lanes, version },
+    });
     // Having been told of a colleague's change, the supervisor may save over it.
     if (!saved) setBasis(basisOf(junction));
   }

@@ -12,10 +12,15 @@ export const coordinationBadge = ({ coordinationOn }: CorridorSummary): BadgePro
 
 /** Minutes alone would hide the difference between two short trips. */
 export const tripTime = (seconds: number, format: Format): string =>
-  seconds < 60 ? format.duration(seconds) : t('corridors:tripTime', { minutes: Math.floor(seconds / 60), seconds: Math.round(seconds % 60) });
+  seconds < 60
+    ? format.duration(seconds)
+    : t('corridors:tripTime', { minutes: Math.floor(seconds / 60), seconds: Math.round(seconds % 60) });
 
 /** The travel time against the baseline, as "+35%". */
-export function delayOf({ travelSec, baselineTravelSec }: CorridorSummary, format: Format): { value: string; tone: Tone } {
+export function delayOf(
+  { travelSec, baselineTravelSec }: CorridorSummary,
+  format: Format,
+): { value: string; tone: Tone } {
   if (travelSec === null) return { value: t('corridors:noData'), tone: 'quiet' };
   const ratio = travelSec / baselineTravelSec;
   const tone = ratio >= VERY_SLOW_FROM ? 'danger' : ratio >= SLOW_FROM ? 'caution' : 'good';

@@ -12,5 +12,8 @@ export const deviceIcons: Record<DeviceKind, IconName> = {
 export function deviceBadge({ link, faults, revertPending }: Device): BadgeProps {
   if (faults.length > 0) return { label: t('devices:badges.fault'), tone: 'danger' };
   if (revertPending) return { label: t('devices:badges.revert_pending'), tone: 'caution' };
-  return { label: t(`devices:badges.${link}`), tone: link === 'online' ? 'good' : link === 'no_contact' ? 'caution' : 'quiet' };
+  return {
+    label: t(`devices:badges.${link}`),
+    tone: link === 'online' ? 'good' : link === 'no_contact' ? 'caution' : 'quiet',
+  };
 }

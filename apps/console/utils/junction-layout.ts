@@ -16,27 +16,39 @@ export interface Arm {
 function armAt(bearingDeg: number): Arm {
   const radians = (bearingDeg * Math.PI) / 180;
   const [across, along] = [Math.abs(Math.sin(radians)), Math.abs(Math.cos(radians))];
-  const reach = (half: number, share: number, spill: number) => (half - 2 - DIAGRAM.laneWidth * spill) / (share || 1e-6);
-  return { bearingDeg, length: Math.min(reach(DIAGRAM.width / 2, across, along), reach(DIAGRAM.height / 2, along, across)) };
+  const reach = (half: number, share: number, spill: number) =>
+    (half - 2 - DIAGRAM.laneWidth * spill) / (share || 1e-6);
+  return {
+    bearingDeg,
+    length: Math.min(reach(DIAGRAM.width / 2, across, along), reach(DIAGRAM.height / 2, along, across)),
+  };
 }
 
 /** A point of an arm, `right` of its centre line and `out` from the centre, in the diagram's own axes. */
 export function pointOn({ bearingDeg }: Arm, right: number, out: number) {
   const radians = (bearingDeg * Math.PI) / 180;
-  return { x: right * Math.cos(radians) - out * Math.sin(radians), y: right * Math.sin(radians) + out * Math.cos(radians) };
+  return {
+    x: right * Math.cos(radians) - out * Math.sin(radians),
+    y: right * Math.sin(radians) + out * Math.cos(radians),
+  };
 }
 
 export function layOutJunction(approachBearingsDeg: number[], exitBearingsDeg: number[]) {
   // An exit is drawn as the other half of an arm; one beside an approach is lined up with it.
   const exitArmsDeg = exitBearingsDeg.map(
-    (exitDeg) => approachBearingsDeg.find((bearingDeg) => angleBetweenDeg(bearingDeg, exitDeg + 180) <= SAME_ROAD_DEG) ?? exitDeg + 180,
+    (exitDeg) =>
+      approachBearingsDeg.find((bearingDeg) => angleBetweenDeg(bearingDeg, exitDeg + 180) <= SAME_ROAD_DEG) ??
+      exitDeg + 180,
   );
   const armsDeg = [...approachBearingsDeg, ...exitArmsDeg];
   const anglesDeg = armsDeg.flatMap((one) => armsDeg.map((other) => angleBetweenDeg(one, other)));
   const sharpestDeg = Math.min(90, ...anglesDeg.filter((angleDeg) => angleDeg > SAME_ROAD_DEG));
   const clearOfNeighbour = DIAGRAM.laneWidth / Math.tan((sharpestDeg * Math.PI) / 360) + 4;
   return {
-    approaches: approachBearingsDeg.map((bearingDeg) => ({ ...armAt(bearingDeg), twoWay: exitArmsDeg.includes(bearingDeg) })),
+    approaches: approachBearingsDeg.map((bearingDeg) => ({
+      ...armAt(bearingDeg),
+      twoWay: exitArmsDeg.includes(bearingDeg),
+    })),
     exits: exitArmsDeg.map(armAt),
     stopLine: Math.min(STOP_LINE.furthest, Math.max(STOP_LINE.nearest, clearOfNeighbour)),
   };

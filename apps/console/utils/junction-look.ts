@@ -35,6 +35,10 @@ export const planInUse = ({ plans, planId }: JunctionDetail) => plans.find(({ id
 
 /** By index, the approaches that have no green in a phase. */
 export function approachesOnRed(plan: SignalPlan, phase: number, approachCount: number): number[] {
-  const served = plan.phases[phase] ? greenGroupsOf(plan.phases[phase]).map((group) => plan.groups[group]!.approach) : [];
-  return Array.from({ length: approachCount }, (_, approach) => approach).filter((approach) => !served.includes(approach));
+  const served = plan.phases[phase]
+    ? greenGroupsOf(plan.phases[phase]).map((group) => plan.groups[group]!.approach)
+    : [];
+  return Array.from({ length: approachCount }, (_, approach) => approach).filter(
+    (approach) => !served.includes(approach),
+  );
 }

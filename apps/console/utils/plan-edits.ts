@@ -7,14 +7,24 @@ export type GreenKind = 'protectedGroups' | 'permissiveGroups';
 /** A group has one kind of green in a phase, or none. */
 export function toggleGreen(phase: Phase, kind: GreenKind, group: number): Phase {
   const without = (groups: number[]) => groups.filter((other) => other !== group);
-  const cleared = { ...phase, protectedGroups: without(phase.protectedGroups), permissiveGroups: without(phase.permissiveGroups) };
-  return phase[kind].includes(group) ? cleared : { ...cleared, [kind]: [...cleared[kind], group].sort((a, b) => a - b) };
+  const cleared = {
+    ...phase,
+    protectedGroups: without(phase.protectedGroups),
+    permissiveGroups: without(phase.permissiveGroups),
+  };
+  return phase[kind].includes(group)
+    ? cleared
+    : { ...cleared, [kind]: [...cleared[kind], group].sort((a, b) => a - b) };
 }
 
 export const conflictsWith = (conflicts: SignalPlan['conflicts'], one: number, other: number): boolean =>
   conflicts.some((pair) => pair.includes(one) && pair.includes(other));
 
-export const toggleConflict = (conflicts: SignalPlan['conflicts'], one: number, other: number): SignalPlan['conflicts'] =>
+export const toggleConflict = (
+  conflicts: SignalPlan['conflicts'],
+  one: number,
+  other: number,
+): SignalPlan['conflicts'] =>
   conflictsWith(conflicts, one, other)
     ? conflicts.filter((pair) => !(pair.includes(one) && pair.includes(other)))
     : [...conflicts, [one, other]];
@@ -35,6 +45,10 @@ export function removeGroup({ groups, conflicts, phases }: Structure, removed: n
   return {
     groups: groups.filter((_, group) => group !== removed),
     conflicts: conflicts.filter((pair) => !pair.includes(removed)).map(([one, other]) => [shift(one), shift(other)]),
-    phases: phases.map((phase) => ({ ...phase, protectedGroups: renumber(phase.protectedGroups), permissiveGroups: renumber(phase.permissiveGroups) })),
+    phases: phases.map((phase) => ({
+      ...phase,
+      protectedGroups: renumber(phase.protectedGroups),
+      permissiveGroups: renumber(phase.permissiveGroups),
+    })),
   };
 }

@@ -32,7 +32,12 @@ export function CorridorsScreen() {
             <TravelFacts corridor={corridor} />
           </RecordCard>
         )}
-        empty={{ icon: 'swap-horizontal-outline', title: t('none'), hint: t('noneHint'), children: mayAdd && <Button {...add} /> }}
+        empty={{
+          icon: 'swap-horizontal-outline',
+          title: t('none'),
+          hint: t('noneHint'),
+          children: mayAdd && <Button {...add} />,
+        }}
       />
     </Page>
   );

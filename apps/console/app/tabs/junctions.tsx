@@ -22,7 +22,9 @@ export function JunctionsScreen() {
       fill
       title={t('common:screens.Junctions')}
       eyebrow={read.data && counts.filter(Boolean).join(' · ')}
-      actions={<IconButton onHeader icon="clipboard-outline" label={t('inForce.title')} onPress={() => setHandingOver(true)} />}
+      actions={
+        <IconButton onHeader icon="clipboard-outline" label={t('inForce.title')} onPress={() => setHandingOver(true)} />
+      }
     >
       <List
         read={read}
@@ -33,7 +35,13 @@ export function JunctionsScreen() {
           total > 0 && (
             <>
               <SearchBox label={t('search')} value={search} onChange={setSearch} />
-              <Chips scroll label={t('filterLabel')} options={filters} value={filter} onChange={setFilter} />
+              <Chips<typeof filter>
+                scroll
+                label={t('filterLabel')}
+                options={filters}
+                value={filter}
+                onChange={setFilter}
+              />
             </>
           )
         }

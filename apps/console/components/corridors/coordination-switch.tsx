@@ -8,7 +8,10 @@ export function CoordinationSwitch({ corridor: { id, version, coordinationOn } }
   const { t } = useTranslation('corridors');
   const [wanted, setWanted] = useState<'on' | 'off'>();
   const close = () => setWanted(undefined);
-  const change = useAction(corridorEndpoints.setCoordination, { success: wanted && t(`switch.${wanted}.done`), onDone: close });
+  const change = useAction(corridorEndpoints.setCoordination, {
+    success: wanted && t(`switch.${wanted}.done`),
+    onDone: close,
+  });
   return (
     <Card>
       <Toggle

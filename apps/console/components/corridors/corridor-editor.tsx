@@ -27,7 +27,10 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
     baselineTravelSec: corridor && !corridor.baselineIsFreeFlow ? corridor.baselineTravelSec : null,
   });
   const { control } = form;
-  const { field: { value: ids, onChange: setIds }, fieldState } = useController({ control, name: 'junctionIds' });
+  const {
+    field: { value: ids, onChange: setIds },
+    fieldState,
+  } = useController({ control, name: 'junctionIds' });
   const [sheet, setSheet] = useState<'add' | 'delete'>();
   const close = () => setSheet(undefined);
   const withVersion = useSeenVersion(corridor?.version ?? 0);
@@ -43,7 +46,9 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
       .map((junction) => ({ ...junction, awayM: from ? distanceM(from, junction.location) : 0 }))
       .sort((one, other) => one.awayM - other.awayM);
   const save = form.handleSubmit((body) =>
-    corridor ? withVersion((version) => update.run({ params: { id: corridor.id }, body: { ...body, version } })) : create.run({ body }),
+    corridor
+      ? withVersion((version) => update.run({ params: { id: corridor.id }, body: { ...body, version } }))
+      : create.run({ body }),
   );
 
   return (
@@ -51,8 +56,15 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
       map={{
         label: t('setup.map'),
         focus: corridor?.path,
-        lines: members.length > 1 ? [{ points: members.map(({ location }) => location), tone: 'info', dashed: true }] : [],
-        markers: members.map(({ id, name, location }, index) => ({ id, position: location, label: name, text: String(index + 1), tone: 'info' })),
+        lines:
+          members.length > 1 ? [{ points: members.map(({ location }) => location), tone: 'info', dashed: true }] : [],
+        markers: members.map(({ id, name, location }, index) => ({
+          id,
+          position: location,
+          label: name,
+          text: String(index + 1),
+          tone: 'info',
+        })),
         onTap({ position, metresPerPixel }) {
           const [nearest] = nearestTo(position);
           if (nearest && nearest.awayM <= NEAR_PIXELS * metresPerPixel) setIds([...ids, nearest.id]);
@@ -64,14 +76,32 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
         {members.length > 0 && <MemberList members={members} onChange={setIds} />}
       </FieldFrame>
       <Button variant="outline" icon="add" label={t('setup.addJunction')} onPress={() => setSheet('add')} />
-      <NumberField control={control} name="baselineTravelSec" blank={null} label={t('setup.baseline')} hint={t('setup.baselineHint')} />
+      <NumberField
+        control={control}
+        name="baselineTravelSec"
+        blank={null}
+        label={t('setup.baseline')}
+        hint={t('setup.baselineHint')}
+      />
       <Button label={t('common:save')} action={corridor ? update : create} onPress={save} />
-      {corridor && <Button variant="outline" tone="danger" label={t('setup.delete')} action={remove} onPress={() => setSheet('delete')} />}
+      {corridor && (
+        <Button
+          variant="outline"
+          tone="danger"
+          label={t('setup.delete')}
+          action={remove}
+          onPress={() => setSheet('delete')}
+        />
+      )}
       <ChoiceSheet
         open={sheet === 'add'}
         onClose={close}
         label={t('setup.addJunction')}
-        options={nearestTo().map(({ id, name, awayM }) => ({ value: id, label: name, detail: awayM ? t('setup.away', { distance: format.distance(awayM) }) : undefined }))}
+        options={nearestTo().map(({ id, name, awayM }) => ({
+          value: id,
+          label: name,
+          detail: awayM ? t('setup.away', { distance: format.distance(awayM) }) : undefined,
+        }))}
         value={undefined}
         onChange={(id: string) => setIds([...ids, id])}
       />

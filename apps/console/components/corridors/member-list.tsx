@@ -44,7 +44,12 @@ export function MemberList({ members, onChange }: MemberListProps) {
           </Column>
           <IconButton icon="arrow-up" label={t('setup.up', { name })} onPress={() => move(id, -1)} />
           <IconButton icon="arrow-down" label={t('setup.down', { name })} onPress={() => move(id, 1)} />
-          <IconButton icon="close" tone="danger" label={t('setup.takeOut', { name })} onPress={() => onChange(ids.filter((other) => other !== id))} />
+          <IconButton
+            icon="close"
+            tone="danger"
+            label={t('setup.takeOut', { name })}
+            onPress={() => onChange(ids.filter((other) => other !== id))}
+          />
         </Row>
       )}
     />

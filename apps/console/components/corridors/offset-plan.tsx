@@ -15,7 +15,8 @@ export function OffsetPlan({ corridor }: { corridor: CorridorDetail }) {
   const [chosen, setChosen] = useState<typeof favoured>();
   const runsBothWays = stops[0]!.inboundSec !== null;
   const direction = runsBothWays ? (chosen ?? favoured) : 'outbound';
-  const nameOf = (way: typeof favoured) => t('fromTo', way === 'outbound' ? { from: 1, to: stops.length } : { from: stops.length, to: 1 });
+  const nameOf = (way: typeof favoured) =>
+    t('fromTo', way === 'outbound' ? { from: 1, to: stops.length } : { from: stops.length, to: 1 });
 
   return (
     <>
@@ -40,12 +41,22 @@ export function OffsetPlan({ corridor }: { corridor: CorridorDetail }) {
       <Card label={t('common:screens.Junctions')}>
         {stops.map((stop, index) => {
           const title = `${index + 1} · ${stop.name}`;
-          const facts = [format.distance(stop.distanceM), t('offset', { seconds: stop.offsetSec }), stop.metered && t('metered'), stop.note && format.phrase(stop.note)]
+          const facts = [
+            format.distance(stop.distanceM),
+            t('offset', { seconds: stop.offsetSec }),
+            stop.metered && t('metered'),
+            stop.note && format.phrase(stop.note),
+          ]
             .filter(Boolean)
             .join(' · ');
           const badge = junctionBadge(stop);
           return (
-            <Touchable key={stop.id} label={`${title}, ${facts}, ${badge.label}`} style={styles.stop} onPress={() => go('Junction', { id: stop.id })}>
+            <Touchable
+              key={stop.id}
+              label={`${title}, ${facts}, ${badge.label}`}
+              style={styles.stop}
+              onPress={() => go('Junction', { id: stop.id })}
+            >
               <Row>
                 <Column grow gap={0}>
                   <Text variant="strong">{title}</Text>

@@ -13,7 +13,13 @@ const CYCLES_SHOWN = 3;
 const BAR_HEIGHT = 6;
 const margin = { top: 8, bottom: 26, left: 22 };
 
-export function TimeSpaceDiagram({ corridor, direction }: { corridor: CorridorDetail; direction: CorridorDetail['favoured'] }) {
+export function TimeSpaceDiagram({
+  corridor,
+  direction,
+}: {
+  corridor: CorridorDetail;
+  direction: CorridorDetail['favoured'];
+}) {
   const { t } = useTranslation(['corridors', 'common']);
   const [palette, styles] = [usePalette(), useCorridorStyles()];
   const { stops, cycleSec, lengthM } = corridor;
@@ -31,13 +37,21 @@ export function TimeSpaceDiagram({ corridor, direction }: { corridor: CorridorDe
   /** Each green of each cycle in view, from early enough that its band reaches into view. */
   const repeated = (greens: (typeof rows)[number]['greens'], leadSec = 0) => {
     const before = 2 + Math.floor(leadSec / cycleSec);
-    return Array.from({ length: before + CYCLES_SHOWN }, (_, cycle) => (cycle - before) * cycleSec).flatMap((cycleStartSec) =>
-      greens.map(({ startSec, durationSec }) => [cycleStartSec + startSec, cycleStartSec + startSec + durationSec] as const),
+    return Array.from({ length: before + CYCLES_SHOWN }, (_, cycle) => (cycle - before) * cycleSec).flatMap(
+      (cycleStartSec) =>
+        greens.map(
+          ({ startSec, durationSec }) => [cycleStartSec + startSec, cycleStartSec + startSec + durationSec] as const,
+        ),
     );
   };
 
   return (
-    <View role="img" accessible aria-label={t('diagram.label')} style={[styles.diagram, { aspectRatio: WIDTH / height }]}>
+    <View
+      role="img"
+      accessible
+      aria-label={t('diagram.label')}
+      style={[styles.diagram, { aspectRatio: WIDTH / height }]}
+    >
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${height}`}>
         <Defs>
           <ClipPath id="time-space-plot">
@@ -58,20 +72,45 @@ export function TimeSpaceDiagram({ corridor, direction }: { corridor: CorridorDe
           })}
           {rows.map(({ id, y, greens }) => (
             <G key={id}>
-              <Rect y={y - 1} width={WIDTH} height={2} fill={greens.length > 0 ? palette.lamp.red : palette.lamp.dark} />
+              <Rect
+                y={y - 1}
+                width={WIDTH}
+                height={2}
+                fill={greens.length > 0 ? palette.lamp.red : palette.lamp.dark}
+              />
               {repeated(greens).map(([startSec, endSec]) => (
-                <Rect key={startSec} x={across(startSec)} y={y - BAR_HEIGHT / 2} width={across(endSec) - across(startSec)} height={BAR_HEIGHT} fill={palette.lamp.green} />
+                <Rect
+                  key={startSec}
+                  x={across(startSec)}
+                  y={y - BAR_HEIGHT / 2}
+                  width={across(endSec) - across(startSec)}
+                  height={BAR_HEIGHT}
+                  fill={palette.lamp.green}
+                />
               ))}
             </G>
           ))}
         </G>
         {stops.map(({ id, distanceM }, index) => (
-          <SvgText key={id} {...axis} fontFamily={fonts.semibold} x={margin.left - 7} y={down(distanceM) + 4} textAnchor="end">
+          <SvgText
+            key={id}
+            {...axis}
+            fontFamily={fonts.semibold}
+            x={margin.left - 7}
+            y={down(distanceM) + 4}
+            textAnchor="end"
+          >
             {index + 1}
           </SvgText>
         ))}
         {Array.from({ length: CYCLES_SHOWN + 1 }, (_, cycle) => (
-          <SvgText key={cycle} {...axis} x={across(cycle * cycleSec)} y={height - 4} textAnchor={cycle === 0 ? 'start' : cycle === CYCLES_SHOWN ? 'end' : 'middle'}>
+          <SvgText
+            key={cycle}
+            {...axis}
+            x={across(cycle * cycleSec)}
+            y={height - 4}
+            textAnchor={cycle === 0 ? 'start' : cycle === CYCLES_SHOWN ? 'end' : 'middle'}
+          >
             {t('common:units.seconds', { value: cycle * cycleSec })}
           </SvgText>
         ))}

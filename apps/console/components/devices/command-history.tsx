@@ -22,7 +22,9 @@ export function CommandHistory({ deviceId }: { deviceId: string }) {
               <Row key={id} accessible>
                 <Column grow gap={0}>
                   <Text variant="strong">{format.phrase(summary)}</Text>
-                  <Text variant="secondary">{[format.dateTime(sentAt), reason && format.phrase(reason)].filter(Boolean).join(' · ')}</Text>
+                  <Text variant="secondary">
+                    {[format.dateTime(sentAt), reason && format.phrase(reason)].filter(Boolean).join(' · ')}
+                  </Text>
                 </Column>
                 <Badge label={t(`commands.${outcome}`)} tone={tones[outcome]} />
               </Row>

@@ -25,7 +25,13 @@ export function DeviceActions({ device: { id, name, protocol, hasCredential } }:
   if (!actions.remove.allowed) return null;
 
   const offer = (name: keyof typeof actions) => (
-    <Button variant="outline" tone={name === 'renew' ? 'accent' : 'danger'} label={t(`${name}.label`)} action={actions[name]} onPress={() => setAsking(name)} />
+    <Button
+      variant="outline"
+      tone={name === 'renew' ? 'accent' : 'danger'}
+      label={t(`${name}.label`)}
+      action={actions[name]}
+      onPress={() => setAsking(name)}
+    />
   );
   return (
     <>

@@ -14,11 +14,17 @@ import { SignPlace } from './sign-place';
 export function DeviceEditor({ device, junctionId }: { device?: Device; junctionId?: string }) {
   const { t } = useTranslation(['devices', 'common']);
   const format = useFormat();
-  const { form, kind, isSign, junctions, site, segment, credential, action, placeOn, save, finish } = useDeviceForm(device, junctionId);
+  const { form, kind, isSign, junctions, site, segment, credential, action, placeOn, save, finish } = useDeviceForm(
+    device,
+    junctionId,
+  );
   const { control } = form;
   const placeError = useFormState({ control, name: 'segmentId' }).errors.segmentId?.message;
   const position = site?.location ?? segment?.geometry.coordinates[0];
-  const approaches = (site?.approaches ?? []).map((approach, value) => ({ value, label: format.phrase(approachLabel(approach)) }));
+  const approaches = (site?.approaches ?? []).map((approach, value) => ({
+    value,
+    label: format.phrase(approachLabel(approach)),
+  }));
 
   return (
     <MapWithPanel
@@ -26,21 +32,38 @@ export function DeviceEditor({ device, junctionId }: { device?: Device; junction
         label: t('map'),
         focus: position && [position],
         segmentIds: segment && [segment.id],
-        markers: position && [{ id: 'device', position, label: t(`kinds.${kind}`), tone: 'accent', icon: deviceIcons[kind] }],
+        markers: position && [
+          { id: 'device', position, label: t(`kinds.${kind}`), tone: 'accent', icon: deviceIcons[kind] },
+        ],
         onTap: (tap) => isSign && tap.segment && placeOn(tap.segment.id),
       }}
     >
       {!device && (
-        <ChoiceField control={control} name="kind" label={t('kind')} options={deviceKinds.map((value) => ({ value, label: t(`kinds.${value}`) }))} />
+        <ChoiceField
+          control={control}
+          name="kind"
+          label={t('kind')}
+          options={deviceKinds.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+        />
       )}
       <TextField control={control} name="name" label={t('name')} />
       {isSign ? (
         <SignPlace segment={segment} error={placeError} onChoose={placeOn} />
       ) : (
-        <ChoiceField control={control} name="junctionId" label={t('junction')} options={junctions.map(({ id, name }) => ({ value: id, label: name }))} />
+        <ChoiceField
+          control={control}
+          name="junctionId"
+          label={t('junction')}
+          options={junctions.map(({ id, name }) => ({ value: id, label: name }))}
+        />
       )}
       {kind === 'sensor' && site && (
-        <ChoiceField control={control} name="approach" label={t('approach')} options={[{ value: null, label: t('allApproaches') }, ...approaches]} />
+        <ChoiceField
+          control={control}
+          name="approach"
+          label={t('approach')}
+          options={[{ value: null, label: t('allApproaches') }, ...approaches]}
+        />
       )}
       <Button label={t(device ? 'common:save' : 'add')} action={action} onPress={save} />
       <CredentialSheet credential={credential} onClose={finish} />

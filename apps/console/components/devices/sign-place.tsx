@@ -20,7 +20,11 @@ export function SignPlace({ segment, error, onChoose }: SignPlaceProps) {
   return (
     <>
       <FieldFrame label={t('road')} hint={t('roadHint')} error={error}>
-        {segment && <Text variant="title">{format.phrase(approachLabel({ name: segment.roadName, bearingDeg: segment.bearingDeg }))}</Text>}
+        {segment && (
+          <Text variant="title">
+            {format.phrase(approachLabel({ name: segment.roadName, bearingDeg: segment.bearingDeg }))}
+          </Text>
+        )}
       </FieldFrame>
       <Button variant="outline" icon="search-outline" label={t('findRoad')} onPress={() => setFinding(true)} />
       <Sheet title={t('findRoad')} open={finding} onClose={() => setFinding(false)}>

@@ -9,7 +9,13 @@ import { lampColour } from './junction-diagram';
 import { useJunctionStyles } from './styles/junction.styles';
 
 /** The diagram in words, so that no lamp is told by colour alone. */
-export function ApproachesCard({ approaches, live }: { approaches: JunctionDetail['approaches']; live?: JunctionLive }) {
+export function ApproachesCard({
+  approaches,
+  live,
+}: {
+  approaches: JunctionDetail['approaches'];
+  live?: JunctionLive;
+}) {
   const { t } = useTranslation('junctions');
   const [format, palette, styles] = [useFormat(), usePalette(), useJunctionStyles()];
   return (

@@ -15,7 +15,17 @@ export function EquipmentCard({ junctionId }: { junctionId: string }) {
   return (
     <Card
       label={t('equipment.title')}
-      aside={maySetUp && <Button variant="link" icon="add" label={t('devices:add')} needsServer onPress={() => go('DeviceSetup', { junctionId })} />}
+      aside={
+        maySetUp && (
+          <Button
+            variant="link"
+            icon="add"
+            label={t('devices:add')}
+            needsServer
+            onPress={() => go('DeviceSetup', { junctionId })}
+          />
+        )
+      }
     >
       <Loaded read={read}>
         {(devices) =>
@@ -32,7 +42,12 @@ export function EquipmentCard({ junctionId }: { junctionId: string }) {
         }
       </Loaded>
       {maySetUp && (
-        <LinkRow icon="time-outline" title={t('equipment.plans')} subtitle={t('equipment.plansHint')} onPress={() => go('PlanSetup', { junctionId })} />
+        <LinkRow
+          icon="time-outline"
+          title={t('equipment.plans')}
+          subtitle={t('equipment.plansHint')}
+          onPress={() => go('PlanSetup', { junctionId })}
+        />
       )}
     </Card>
   );

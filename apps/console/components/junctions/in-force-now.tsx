@@ -72,13 +72,19 @@ export function InForceNow({ bare, onLeave }: InForceNowProps) {
           return (
             <>
               {items.length + running.length === 0 && <Text variant="secondary">{t('inForce.none')}</Text>}
-              {running.map(({ id, incidentId, type, roadName, state, userName, startedAt }) => (
+              {running.map(({ id, incidentId, type, road, state, userName, startedAt }) => (
                 <RecordCard
                   key={id}
                   icon="options-outline"
                   tone="info"
                   title={t(`inForce.strategies.${type}`)}
-                  subtitle={[roadName, startedAt && t('inForce.since', { time: format.time(startedAt) }), userName].filter(Boolean).join(' · ')}
+                  subtitle={[
+                    format.phrase(road),
+                    startedAt && t('inForce.since', { time: format.time(startedAt) }),
+                    userName,
+                  ]
+                    .filter(Boolean)
+                    .join(' · ')}
                   badge={{ label: t(state === 'active' ? 'inForce.active' : 'inForce.applying'), tone: 'info' }}
                   onPress={() => {
                     onLeave?.();
@@ -89,7 +95,9 @@ export function InForceNow({ bare, onLeave }: InForceNowProps) {
               {items.slice(0, shown).map((item) => (
                 <Condition key={item.key} item={item} onLeave={onLeave} />
               ))}
-              {items.length > shown && <Button variant="link" label={t('common:showMore')} onPress={() => setShown(shown * 3)} />}
+              {items.length > shown && (
+                <Button variant="link" label={t('common:showMore')} onPress={() => setShown(shown * 3)} />
+              )}
             </>
           );
         }}

@@ -48,7 +48,10 @@ interface DiagramProps extends Pick<JunctionDetail, 'approaches' | 'exitBearings
 export function JunctionDiagram({ approaches, exitBearingsDeg, live, calls = [] }: DiagramProps) {
   const { t } = useTranslation('junctions');
   const [palette, format, styles] = [usePalette(), useFormat(), useJunctionStyles()];
-  const layout = layOutJunction(approaches.map(({ bearingDeg }) => bearingDeg), exitBearingsDeg);
+  const layout = layOutJunction(
+    approaches.map(({ bearingDeg }) => bearingDeg),
+    exitBearingsDeg,
+  );
   const { stopLine } = layout;
   const turned = ({ bearingDeg }: Arm) => `rotate(${bearingDeg})`;
   const callOn = (approach: number) => calls.find((call) => call.approach === approach);
@@ -61,7 +64,9 @@ export function JunctionDiagram({ approaches, exitBearingsDeg, live, calls = [] 
     const along = call ? Math.min(1, Math.max(0, call.distanceM) / EMERGENCY.shownFromM) : 0;
     return (
       <G key={approach} transform={turned(arm)}>
-        {arm.twoWay && <Line y1={stopLine} y2={arm.length - 4} stroke={palette.quiet} strokeDasharray="5 5" opacity={0.6} />}
+        {arm.twoWay && (
+          <Line y1={stopLine} y2={arm.length - 4} stroke={palette.quiet} strokeDasharray="5 5" opacity={0.6} />
+        )}
         <Rect x={2} y={stopLine} width={laneWidth - 3} height={6} rx={3} fill={lampColour(palette, lamp)} />
         {Array.from({ length: Math.max(0, Math.min(queue ?? 0, room)) }, (_, place) => (
           <Rect
@@ -95,11 +100,23 @@ export function JunctionDiagram({ approaches, exitBearingsDeg, live, calls = [] 
     const end = pointOn(arm, laneWidth / 2, arm.length - 8);
     return (
       <G key={approach}>
-        <SvgText x={end.x} y={end.y + 3.5} textAnchor="middle" fontFamily={fonts.semibold} fontSize={10} fill={palette.quiet}>
+        <SvgText
+          x={end.x}
+          y={end.y + 3.5}
+          textAnchor="middle"
+          fontFamily={fonts.semibold}
+          fontSize={10}
+          fill={palette.quiet}
+        >
           {approach + 1}
         </SvgText>
         {call ? (
-          <ArmLabel arm={arm} strong colour={palette.priority} text={`${call.callSign} · ${format.distance(call.distanceM)}`} />
+          <ArmLabel
+            arm={arm}
+            strong
+            colour={palette.priority}
+            text={`${call.callSign} · ${format.distance(call.distanceM)}`}
+          />
         ) : queue ? (
           <ArmLabel arm={arm} colour={palette.quiet} text={t('waiting', { count: queue })} />
         ) : null}
@@ -108,7 +125,15 @@ export function JunctionDiagram({ approaches, exitBearingsDeg, live, calls = [] 
   }
 
   const carriageway = (x: number) => (arm: Arm, index: number) => (
-    <Rect key={index} transform={turned(arm)} x={x} width={laneWidth + 3} height={arm.length} rx={3} fill={palette.asphalt} />
+    <Rect
+      key={index}
+      transform={turned(arm)}
+      x={x}
+      width={laneWidth + 3}
+      height={arm.length}
+      rx={3}
+      fill={palette.asphalt}
+    />
   );
 
   return (

@@ -20,7 +20,9 @@ function HoldCountdown({ junction, hold }: { junction: JunctionDetail; hold: Non
     <>
       <Row gap={12}>
         <Column grow gap={0}>
-          <Text variant="title">{t('hold.holding', { phase: planInUse(junction).plan.phases[hold.phase]?.name })}</Text>
+          <Text variant="title">
+            {t('hold.holding', { phase: planInUse(junction).plan.phases[hold.phase]?.name ?? hold.phase + 1 })}
+          </Text>
           <Text variant="secondary">{`${hold.userName} · ${hold.reason}`}</Text>
         </Column>
         <Text variant="figure" tone="caution" role="timer" style={{ flexShrink: 0 }}>
@@ -51,9 +53,13 @@ export function ModeCard({ junction }: { junction: JunctionDetail }) {
   return (
     <Card label={t('mode.title')}>
       {maySwitch ? (
-        <Segmented
+        <Segmented<Choice>
           label={t('mode.title')}
-          options={choices.map((value) => ({ value, label: t(`modes.${value}`), disabled: value === 'manual' && obstacle !== null }))}
+          options={choices.map((value) => ({
+            value,
+            label: t(`modes.${value}`),
+            disabled: value === 'manual' && obstacle !== null,
+          }))}
           value={chosen}
           disabled={offline}
           onChange={(choice) => (choice !== chosen || choice === 'manual') && setAsked(choice)}
@@ -67,7 +73,14 @@ export function ModeCard({ junction }: { junction: JunctionDetail }) {
           {isUnconfirmed ? t('hold.unconfirmed') : t(`mode.${mode}`, { next: t(`returnsTo.${nextMode}`) })}
         </Text>
       )}
-      {hold && maySwitch && <Button variant="outline" label={t('hold.end')} needsServer onPress={() => setAsked(choices.includes(baseMode) ? baseMode : 'fixed')} />}
+      {hold && maySwitch && (
+        <Button
+          variant="outline"
+          label={t('hold.end')}
+          needsServer
+          onPress={() => setAsked(choices.includes(baseMode) ? baseMode : 'fixed')}
+        />
+      )}
       {strategy && (
         <LinkRow
           icon="options-outline"
@@ -79,7 +92,12 @@ export function ModeCard({ junction }: { junction: JunctionDetail }) {
       )}
       {corridor &&
         (maySwitch ? (
-          <LinkRow {...stateLooks.coordinated} title={corridor.name} subtitle={t('mode.corridorHint')} onPress={() => go('Corridor', { id: corridor.id })} />
+          <LinkRow
+            {...stateLooks.coordinated}
+            title={corridor.name}
+            subtitle={t('mode.corridorHint')}
+            onPress={() => go('Corridor', { id: corridor.id })}
+          />
         ) : (
           <RecordRow {...stateLooks.coordinated} title={corridor.name} subtitle={t('mode.corridorHint')} />
         ))}

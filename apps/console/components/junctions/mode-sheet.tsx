@@ -1,5 +1,11 @@
 import { offers } from '@traffic/contract/devices';
-import { DEFAULT_HOLD_MIN, junctionEndpoints, MAX_HOLD_MIN, type JunctionDetail, type ModeChange } from '@traffic/contract/junctions';
+import {
+  DEFAULT_HOLD_MIN,
+  junctionEndpoints,
+  MAX_HOLD_MIN,
+  type JunctionDetail,
+  type ModeChange,
+} from '@traffic/contract/junctions';
 import { approachLabel } from '@traffic/core/graph';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +58,9 @@ export function ModeSheet({ junction, mode, onClose }: ModeSheetProps) {
       quickReasons={quickReasons[mode].map((reason) => t(`reasons.${reason}`))}
       confirmLabel={t(`switch.${mode}.confirm`, { minutes })}
       action={change}
-      onConfirm={(reason) => withVersion((version) => change.run({ params: { id }, body: { ...wish, reason, version } }))}
+      onConfirm={(reason) =>
+        withVersion((version) => change.run({ params: { id }, body: { ...wish, reason, version } }))
+      }
     >
       <Text tone="quiet" centered>
         {t(`switch.${mode}.hint`)}

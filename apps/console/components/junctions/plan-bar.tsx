@@ -20,7 +20,7 @@ export function PlanBar({ plan, greensSec, live }: PlanBarProps) {
   const { t } = useTranslation('junctions');
   const styles = useJunctionStyles();
   const [clearancesSec, cycleSec] = [clearancesSecOf(plan), cycleSecOf(plan, greensSec)];
-  const spoken = plan.phases.map(({ name }, phase) => t('phaseGreen', { name, seconds: greensSec[phase] }));
+  const spoken = plan.phases.map(({ name }, phase) => t('phaseGreen', { name, seconds: greensSec[phase]! }));
   return (
     <View role="img" accessible aria-label={spoken.join(', ')} style={styles.planBar}>
       {plan.phases.map(({ name }, phase) => {

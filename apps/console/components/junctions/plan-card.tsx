@@ -16,13 +16,17 @@ export function PlanCard({ junction, live }: { junction: JunctionDetail; live?: 
   const { guidance } = live ?? junction.live;
   const guidedBy = mode === 'fixed' || obstacle ? 'none' : guidance;
   const followsDemand =
-    mode === 'adaptive' && controller?.capabilities.adaptive === 'phases' && (guidedBy === 'tracked' || guidedBy === 'loops');
+    mode === 'adaptive' &&
+    controller?.capabilities.adaptive === 'phases' &&
+    (guidedBy === 'tracked' || guidedBy === 'loops');
   const seconds = (value: number) => t('common:units.seconds', { value });
 
   return (
     <Card
       label={junction.plans.length > 1 ? `${t('plan.title')} · ${name}` : t('plan.title')}
-      aside={mayAdjust && <Button variant="link" label={t('plan.adjust')} needsServer onPress={() => setAdjusting(true)} />}
+      aside={
+        mayAdjust && <Button variant="link" label={t('plan.adjust')} needsServer onPress={() => setAdjusting(true)} />
+      }
     >
       <PlanBar plan={plan} greensSec={timing.greensSec} live={live} />
       <Facts

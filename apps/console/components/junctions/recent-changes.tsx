@@ -24,7 +24,9 @@ export function RecentChanges({ junctionId }: { junctionId: string }) {
                 <Text variant="secondary">{`${format.dateTime(at)} · ${userName ?? t('changes.automatic')}`}</Text>
               </Column>
             ))}
-            {!showAll && changes.length > SHOWN_AT_FIRST && <Button variant="link" label={t('common:showMore')} onPress={() => setShowAll(true)} />}
+            {!showAll && changes.length > SHOWN_AT_FIRST && (
+              <Button variant="link" label={t('common:showMore')} onPress={() => setShowAll(true)} />
+            )}
           </>
         )}
       </Loaded>

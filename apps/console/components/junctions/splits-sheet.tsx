@@ -41,7 +41,9 @@ export function SplitsSheet({ junction, onClose }: { junction: JunctionDetail; o
       confirmLabel={t('splits.confirm')}
       action={{ ...save, disabled: save.disabled || problem !== undefined }}
       onConfirm={(reason) =>
-        withVersion((version) => save.run({ params: { id: junction.id }, body: { planId: stored.id, greensSec, reason, version } }))
+        withVersion((version) =>
+          save.run({ params: { id: junction.id }, body: { planId: stored.id, greensSec, reason, version } }),
+        )
       }
     >
       {confirmed.length > 1 && (
@@ -63,16 +65,31 @@ export function SplitsSheet({ junction, onClose }: { junction: JunctionDetail; o
               <Text variant="strong">{name}</Text>
               <Text variant="secondary">{t('splits.range', { low: minGreenSec, high: maxGreenSec })}</Text>
             </Column>
-            <IconButton icon="remove" label={t('splits.less', { name })} disabled={greensSec[phase]! <= minGreenSec} onPress={() => move(phase, -STEP_SEC)} />
+            <IconButton
+              icon="remove"
+              label={t('splits.less', { name })}
+              disabled={greensSec[phase]! <= minGreenSec}
+              onPress={() => move(phase, -STEP_SEC)}
+            />
             <Text variant="title" centered style={styles.stepperValue} aria-live="polite">
-              {t('common:units.seconds', { value: greensSec[phase] })}
+              {t('common:units.seconds', { value: greensSec[phase]! })}
             </Text>
-            <IconButton icon="add" label={t('splits.more', { name })} disabled={greensSec[phase]! >= maxGreenSec} onPress={() => move(phase, STEP_SEC)} />
+            <IconButton
+              icon="add"
+              label={t('splits.more', { name })}
+              disabled={greensSec[phase]! >= maxGreenSec}
+              onPress={() => move(phase, STEP_SEC)}
+            />
           </Row>
         ))}
       <Row spread>
         <Text variant="secondary">{t('splits.cycle', { seconds: cycleSecOf(plan, greensSec) })}</Text>
-        <Button variant="link" label={t('splits.reset')} disabled={String(greensSec) === String(ownSec)} onPress={() => setChoice({ stored, greensSec: ownSec })} />
+        <Button
+          variant="link"
+          label={t('splits.reset')}
+          disabled={String(greensSec) === String(ownSec)}
+          onPress={() => setChoice({ stored, greensSec: ownSec })}
+        />
       </Row>
       {problem && <Notice tone="danger" text={format.phrase(problem.phrase)} />}
       {(junction.mode !== 'fixed' || junction.underStrategy) && <Notice tone="info" text={t('splits.notInForce')} />}

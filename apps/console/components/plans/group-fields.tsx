@@ -14,13 +14,23 @@ export function GroupFields({ form, approaches }: { form: PlanForm; approaches: 
   const format = useFormat();
   const { control, plan, groupKeys } = form;
   const places = [
-    ...approaches.map((approach, value) => ({ value: value as number | null, label: `${value + 1} · ${format.phrase(approachLabel(approach))}` })),
+    ...approaches.map((approach, value) => ({
+      value: value as number | null,
+      label: `${value + 1} · ${format.phrase(approachLabel(approach))}`,
+    })),
     { value: null, label: t('editor.crossing') },
   ];
   return (
     <Card
       label={t('editor.groups')}
-      aside={<Button variant="link" icon="add" label={t('editor.addGroup')} onPress={() => form.restructure(addGroup(plan))} />}
+      aside={
+        <Button
+          variant="link"
+          icon="add"
+          label={t('editor.addGroup')}
+          onPress={() => form.restructure(addGroup(plan))}
+        />
+      }
     >
       {plan.groups.map(({ name, approach }, group) => (
         <Fragment key={groupKeys[group] ?? group}>
@@ -30,9 +40,19 @@ export function GroupFields({ form, approaches }: { form: PlanForm; approaches: 
               <TextField control={control} name={`groups.${group}.name`} label={t('editor.groupName')} />
             </Column>
             <FieldFrame grow label={t('editor.controls')}>
-              <Choice label={t('editor.controls')} options={places} value={approach} onChange={(chosen) => form.setApproach(group, chosen)} />
+              <Choice
+                label={t('editor.controls')}
+                options={places}
+                value={approach}
+                onChange={(chosen) => form.setApproach(group, chosen)}
+              />
             </FieldFrame>
-            <IconButton icon="trash-outline" tone="danger" label={`${t('common:delete')}: ${name}`} onPress={() => form.restructure(removeGroup(plan, group))} />
+            <IconButton
+              icon="trash-outline"
+              tone="danger"
+              label={`${t('common:delete')}: ${name}`}
+              onPress={() => form.restructure(removeGroup(plan, group))}
+            />
           </Row>
           <GroupTicks
             label={t('editor.conflictsOf', { name })}

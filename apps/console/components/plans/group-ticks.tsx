@@ -17,7 +17,15 @@ export function GroupTicks({ label, groups, except, isTicked, onToggle }: GroupT
       <Row wrap gap={6} role="group" aria-label={label} style={{ rowGap: 0 }}>
         {groups.map(
           ({ name }, group) =>
-            group !== except && <Chip key={group} role="checkbox" label={name} selected={isTicked(group)} onPress={() => onToggle(group)} />,
+            group !== except && (
+              <Chip
+                key={group}
+                role="checkbox"
+                label={name}
+                selected={isTicked(group)}
+                onPress={() => onToggle(group)}
+              />
+            ),
         )}
       </Row>
     </FieldFrame>

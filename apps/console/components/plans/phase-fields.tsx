@@ -20,9 +20,22 @@ export function PhaseFields({ form, index }: { form: PlanForm; index: number }) 
       label={title}
       aside={
         <Row gap={16}>
-          {index > 0 && <Button variant="link" label={t('editor.earlier')} spokenLabel={`${t('editor.earlier')}: ${title}`} onPress={() => phases.move(index, index - 1)} />}
+          {index > 0 && (
+            <Button
+              variant="link"
+              label={t('editor.earlier')}
+              spokenLabel={`${t('editor.earlier')}: ${title}`}
+              onPress={() => phases.move(index, index - 1)}
+            />
+          )}
           {plan.phases.length > 2 && (
-            <Button variant="link" tone="danger" label={t('common:delete')} spokenLabel={`${t('common:delete')}: ${title}`} onPress={() => phases.remove(index)} />
+            <Button
+              variant="link"
+              tone="danger"
+              label={t('common:delete')}
+              spokenLabel={`${t('common:delete')}: ${title}`}
+              onPress={() => phases.remove(index)}
+            />
           )}
         </Row>
       }
@@ -31,7 +44,13 @@ export function PhaseFields({ form, index }: { form: PlanForm; index: number }) 
       {TIME_ROWS.map((times) => (
         <Row key={times[0]} align="flex-start">
           {times.map((time) => (
-            <NumberField key={time} grow control={control} name={`phases.${index}.${time}`} label={t(`editor.${time}`)} />
+            <NumberField
+              key={time}
+              grow
+              control={control}
+              name={`phases.${index}.${time}`}
+              label={t(`editor.${time}`)}
+            />
           ))}
         </Row>
       ))}

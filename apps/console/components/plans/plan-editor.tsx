@@ -36,12 +36,17 @@ export function PlanEditor({ junction, stored, picker }: PlanEditorProps) {
     remove: { action: remove, onConfirm: () => remove.run({ params }), tone: 'danger' as const },
     replace: { action: form.action, onConfirm: () => form.save().then(close) },
   };
-  const verdict = problems.map(({ field, phrase }) => <Notice key={field + phrase.en} tone="danger" icon="warning-outline" text={format.phrase(phrase)} />);
+  const verdict = problems.map(({ field, phrase }) => (
+    <Notice key={field + phrase.en} tone="danger" icon="warning-outline" text={format.phrase(phrase)} />
+  ));
 
   return (
     <>
       {picker(isDirty)}
-      <Notice tone={isDraft ? 'caution' : 'good'} text={t(isDraft ? 'editor.isDraft' : isInUse ? 'editor.isInUse' : 'editor.isConfirmed')} />
+      <Notice
+        tone={isDraft ? 'caution' : 'good'}
+        text={t(isDraft ? 'editor.isDraft' : isInUse ? 'editor.isInUse' : 'editor.isConfirmed')}
+      />
       <Card>
         <JunctionDiagram {...junction} />
         {isSafe && <PlanBar plan={plan} greensSec={timingOf(plan).greensSec} />}
@@ -58,7 +63,14 @@ export function PlanEditor({ junction, stored, picker }: PlanEditorProps) {
         variant="outline"
         icon="add"
         label={t('editor.addPhase')}
-        onPress={() => phases.append({ ...plan.phases.at(-1)!, name: String(plan.phases.length + 1), protectedGroups: [], permissiveGroups: [] })}
+        onPress={() =>
+          phases.append({
+            ...plan.phases.at(-1)!,
+            name: String(plan.phases.length + 1),
+            protectedGroups: [],
+            permissiveGroups: [],
+          })
+        }
       />
       <GroupFields form={form} approaches={junction.approaches} />
       {verdict}
@@ -69,8 +81,23 @@ export function PlanEditor({ junction, stored, picker }: PlanEditorProps) {
         disabled={!isDirty}
         onPress={() => (goesLive && isSafe ? setAsking('replace') : form.save())}
       />
-      {isDraft && <Button label={t('editor.confirm.label')} action={confirm} disabled={isDirty || !isSafe} onPress={() => setAsking('confirm')} />}
-      {!isInUse && <Button variant="outline" tone="danger" label={t('editor.remove.label')} action={remove} onPress={() => setAsking('remove')} />}
+      {isDraft && (
+        <Button
+          label={t('editor.confirm.label')}
+          action={confirm}
+          disabled={isDirty || !isSafe}
+          onPress={() => setAsking('confirm')}
+        />
+      )}
+      {!isInUse && (
+        <Button
+          variant="outline"
+          tone="danger"
+          label={t('editor.remove.label')}
+          action={remove}
+          onPress={() => setAsking('remove')}
+        />
+      )}
       {asking && (
         <ConfirmSheet
           open

@@ -5,7 +5,12 @@ import { DIAGRAM } from '@/utils/junction-layout';
 export const useJunctionStyles = themedStyles((palette) => ({
   diagram: { width: '100%', maxWidth: 480, alignSelf: 'center', aspectRatio: DIAGRAM.width / DIAGRAM.height },
   planBar: { flexDirection: 'row', height: 28, gap: 2, borderRadius: 8, overflow: 'hidden' },
-  green: { flexBasis: 0, justifyContent: 'center', paddingHorizontal: 4, backgroundColor: withOpacity(palette.lamp.green, 0.28) },
+  green: {
+    flexBasis: 0,
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    backgroundColor: withOpacity(palette.lamp.green, 0.28),
+  },
   greenNow: { backgroundColor: palette.good },
   clearance: { flexBasis: 0, backgroundColor: withOpacity(palette.lamp.yellow, 0.35) },
   clearanceNow: { backgroundColor: palette.lamp.yellow },

@@ -1,13 +1,7 @@
 // What a junction's controller and sensors are saying, fed to adaptive control once a second.
 import { CONTACT_LOST_SEC, type FieldLamps } from '@traffic/contract/field';
 import type { PlanInput } from '@traffic/contract/junctions';
-import {
-  groupsOfApproach,
-  plainLayout,
-  type ControllerState,
-  type SensorReport,
-  type SignalPlan,
-} from '@traffic/core/plans';
+import { plainLayout, type ControllerState, type SensorReport, type SignalPlan } from '@traffic/core/plans';
 import { AdaptiveControl, type JunctionLayout, type JunctionLoad, type JunctionPicture } from '@traffic/core/signals';
 import type { Site } from './site';
 
@@ -73,11 +67,13 @@ export class JunctionWatch {
       // The map's lane count is often a guess, so a lane beyond it counts as the last one.
       const onLane = <Seen extends { lane: number }>(seen: Seen) =>
         seen.lane < laneCount ? seen : { ...seen, lane: laneCount - 1 };
+      const isOwn = (group: number) => plan.groups[group]?.approach === report.approach;
       this.reports.push({
         ...report,
         vehicles: report.vehicles?.map(onLane),
         loops: report.loops?.map(onLane),
-        departures: report.departures?.filter(({ group }) => groupsOfApproach(plan, report.approach).includes(group)),
+        departures: report.departures?.filter(({ group }) => isOwn(group)),
+        inside: report.inside?.filter(isOwn),
       });
     }
   }
