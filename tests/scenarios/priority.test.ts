@@ -177,7 +177,11 @@ test('27 knots in a query and 13.9 m/s in JSON give the same arrival time', asyn
     coords: { latitude, longitude, speed: 13.9, heading: 90, accuracy: 5 },
   };
   const body = JSON.stringify({ device_id: '48241179', location });
-  await fetch(`${address}?key=${other.secret}`, { method: 'POST', headers: { 'content-type': 'application/json' }, body });
+  await fetch(`${address}?key=${other.secret}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body,
+  });
   const { calls, vehicles } = await city.operator(priorityEndpoints.now);
   expect(calls.map(({ arrivalSec }) => arrivalSec)).toEqual([18, 18]);
   expect(vehicles.map(({ speedKmh }) => speedKmh)).toEqual([50, 50]);

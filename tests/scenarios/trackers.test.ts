@@ -90,8 +90,11 @@ test('another municipality’s tracker on the same street gets nothing here', as
 
 test('a call sign or tracker in use, and an edit of an old version, are refused', async () => {
   const { city, ambulance, params } = await crossroads();
-  const add = (change: object) => city.supervisor(vehicleEndpoints.create, { body: { ...ambulance.vehicle, ...change } });
-  await expect(add({ callSign: ' amb 34-12', trackerId: '2' })).rejects.toMatchObject({ problem: { field: 'callSign' } });
+  const add = (change: object) =>
+    city.supervisor(vehicleEndpoints.create, { body: { ...ambulance.vehicle, ...change } });
+  await expect(add({ callSign: ' amb 34-12', trackerId: '2' })).rejects.toMatchObject({
+    problem: { field: 'callSign' },
+  });
   await expect(add({ callSign: 'AMB 2' })).rejects.toMatchObject({ problem: { field: 'trackerId' } });
   const edit = () => city.supervisor(vehicleEndpoints.update, { params, body: { ...ambulance.vehicle, kind: 'fire' } });
   await edit();

@@ -58,7 +58,9 @@ test('a vehicle shows why its last position was dropped, and is saved under the 
   press(/^AMB 34-12/);
   fireEvent.changeText(screen.getByLabelText('Call sign'), 'AMB 34-14');
   press('Save');
-  await waitFor(() => expect(sent(vehicleEndpoints.update)[0]?.body).toMatchObject({ callSign: 'AMB 34-14', version: 3 }));
+  await waitFor(() =>
+    expect(sent(vehicleEndpoints.update)[0]?.body).toMatchObject({ callSign: 'AMB 34-14', version: 3 }),
+  );
 });
 
 test('offline, no vehicle can be added', () => {
@@ -100,7 +102,8 @@ test('a junction shows who is approaching, its last event and its history', asyn
     cause: 'passed',
   };
   const denied = { ...granted, id: 'event-earlier', greenAt: null, outcome: 'denied', cause: 'no_contact' };
-  const events = ({ query }) => (query.limit === '1' ? { items: [granted], next: 2 } : { items: [granted, denied], next: null });
+  const events = ({ query }) =>
+    query.limit === '1' ? { items: [granted], next: 2 } : { items: [granted, denied], next: null };
   renderScreen(<PriorityCard junctionId="junction-1" />, { answers: [now, [priorityEndpoints.events, events]] });
   await screen.findByText('90 m away · 7 s');
   await screen.findByText(/08:14:05 · green after 6 s/);

@@ -30,6 +30,7 @@ export const arrivalSec = ({ distanceM, freeFlowSec }: StopAhead, { speedMps }: 
   Math.min(freeFlowSec, distanceM / Math.max(speedMps, 0.1));
 
 export function isTimeToCall(stop: StopAhead, track: Track, { plan, queuePerLane }: ApproachConditions): boolean {
+  if (stop.rank === 'distant') return false;
   if (stop.rank === 'next') {
     const heldUp = track.speedMps * stop.freeFlowSec < HELD_UP_SHARE * stop.distanceM;
     if (heldUp || queuePerLane === null || track.intervalSec > FREQUENT_FIXES_SEC) return true;

@@ -155,6 +155,12 @@ describe('matching to the road', () => {
   });
 });
 
+test('a junction prepared from over 300 m keeps its one call once the junction before it is passed', () => {
+  const street = streetWith(signalGrid({ rows: 1, columns: 2, blockM: 400 }));
+  street.driveEast('A', -100, 440);
+  expect(street.story()).toEqual(['A J0 passed', 'A J1 passed']);
+});
+
 describe('timing the green', () => {
   const calledAtM = (queuePerLane) => {
     const street = streetWith(signalGrid({ rows: 1, columns: 1, blockM: 600 }), { queuePerLane });

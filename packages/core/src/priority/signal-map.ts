@@ -24,8 +24,11 @@ export interface StopAhead extends StopLine {
   distanceM: number;
   /** At the speed of an empty road. */
   freeFlowSec: number;
-  /** The first signal on the vehicle's road, one further along it, or one just round a turn that it may take. */
-  rank: 'next' | 'further' | 'aside';
+  /**
+   * The first signal on the vehicle's road, one further along it, or one just round a turn that it may take.
+   * With no signal in range, those ahead are `distant`: they keep a call that was made, and start none.
+   */
+  rank: 'next' | 'further' | 'aside' | 'distant';
 }
 
 export const CALL_RANGE_M = 300;
@@ -80,7 +83,7 @@ export class SignalMap {
   private alongRoad({ segment, alongM }: SegmentMatch): StopAhead[] {
     const start = { segment, distanceM: -alongM, freeFlowSec: (-3.6 * alongM) / this.graph.freeFlowKmh[segment]! };
     const { stops, turns } = this.follow(start, PREPARE_RANGE_M);
-    if (!stops[0] || stops[0].distanceM > CALL_RANGE_M) return [];
+    if (!stops[0] || stops[0].distanceM > CALL_RANGE_M) return stops.map((stop) => ({ ...stop, rank: 'distant' }));
     stops[0].rank = 'next';
     const aside = turns
       .filter((turn) => turn.distanceM <= CALL_RANGE_M)
