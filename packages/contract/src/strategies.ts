@@ -60,6 +60,7 @@ export type Proposal = z.infer<typeof proposalSchema>;
 export const strategyOptionSchema = z.object({
   type: z.enum(strategyTypes),
   proposal: proposalSchema.nullable(),
+  edits: strategyParamsSchema.describe('The parameters that an operator has fixed'),
   unavailable: phraseSchema.nullable().describe('Why it cannot work here'),
 });
 export type StrategyOption = z.infer<typeof strategyOptionSchema>;
@@ -70,7 +71,6 @@ export const deviceProgress = [
   'overridden',
   'lost',
   'refused',
-  'silent',
   'revert_pending',
   'reverted',
 ] as const;

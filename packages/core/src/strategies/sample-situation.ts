@@ -6,7 +6,7 @@ import { timingOf } from '../plans';
 import { deviceLookups, type Situation, type StrategyJunction, type StrategySign } from './situation';
 
 const SPEED_SIGN_SPACING_M = 300;
-const MESSAGE_SIGN_SETBACK_SEGMENTS = 1;
+const MESSAGE_SIGN_SETBACK_SEGMENTS = 2;
 
 export const sampleSign = (graph: RoadGraph, kind: StrategySign['kind'], segment: number): StrategySign => ({
   deviceId: `${kind} ${segment}`,

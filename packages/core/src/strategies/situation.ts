@@ -77,7 +77,12 @@ export interface SignalOrder {
 }
 
 export type StrategyOrder =
-  | { kind: 'limit'; device: StrategySign; limitKmh: number }
+  | {
+      kind: 'limit';
+      device: StrategySign;
+      limitKmh: number;
+      /** Up to the next sign or the incident. */ segments: number[];
+    }
   | { kind: 'text'; device: StrategySign; text: string }
   | SignalOrder;
 

@@ -2,7 +2,7 @@
 import { lengthOfM } from '../incidents';
 import { ASSUMED_REMAINING_MIN, FOLLOWING_A_LIMIT, judgeEffect, queueModelOf, TURNING_OFF } from './effect';
 import { messages } from './messages';
-import type { Planner, Situation, StrategySign } from './situation';
+import type { Planner, Situation } from './situation';
 import { isFastRoad, wayIn } from './surroundings';
 
 const LOWEST_KMH = 30;
@@ -31,22 +31,19 @@ export function stepDown(postedKmh: readonly number[], anchor: number, targetKmh
   });
 }
 
-/** The extra time that the limits cost one driver who keeps to them, up to the tail of the queue. */
-function addedMin({ graph, speedKmh }: Situation, before: number[], limits: Map<number, number | null>): number {
-  let limitKmh: number | null | undefined;
-  return before.toReversed().reduce((sum, segment) => {
-    if (limits.has(segment)) limitKmh = limits.get(segment);
-    const nowKmh = speedKmh(segment) ?? graph.freeFlowKmh[segment]!;
-    return limitKmh && limitKmh < nowKmh ? sum + 0.06 * graph.lengthM[segment]! * (1 / limitKmh - 1 / nowKmh) : sum;
-  }, 0);
+/** The extra time that a limit costs one driver who keeps to it. */
+function addedMin({ graph, speedKmh }: Situation, segment: number, limitKmh: number): number {
+  const nowKmh = speedKmh(segment) ?? graph.freeFlowKmh[segment]!;
+  return limitKmh < nowKmh ? 0.06 * graph.lengthM[segment]! * (1 / limitKmh - 1 / nowKmh) : 0;
 }
 
 export const planSpeedLimit: Planner = (situation, settings) => {
   const { graph } = situation;
   const { queue, before } = wayIn(situation, isFastRoad(situation) ? REACH_M.fastRoad : REACH_M.street);
   const speedSignsOn = (segment: number) => situation.signsOn(segment).filter(({ kind }) => kind === 'speed_sign');
+  const way = [...queue, ...before].reverse();
   // Signs on one segment share a gantry, so they count as one step.
-  const posts = [...queue, ...before].reverse().filter((segment) => speedSignsOn(segment).length > 0);
+  const posts = way.filter((segment) => speedSignsOn(segment).length > 0);
   const beforeTail = [queue.at(-1)!, ...before];
   const nearest = posts.findLastIndex((segment) => beforeTail.includes(segment));
   if (nearest < 0) return { unavailable: messages.noSpeedSign };
@@ -64,22 +61,24 @@ export const planSpeedLimit: Planner = (situation, settings) => {
   const max = Math.min(HIGHEST_KMH, roundDown(nearestPostedKmh - 1));
   const targetKmh = Math.min(max, Math.max(min, settings.limitKmh ?? roundDown(nearestPostedKmh / 2)));
   const limits = stepDown(postedKmh, anchor, targetKmh);
-  const order = (limitKmh: number) => (device: StrategySign) => ({ kind: 'limit' as const, device, limitKmh });
-  const orders = limits.flatMap((limitKmh, index) =>
-    limitKmh ? speedSignsOn(posts[index]!).map(order(limitKmh)) : [],
-  );
+  const orders = posts.flatMap((post, index) => {
+    const [limitKmh, next] = [limits[index], posts[index + 1]];
+    const segments = way.slice(way.indexOf(post), next === undefined ? undefined : way.indexOf(next));
+    return limitKmh ? speedSignsOn(post).map((device) => ({ kind: 'limit' as const, device, limitKmh, segments })) : [];
+  });
 
   const limitKmh = limits[nearest]!;
   const model = queueModelOf(situation);
   // Whoever goes on to wait in a growing queue loses nothing by reaching it later.
   const losingShare = model.arriving > model.passing ? TURNING_OFF : 1;
   const vehicles = model.arriving * ASSUMED_REMAINING_MIN * FOLLOWING_A_LIMIT * losingShare;
-  const lostVehMin = vehicles * addedMin(situation, before, new Map(posts.map((at, index) => [at, limits[index]!])));
+  const limitsBySegment = new Map(orders.flatMap((order) => order.segments.map((at) => [at, order.limitKmh] as const)));
+  const lostMin = before.reduce((sum, at) => sum + addedMin(situation, at, limitsBySegment.get(at) ?? Infinity), 0);
   return {
     sentence: messages.speedLimit(nearestPostedKmh, limitKmh, orders.length),
     settings: { limitKmh },
     limitRangeKmh: { min, max },
     orders,
-    effect: judgeEffect(model, -lostVehMin, messages.meetQueueSlower(limitKmh, nearestPostedKmh)),
+    effect: judgeEffect(model, -vehicles * lostMin, messages.meetQueueSlower(limitKmh, nearestPostedKmh)),
   };
 };

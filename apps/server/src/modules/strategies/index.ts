@@ -1,7 +1,3 @@
-import type { Routes } from '../../platform';
-
-export async function startStrategies() {
-  return {};
-}
-
-export function strategiesRoutes(_routes: Routes<unknown>): void {}
+// Strategy proposals for incidents, and applying them to signs and junctions.
+export { startStrategies, type Strategies } from './application/strategies';
+export { strategiesRoutes } from './presentation/routes';

@@ -1,0 +1,176 @@
+// How incidents arrive and grow: from our own detection, an outside detector, or an operator's report.
+import { randomUUID } from 'node:crypto';
+import type { detectorPostSchema, reportSchema } from '@traffic/contract/incidents';
+import type { TrackedQueue } from '@traffic/core/detection';
+import { mainWay } from '@traffic/core/incidents';
+import { Refusal, type Phrase } from '@traffic/core/text';
+import { desc, eq, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
+import { isoOf, type Actor, type TenantContext, type Tx } from '../../../platform';
+import type { Analysis } from '../../analysis';
+import type { Network } from '../../network';
+import { segmentInUse } from '../domain/place';
+import { incidents, type IncidentRecord } from '../infrastructure/tables';
+import { messages } from '../messages';
+import type { IncidentEdit, Ledger, NewIncident } from './ledger';
+
+const URGENT_FROM_SEVERITY = 3;
+
+const newest = async (tx: Tx, where: SQL) =>
+  (await tx.select().from(incidents).where(where).orderBy(desc(incidents.sequence)).limit(1))[0];
+
+const sameSegments = (a: number[], b: number[]) => a.length === b.length && a.every((segment, at) => segment === b[at]);
+
+/** The control room hears again only of a severity that is worse than any it has heard of. */
+export async function alertIfWorse(edit: IncidentEdit): Promise<void> {
+  const { type, severity, alertedSeverity } = edit.incident;
+  if (severity <= alertedSeverity) return;
+  edit.set({ alertedSeverity: severity });
+  const urgent = severity >= URGENT_FROM_SEVERITY;
+  await edit.alert('incident_worsened', messages.worsenedTitle(type, severity), { urgent });
+}
+
+async function announce(edit: IncidentEdit, text: Phrase, action: string, quote?: string): Promise<void> {
+  const { type, severity } = edit.incident;
+  await edit.log({ text, action, quote, minor: true });
+  await edit.alert('incident_detected', messages.raisedTitle(type, severity), {
+    urgent: severity >= URGENT_FROM_SEVERITY,
+  });
+}
+
+async function update(edit: IncidentEdit, news: Pick<IncidentRecord, 'segments' | 'severity' | 'looksCleared'>) {
+  const { segments, severity, looksCleared, type } = edit.incident;
+  if (news.segments.length > 0 && !sameSegments(segments, news.segments)) edit.set({ segments: news.segments });
+  if (news.severity !== severity) {
+    edit.set({ severity: news.severity });
+    await edit.log({ text: messages.severityMoved(severity, news.severity) });
+    await alertIfWorse(edit);
+  }
+  if (news.looksCleared !== looksCleared) {
+    edit.set({ looksCleared: news.looksCleared });
+    await edit.log({ text: news.looksCleared ? messages.looksCleared : messages.queueReturned, minor: true });
+    if (news.looksCleared) await edit.alert('incident_looks_cleared', messages.clearedTitle(type));
+  }
+}
+
+/** A detector never undoes a person's word, but it may still say that things have got worse. */
+function severityAfter(
+  { severity, overruledSeverity }: IncidentRecord,
+  news: { severity: number; looksCleared?: boolean },
+): number {
+  if (overruledSeverity === null) return news.looksCleared ? severity : news.severity;
+  return news.severity > overruledSeverity ? Math.max(severity, news.severity) : severity;
+}
+
+export function openIntake(
+  context: TenantContext,
+  ledger: Ledger,
+  { network, analysis }: { network: Network; analysis: Analysis },
+) {
+  const { clock } = context;
+  const openOnes = () => [...ledger.open.values()];
+
+  function draft(
+    source: NewIncident['source'],
+    facts: Pick<NewIncident, 'type' | 'severity' | 'segments'>,
+  ): NewIncident {
+    const [id, now] = [randomUUID(), isoOf(clock.now())];
+    const { type, severity, segments } = facts;
+    const times = { onsetEstimateAt: now, detectedAt: now };
+    const given = { type, severity, segments, reachedSegments: segments, alertedSeverity: severity };
+    return { ...times, ...given, id, detectionId: id, source, status: 'detected', overruledSeverity: severity };
+  }
+
+  /** Has detection track the incident's queue from where it now lies. */
+  function follow({ tx, incident }: IncidentEdit): void {
+    tx.afterCommit(() =>
+      analysis.follow(incident.detectionId, incident.segments, Date.parse(incident.onsetEstimateAt)),
+    );
+  }
+
+  async function takeQueue(queue: TrackedQueue): Promise<void> {
+    const choose = async (tx: Tx) =>
+      openOnes().find(({ detectionId }) => detectionId === queue.id) ??
+      (await newest(tx, eq(incidents.detectionId, queue.id))) ?? {
+        ...draft('detection', queue),
+        detectionId: queue.id,
+        typeConfidence: queue.typeConfidence,
+        overruledSeverity: null,
+        onsetEstimateAt: isoOf(queue.onsetAtMs),
+        detectedAt: isoOf(queue.detectedAtMs),
+      };
+    await ledger.upsert(null, choose, async (edit, isNew) => {
+      const { incident, tx } = edit;
+      if (isNew) return announce(edit, messages.detected, 'incident.detected');
+      if (incident.closedAt) {
+        // The verdict was lost, as when the server stopped just after the incident was closed.
+        return tx.afterCommit(() =>
+          analysis.recordVerdict(queue.id, incident.status === 'resolved' ? 'resolved' : 'false_alarm'),
+        );
+      }
+      if (incident.typeConfidence !== null) edit.set({ type: queue.type, typeConfidence: queue.typeConfidence });
+      await update(edit, { ...queue, severity: severityAfter(incident, queue) });
+    });
+  }
+
+  const takeQueues = (queues: readonly TrackedQueue[]) =>
+    queues.forEach((queue) => context.inBackground(() => takeQueue(queue)));
+  analysis.events.on('queues', takeQueues);
+
+  return {
+    follow,
+
+    report(actor: Actor, report: z.output<typeof reportSchema>): Promise<string> {
+      const head = segmentInUse(network, report.segmentId, 'segmentId');
+      const choose = async () => {
+        if (openOnes().some(({ segments }) => segments[0] === head))
+          throw new Refusal('conflict', messages.alreadyOpenHere);
+        const segments = mainWay(network.graph, head, 'upstream', report.queueM ?? 0);
+        return {
+          ...draft('operator', { ...report, segments }),
+          status: 'acknowledged' as const,
+          handledBy: actor.displayName,
+        };
+      };
+      return ledger.upsert(actor, choose, async (edit) => {
+        await announce(edit, messages.reported(actor.displayName), 'incident.reported', report.note);
+        follow(edit);
+        return edit.incident.id;
+      });
+    },
+
+    post(post: z.output<typeof detectorPostSchema>): Promise<IncidentRecord> {
+      const segments = [...new Set(post.segmentIds.map((id) => segmentInUse(network, id, 'segmentIds')))];
+      const sameQueue = (other: IncidentRecord) =>
+        other.segments.includes(segments[0]!) || segments.includes(other.segments[0]!);
+      const onsetMs = Math.min(clock.now(), post.onsetEstimateAt ? Date.parse(post.onsetEstimateAt) : Infinity);
+      const choose = async (tx: Tx) => {
+        const known =
+          (post.externalId && (await newest(tx, eq(incidents.externalId, post.externalId)))) ||
+          openOnes().find(sameQueue);
+        if (known) return known;
+        if (post.cleared) throw new Refusal('not_found', messages.noSuchIncident);
+        return {
+          ...draft('detector', { ...post, segments }),
+          externalId: post.externalId,
+          onsetEstimateAt: isoOf(onsetMs),
+        };
+      };
+      return ledger.upsert(null, choose, async (edit, isNew) => {
+        const { incident } = edit;
+        if (incident.closedAt) return incident;
+        if (isNew) await announce(edit, messages.posted, 'incident.detected');
+        else {
+          const overruledSeverity = incident.overruledSeverity ?? incident.severity;
+          const severity = severityAfter({ ...incident, overruledSeverity }, post);
+          edit.set({ overruledSeverity, externalId: incident.externalId ?? post.externalId ?? null });
+          await update(edit, { segments, severity, looksCleared: post.cleared ?? false });
+        }
+        follow(edit);
+        return edit.incident;
+      });
+    },
+  };
+}
+
+export type Intake = ReturnType<typeof openIntake>;
