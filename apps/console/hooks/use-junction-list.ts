@@ -40,7 +40,7 @@ export function useJunctionList() {
     search,
     setSearch,
     filter,
-    setFilter,
+    setFilter: (chosen: typeof filter) => setFilter(chosen),
     total: all.length,
     needAttention: all.filter((junction) => rankOf(junction) < ATTENTION_FIRST.length).length,
     shown: inGroup(filter),

@@ -35,13 +35,7 @@ export function JunctionsScreen() {
           total > 0 && (
             <>
               <SearchBox label={t('search')} value={search} onChange={setSearch} />
-              <Chips<typeof filter>
-                scroll
-                label={t('filterLabel')}
-                options={filters}
-                value={filter}
-                onChange={setFilter}
-              />
+              <Chips scroll label={t('filterLabel')} options={filters} value={filter} onChange={setFilter} />
             </>
           )
         }
