@@ -31,6 +31,7 @@ export function readShare(text: string): number {
 
 export const isBlank = (text: string): boolean => text === '' || /^(null|nan|n\/?a|#n\/a|#yok|-)$/i.test(text);
 
+const LONGEST_TIME = 48;
 const UNIX_TIME = /^\d{10}(\d{3})?$/;
 const DATE_AND_TIME =
   /^(\d{4}|\d\d?)([-./])(\d\d?)\2(\d{4}|\d\d?)(?:T|,? +)(\d\d?):(\d\d)(?::[0-5]\d(?:[.,]\d+)?)? ?([AP]M)? ?(Z|UTC|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/i;
@@ -53,6 +54,7 @@ function offsetMinutes(zone: string): number {
 
 /** Seconds are dropped. A time with no offset is on the clocks of `timezone`. */
 export function readMinute(text: string, timezone: string): number | MinuteFault {
+  if (text.length > LONGEST_TIME) return 'bad_minute';
   if (UNIX_TIME.test(text)) return minuteAt(Number(text.padEnd(13, '0')));
   const match = DATE_AND_TIME.exec(text.replace(/\s/g, ' '));
   if (!match) return 'bad_minute';

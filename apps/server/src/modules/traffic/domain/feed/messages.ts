@@ -44,9 +44,17 @@ export const fileMessages = {
     en: 'The JSON holds too many values. Split it into several files, or use CSV.',
     tr: 'JSON çok fazla değer içeriyor. Birkaç dosyaya bölün ya da CSV kullanın.',
   },
-  mostlyRejected: (first: Phrase) => ({
-    en: `Reading stopped, because almost every row is unusable. ${first.en}`,
-    tr: `Satırların neredeyse tamamı kullanılamadığı için okuma durduruldu. ${first.tr}`,
+  tooManyMalformed: (first: Phrase) => ({
+    en: `Too many rows are malformed, so none was kept. ${first.en}`,
+    tr: `Çok fazla satır bozuk olduğu için hiçbiri kaydedilmedi. ${first.tr}`,
+  }),
+  tooUneven: {
+    en: 'Too many rows have more or fewer cells than the header, so none was kept.',
+    tr: 'Çok fazla satırın hücre sayısı başlıktakinden farklı olduğu için hiçbiri kaydedilmedi.',
+  },
+  lineTooLong: (limit: number) => ({
+    en: `A line of the file is longer than ${limit} characters.`,
+    tr: `Dosyanın bir satırı ${limit} karakterden uzun.`,
   }),
   nothingKept: (first: Phrase) => ({
     en: `No reading could be used. ${first.en}`,

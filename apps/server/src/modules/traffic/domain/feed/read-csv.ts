@@ -7,6 +7,7 @@ import type { RowCollector } from './row-collector';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_CHARS = 64 * 1024;
+const MAX_UNEVEN_ROWS = 200_000;
 const MAX_ROW_CHARS = 64 * 1024;
 
 interface Header {
@@ -23,7 +24,7 @@ type RowHandler = (line: number, cells: string[]) => void;
 function findHeader(text: string): Header {
   let line = 0;
   let nearest: Refusal | undefined;
-  for (const match of text.slice(0, HEADER_WITHIN_CHARS).matchAll(/([^\r\n]*)(\r*\n|\r|$)/g)) {
+  for (const match of text.slice(0, HEADER_WITHIN_CHARS).matchAll(/([^\r\n]*)(\r{0,2}\n|\r|$)/g)) {
     line++;
     for (const separator of SEPARATORS) {
       // A quoted heading may hold the separator, which must not shift the columns after it.
@@ -64,25 +65,40 @@ function splitPlainRows(text: string, { line, end, lineBreak, separator }: Heade
   }
 }
 
-/** Returns the line on which a quotation mark was left open, if any. */
+/** csv-parse's own limit does not count separators, and a line of millions would fill memory with empty cells. */
+function refuseLongLines(body: string, { lineBreak }: Header) {
+  for (let start = 0; start + MAX_ROW_CHARS < body.length;) {
+    const lastBreak = body.lastIndexOf(lineBreak, start + MAX_ROW_CHARS);
+    if (lastBreak < start) throw new Refusal('too_large', fileMessages.lineTooLong(MAX_ROW_CHARS));
+    start = lastBreak + 1;
+  }
+}
+
+/** Returns the line from which a quotation mark was left open, if any. */
 function splitQuotedRows(text: string, header: Header, onRow: RowHandler): number | undefined {
-  let line = header.line;
+  // csv-parse is slow on each row whose width differs from the first one's, so an empty header goes first.
+  const firstRow = header.separator.repeat(header.columns.length - 1);
+  const body = text.slice(header.end);
+  refuseLongLines(body, header);
+  let lastLine = header.line;
   try {
-    parse(text.slice(header.end).replace(/\r+\n?/g, '\n'), {
+    parse(`${firstRow}\n${body}`, {
       delimiter: header.separator,
-      record_delimiter: '\n',
+      record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
+      skip_empty_lines: true,
       ltrim: true,
       max_record_size: MAX_ROW_CHARS,
-      on_record: (cells: string[], { lines }) => {
-        onRow(line + 1, cells);
-        line = header.line + lines;
+      on_record: (cells: string[], { lines, invalid_field_length }) => {
+        if (invalid_field_length > MAX_UNEVEN_ROWS) throw new Refusal('invalid', fileMessages.tooUneven);
+        lastLine = header.line + lines - 1;
+        onRow(lastLine, cells);
         return null;
       },
     });
   } catch (error) {
-    if (error instanceof CsvError) return line + 1;
+    if (error instanceof CsvError) return lastLine + 1;
     throw error;
   }
 }

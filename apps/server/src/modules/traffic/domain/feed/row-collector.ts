@@ -7,7 +7,7 @@ import { columnNamed } from './columns';
 import { fileMessages, rowMessages } from './messages';
 
 const PROBLEMS_SHOWN_PER_FAULT = 20;
-const MAX_REJECTED_ROWS = 3_000_000;
+const MAX_MALFORMED_ROWS = 100_000;
 const MAX_REMEMBERED_TIMES = 100_000;
 
 export interface RowRules {
@@ -86,8 +86,12 @@ export class RowCollector {
       const [place, cause] = [this.placeOf(line), explain()];
       this.problems.push({ line, fault, message: { en: `${place.en}: ${cause.en}`, tr: `${place.tr}: ${cause.tr}` } });
     }
-    if (++this.rejected > MAX_REJECTED_ROWS && this.byMinute.size === 0) {
-      throw new Refusal('invalid', fileMessages.mostlyRejected(this.problems[0]!.message));
+    this.rejected++;
+    if (fault === 'malformed_row' && count > MAX_MALFORMED_ROWS) {
+      throw new Refusal(
+        'invalid',
+        fileMessages.tooManyMalformed(this.problems.find((one) => one.fault === fault)!.message),
+      );
     }
   }
 
