@@ -1,7 +1,3 @@
-import type { Routes } from '../../platform';
-
-export async function startAnalytics() {
-  return {};
-}
-
-export function analyticsRoutes(_routes: Routes<unknown>): void {}
+// History for planning. It keeps nothing of its own.
+export { startAnalytics, type Analytics } from './application/analytics';
+export { analyticsRoutes } from './presentation/routes';

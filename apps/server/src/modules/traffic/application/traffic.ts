@@ -46,10 +46,11 @@ export async function startTraffic(context: TenantContext, { network }: { networ
     async *minutesBetween(range, segments) {
       for await (const minute of history.minutesBetween(range, segments)) yield unpackMinute(minute);
     },
-    async travelBetween(segments, range) {
+    async travelAround(segments, range, splitMinute) {
       const minutes: PackedMinute[] = [];
       for await (const minute of history.minutesBetween(range, segments)) minutes.push(minute);
-      return travelIn(minutes, segments);
+      const before = minutes.filter(({ minute }) => minute < splitMinute);
+      return { before: travelIn(before, segments), after: travelIn(minutes.slice(before.length), segments) };
     },
   };
 }

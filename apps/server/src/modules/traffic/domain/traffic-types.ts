@@ -57,8 +57,12 @@ export interface Traffic {
   lastHourOf(segment: number): SegmentReading[];
   /** Stored minutes, oldest first, of the given segments or of all. It reads an hour at a time. */
   minutesBetween(range: MinuteRange, segments?: Iterable<number>): AsyncIterable<MinuteReadings>;
-  /** From stored minutes, pooled over the range. Meant for an hour or so. */
-  travelBetween(segments: readonly number[], range: MinuteRange): Promise<TravelTime>;
+  /** From stored minutes, pooled before `splitMinute` and from it on. Meant for a range of an hour or so. */
+  travelAround(
+    segments: readonly number[],
+    range: MinuteRange,
+    splitMinute: number,
+  ): Promise<Record<'before' | 'after', TravelTime>>;
   /** One for each UTC hour since the epoch, from `fromHour` up to but not including `toHour`. */
   hourlyTravel(segments: readonly number[], fromHour: number, toHour: number): Promise<TravelTime[]>;
   /** Moves finished hours into history and their tiles. It runs by itself every minute. */

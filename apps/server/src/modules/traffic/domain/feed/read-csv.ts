@@ -3,11 +3,10 @@ import { Refusal } from '@traffic/core/text';
 import { CsvError, parse } from 'csv-parse/sync';
 import { columnNamed, columnNames, requiredColumns, type ColumnName } from './columns';
 import { fileMessages, rowMessages } from './messages';
-import type { RowCollector } from './row-collector';
+import { MAX_MALFORMED_ROWS, type RowCollector } from './row-collector';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_CHARS = 64 * 1024;
-const MAX_UNEVEN_ROWS = 200_000;
 const MAX_ROW_CHARS = 64 * 1024;
 
 interface Header {
@@ -91,7 +90,7 @@ function splitQuotedRows(text: string, header: Header, onRow: RowHandler): numbe
       ltrim: true,
       max_record_size: MAX_ROW_CHARS,
       on_record: (cells: string[], { lines, invalid_field_length }) => {
-        if (invalid_field_length > MAX_UNEVEN_ROWS) throw new Refusal('invalid', fileMessages.tooUneven);
+        if (invalid_field_length > MAX_MALFORMED_ROWS) throw new Refusal('invalid', fileMessages.tooUneven);
         lastLine = header.line + lines - 1;
         onRow(lastLine, cells);
         return null;

@@ -7,7 +7,7 @@ import { columnNamed } from './columns';
 import { fileMessages, rowMessages } from './messages';
 
 const PROBLEMS_SHOWN_PER_FAULT = 20;
-const MAX_MALFORMED_ROWS = 100_000;
+export const MAX_MALFORMED_ROWS = 20_000;
 const MAX_REMEMBERED_TIMES = 100_000;
 
 export interface RowRules {
