@@ -3,7 +3,7 @@ import { modelledCauses, Tracker, type DetectorModel, type TrackedQueue } from '
 import type { Random } from '@traffic/core/random';
 import { MINUTES_PER_DAY } from '@traffic/core/time';
 import { play, type LabelledCity, type Moment } from './playback';
-import { inventProvider } from './probes';
+import type { Provider } from './probes';
 import type { TrueIncident } from './truth';
 
 const DEADLINE_MIN = 15;
@@ -78,14 +78,13 @@ export function runTrials(
   trials: Trial[],
   model: Omit<DetectorModel, 'threshold'>,
   city: LabelledCity,
-  warm: boolean,
+  provider: Provider,
   random: Random,
 ) {
-  const provider = { ...inventProvider(random), everyMin: 1 };
   const lengthKm = city.map.lengthsM.reduce((sum, lengthM) => sum + lengthM) / 1000;
   const trackers = trials.map(({ threshold }) => new Tracker({ ...model, threshold }));
   let last: Moment | undefined;
-  for (const moment of play(city, provider, warm, random)) {
+  for (const moment of play(city, provider, true, random)) {
     const suspects = trackers[0]!.findSuspects(moment.scene);
     trackers.forEach((tracker, index) => {
       if (moment.dayNumber !== last?.dayNumber) {

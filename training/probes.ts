@@ -23,8 +23,9 @@ export interface Provider {
   outageChance: number;
 }
 
-export const inventProvider = (random: Random): Provider => ({
-  probeShare: Math.exp(random.between(Math.log(0.04), Math.log(0.25))),
+/** `richness`, from 0 to 1, sets the share of vehicles that report: from 4 to 25 per cent. */
+export const inventProvider = (richness: number, random: Random): Provider => ({
+  probeShare: 0.04 * (0.25 / 0.04) ** richness,
   noiseShare: random.between(0.03, 0.12),
   noiseKmh: random.between(0.3, 2.5),
   tracesPath: random.chance(0.85),

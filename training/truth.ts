@@ -93,7 +93,7 @@ export function trueIncidentsOf(city: SimulatedCity, map: RoadMap): TrueIncident
       startMin,
       endMin,
       disturbs: minutesFromStart(10).some((minute) => [0, 1, 2].every((later) => isSlow(approach, minute + later, 1))),
-      head: new Set([...blocked, ...behind(60)]),
+      head: new Set([...blocked, ...behind(160)]),
       zone,
       wake,
     };

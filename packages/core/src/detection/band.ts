@@ -22,18 +22,21 @@ export class Band {
   slowMin = 0;
   /** The slowest segment's surprise over the last five minutes. */
   worstSurprise = 0;
+  /** The share of readings that crawl on any day, where that is highest: it marks a chronic bottleneck. */
+  usualCrawlShare = 0;
 
   measure(scene: Scene, segments: readonly number[]): this {
     const { readings, probes, expectedProbes, speed, expectedSpeed, surprise, crawling } = this.totals;
     for (const column of this.columns) column.fill(0);
     this.segmentCount = segments.length;
     this.silentMin = this.slowMin = RECENT_MIN;
-    this.worstSurprise = MISSING;
+    this.worstSurprise = this.usualCrawlShare = MISSING;
     let usualProbes = 0;
     for (const segment of segments) {
       const expectedKmh = scene.expectedKmh(segment);
       const spreadKmh = scene.spreadKmh(segment, expectedKmh);
       usualProbes += scene.usual.probesPerMin(segment);
+      this.usualCrawlShare = Math.max(this.usualCrawlShare, scene.usual.allDay.crawlShare[segment]!);
       let lately = 0;
       let latelyCount = 0;
       for (const frame of scene.frames) {

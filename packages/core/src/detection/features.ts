@@ -21,20 +21,18 @@ export interface Site {
 type Feature = [name: string, read: (site: Site) => number];
 
 function bandFeatures(name: BandName): Feature[] {
-  const windows: [string, (site: Site) => number][] = [
-    ['3', () => 3],
-    ['6', () => 6],
-    ['12', () => 12],
-    ['slowdown', (site) => site.slowdownMin],
-  ];
+  const near = name === 'here' || name === 'behind' || name === 'ahead' || name === 'beyond';
+  const windows = near ? [3, 6, 12, 'slowdown' as const] : [6, 'slowdown' as const];
   const pooled = ['speedRatio', 'surprise', 'crawlShare', 'probeRatio', 'shortfall'] as const;
   const of = (label: string, read: (band: Band, site: Site) => number): Feature => [
     `${name}.${label}`,
     (site) => read(site.bands[name], site),
   ];
   return [
-    ...windows.flatMap(([window, minutesOf]) =>
-      pooled.map((measure) => of(`${measure}.${window}`, (band, site) => band[measure](minutesOf(site)))),
+    ...windows.flatMap((window) =>
+      pooled.map((measure) =>
+        of(`${measure}.${window}`, (band, site) => band[measure](window === 'slowdown' ? site.slowdownMin : window)),
+      ),
     ),
     of('speedRatio.1', (band) => band.speedRatio(1)),
     of('probes.1', (band) => band.probes(1)),
@@ -44,6 +42,7 @@ function bandFeatures(name: BandName): Feature[] {
     of('missedProbes', (band) => band.expectedProbes(band.silentMin)),
     of('probesSinceFlowing', (band) => band.probes(band.slowMin)),
     of('worstSurprise', (band) => band.worstSurprise),
+    of('usualCrawlShare', (band) => band.usualCrawlShare),
   ];
 }
 
@@ -70,7 +69,7 @@ const features: Feature[] = [
   ['usualShareOfFreeFlow', ({ scene, segment }) => scene.usual.speedKmh(segment) / scene.graph.freeFlowKmh[segment]!],
   ['usualSpreadShare', ({ scene, segment }) => scene.usual.spreadKmh(segment) / scene.expectedKmh(segment)],
   ['usualProbes', ({ scene, segment }) => scene.usual.probesPerMin(segment)],
-  ['usualCrawlShare', ({ scene, segment }) => scene.usual.allDay.crawlShare[segment]!],
+  ['expectedProbes', ({ bands, slowdownMin }) => bands.here.expectedProbes(slowdownMin)],
   ['daysKnown', ({ scene, segment }) => Math.min(3, scene.usual.days(segment))],
   ['minutesKnown', ({ scene, segment }) => Math.min(120, scene.usual.allDay.minutes[segment]!)],
   ['lanes', ({ scene, segment }) => scene.graph.lanes[segment]!],

@@ -3,18 +3,21 @@ import { angleBetweenDeg } from '../geo';
 import {
   bearingOf,
   followRoad,
-  segmentsAfter,
+  segmentsAfter, segmentsAt,
   segmentsBefore,
   walk,
   type RoadGraph,
   type WalkDirection,
 } from '../graph';
 
-export const bandNames = ['here', 'behind', 'farBehind', 'ahead', 'beyond', 'turnings'] as const;
+export const bandNames = ['here', 'behind', 'farBehind', 'ahead', 'beyond', 'turnings', 'rivals'] as const;
 export type BandName = (typeof bandNames)[number];
 
 export interface Surroundings {
-  /** `ahead` stops at the next junction, so all its traffic has passed `here`. `turnings` are the other ways on. */
+  /**
+   * `ahead` stops at the next junction, so all its traffic has passed `here`. `turnings` are that junction's other
+   * ways out, and `rivals` its other ways in.
+   */
   bands: Record<BandName, number[]>;
   toSignalM: number;
   toJunctionM: number;
@@ -73,9 +76,9 @@ export function surroundingsOf(graph: RoadGraph, segment: number): Surroundings 
   const rest = downstream.slice(aheadCount);
   const nearCount = countWithin(graph, upstream, NEAR_M);
   const turnsNear = junctionAt >= 0 && junctionAt === aheadCount;
-  const turnings = turnsNear
-    ? walkWithoutUTurns(graph, downstream[aheadCount - 1] ?? segment, 'downstream', NEAR_M)
-    : [];
+  const arriving = downstream[aheadCount - 1] ?? segment;
+  const turnings = turnsNear ? walkWithoutUTurns(graph, arriving, 'downstream', NEAR_M) : [];
+  const waysIn = turnsNear ? [...segmentsAt(graph.entering, graph.toNode[arriving]!)] : [];
   const lanes = graph.lanes[segment]!;
   return {
     bands: {
@@ -85,6 +88,7 @@ export function surroundingsOf(graph: RoadGraph, segment: number): Surroundings 
       ahead: downstream.slice(0, aheadCount),
       beyond: rest.slice(0, countWithin(graph, rest, AHEAD_M)),
       turnings: turnings.map((step) => step.segment).filter((each) => !downstream.includes(each)),
+      rivals: waysIn.filter((each) => each !== arriving).flatMap((each) => [each, ...followRoad(graph, each, 'upstream', 1)]),
     },
     toSignalM: metresTo(downstream, [segment, ...downstream].findIndex(endsAtSignal)),
     toJunctionM: metresTo(downstream, junctionAt),
