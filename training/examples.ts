@@ -33,16 +33,26 @@ const chanceByPilot = (pilot: BoostedTrees, features: Float32Array) =>
   Math.min(1, 0.02 + 12 * probabilityOf(logOddsOf(pilot, features)));
 
 /** With a `pilot` model, the examples without an incident are mostly those that it finds hard. */
-export function* examplesOf(moments: Iterable<Moment>, pilot: BoostedTrees | undefined, random: Random): Generator<Example> {
+export function* examplesOf(
+  moments: Iterable<Moment>,
+  pilot: BoostedTrees | undefined,
+  random: Random,
+): Generator<Example> {
   let surveyor: Surveyor | undefined;
   for (const { scene, nowMin, incidents } of moments) {
     surveyor ??= new Surveyor(scene.graph);
-    const current = incidents.filter(({ startMin, endMin }) => nowMin > startMin + 0.3 && nowMin < endMin + DRAINING_MIN);
+    const current = incidents.filter(
+      ({ startMin, endMin }) => nowMin > startMin + 0.3 && nowMin < endMin + DRAINING_MIN,
+    );
     for (const { segment, score } of screen(scene)) {
       const found = current.find(({ head, endMin }) => head.has(segment) && nowMin < endMin);
       if (found) {
         if (nowMin - found.startMin > EARLY_MIN && !random.chance(LATE_KEEP_CHANCE)) continue;
-        yield { features: featuresOf(surveyor.measure(scene, segment)), cause: found.type, weight: causeWeights[found.type] };
+        yield {
+          features: featuresOf(surveyor.measure(scene, segment)),
+          cause: found.type,
+          weight: causeWeights[found.type],
+        };
         continue;
       }
       // Elsewhere in an incident's zone an alarm is neither what is wanted nor wrong.

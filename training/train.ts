@@ -62,11 +62,13 @@ function drawExamples(cities: LabelledCity[]): Example[] {
 function chooseThreshold(trees: Omit<DetectorModel, 'threshold'>, cities: LabelledCity[]): number {
   const trials = THRESHOLDS.map((threshold) => new Trial(threshold));
   for (const city of cities) {
-    for (let feed = 0; feed < options.feeds; feed++) runTrials(trials, trees, city, { ...providerFor(feed), everyMin: 1 }, random);
+    for (let feed = 0; feed < options.feeds; feed++)
+      runTrials(trials, trees, city, { ...providerFor(feed), everyMin: 1 }, random);
   }
   const summaries = trials.map((trial) => trial.summary());
   console.table(summaries);
-  return (summaries.find(({ falsePer100KmDay }) => falsePer100KmDay <= MAX_FALSE_PER_100_KM_DAY) ?? summaries.at(-1)!).threshold;
+  return (summaries.find(({ falsePer100KmDay }) => falsePer100KmDay <= MAX_FALSE_PER_100_KM_DAY) ?? summaries.at(-1)!)
+    .threshold;
 }
 
 const cities = await simulateCities();

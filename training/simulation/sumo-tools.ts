@@ -8,9 +8,11 @@ type Attributes = Record<string, string | number | boolean>;
 export async function runSumoTool(program: 'sumo' | 'netconvert', folder: string, options: Attributes): Promise<void> {
   const quiet = { 'xml-validation': 'never', 'no-warnings': true };
   const args = Object.entries({ ...quiet, ...options }).flatMap(([name, value]) => [`--${name}`, String(value)]);
-  await promisify(execFile)(program, args, { cwd: folder, maxBuffer: 1 << 28 }).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'ENOENT' ? new Error(`Training needs ${program}. On Debian: apt-get install sumo`) : error;
-  });
+  await promisify(execFile)(program, args, { cwd: folder, maxBuffer: 1 << 28 }).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw error.code === 'ENOENT' ? new Error(`Training needs ${program}. On Debian: apt-get install sumo`) : error;
+    },
+  );
 }
 
 export function element(name: string, attributes: Attributes, children: string[] = []): string {

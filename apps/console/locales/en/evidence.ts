@@ -1,1 +1,15 @@
-export const evidence = {} as const;
+export const evidence = {
+  raised: 'Why this was raised',
+  reported: 'Traffic at this place',
+  confidence: '{{percent}} sure',
+  views: { label: 'Evidence', speed: 'Speed', queue: 'Queue over time' },
+  measured: 'Measured, km/h',
+  usual: 'Usual',
+  began: 'Began {{time}}',
+  speedSummary: 'Speed at the obstruction was {{speed}} at {{time}}; the usual is {{usual}}',
+  noSpeedSummary: 'No tracked vehicle has passed the obstruction',
+  queueSummary: 'Speeds from {{behind}} before the obstruction to {{ahead}} after it, between {{from}} and {{to}}',
+  queueHint: 'Traffic moves upwards, and the line marks the obstruction. Blank: no tracked vehicle.',
+  colours: { green: 'Flowing', amber: 'Slow', red: 'Jammed' },
+  noReadings: 'No readings here yet. They will appear as the feed delivers them.',
+} as const;

@@ -58,5 +58,8 @@ export function screen(scene: Scene): Candidate[] {
   // Behind standing traffic a segment is the body of a queue, and only the head can tell its cause.
   const couldBeHead = ({ segment }: Candidate) =>
     !segmentsAfter(graph, segment).some((next) => standing[next] && !isUTurn(graph, segment, next));
-  return mostSurprising(mostSurprising(candidates, BODIES_PER_HEAD * MAX_CANDIDATES).filter(couldBeHead), MAX_CANDIDATES);
+  return mostSurprising(
+    mostSurprising(candidates, BODIES_PER_HEAD * MAX_CANDIDATES).filter(couldBeHead),
+    MAX_CANDIDATES,
+  );
 }

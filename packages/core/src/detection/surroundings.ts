@@ -3,7 +3,8 @@ import { angleBetweenDeg } from '../geo';
 import {
   bearingOf,
   followRoad,
-  segmentsAfter, segmentsAt,
+  segmentsAfter,
+  segmentsAt,
   segmentsBefore,
   walk,
   type RoadGraph,
@@ -88,7 +89,9 @@ export function surroundingsOf(graph: RoadGraph, segment: number): Surroundings 
       ahead: downstream.slice(0, aheadCount),
       beyond: rest.slice(0, countWithin(graph, rest, AHEAD_M)),
       turnings: turnings.map((step) => step.segment).filter((each) => !downstream.includes(each)),
-      rivals: waysIn.filter((each) => each !== arriving).flatMap((each) => [each, ...followRoad(graph, each, 'upstream', 1)]),
+      rivals: waysIn
+        .filter((each) => each !== arriving)
+        .flatMap((each) => [each, ...followRoad(graph, each, 'upstream', 1)]),
     },
     toSignalM: metresTo(downstream, [segment, ...downstream].findIndex(endsAtSignal)),
     toJunctionM: metresTo(downstream, junctionAt),
