@@ -1,7 +1,19 @@
 // Drawing, editing and deleting roads.
+import { setImmediate as breathe } from 'node:timers/promises';
 import type { DrawnRoad, EditScope, SegmentEdit } from '@traffic/contract/network';
 import { boundsAround, boundsOf, boundsOverlap } from '@traffic/core/geo';
-import { boundsOfSegment, draftOf, hasFlag, inheritIndex, reverseOf, reviseGraph, roadNameOf, segmentFlags, type Revision, type SegmentDraft } from '@traffic/core/graph';
+import {
+  boundsOfSegment,
+  draftOf,
+  hasFlag,
+  inheritIndex,
+  reverseOf,
+  reviseGraph,
+  roadNameOf,
+  segmentFlags,
+  type Revision,
+  type SegmentDraft,
+} from '@traffic/core/graph';
 import { drawRoad, refitJunctions, wholeRoadOf } from '@traffic/core/network';
 import { Refusal } from '@traffic/core/text';
 import type { AuditedChange } from '../../audit';
@@ -16,9 +28,13 @@ type Editor = AuditedChange['actor'];
 const JUNCTION_REACH_M = 600;
 
 export function roadEditing(state: NetworkState) {
+  // Each step copies a large network, so signal control gets a turn between them.
   async function save(revision: Revision, audit: AuditedChange) {
     const previous = state.graph;
-    const graph = shareGraph(reviseGraph(previous, revision));
+    await breathe();
+    const unshared = reviseGraph(previous, revision);
+    await breathe();
+    const graph = shareGraph(unshared);
     inheritIndex(graph, previous, revision.keys());
     const area = boundsOf([]);
     for (const segment of revision.keys()) boundsOfSegment(graph, segment, area);
@@ -52,11 +68,13 @@ export function roadEditing(state: NetworkState) {
       state.exclusively(async () => {
         // Splitting a segment would leave a gap in the corridor or incident that lists it.
         const inUse = new Set<number | undefined>();
-        for (const segment of drawRoad(state.graph, road).split) {
+        const unhindered = drawRoad(state.graph, road);
+        for (const segment of unhindered.split) {
           const users = await state.usersOf({ kind: 'segments', segments: new Set([segment]) });
           if (users.length > 0) inUse.add(segment).add(reverseOf(state.graph, segment));
         }
-        const { revision, drawn } = drawRoad(state.graph, road, (segment) => !inUse.has(segment));
+        const { revision, drawn } =
+          inUse.size === 0 ? unhindered : drawRoad(state.graph, road, (segment) => !inUse.has(segment));
         await save(revision, audited(actor, 'road.drawn', drawn[0]!, auditSummaries.drew(drawn.length, road.roadName)));
         return drawn;
       }),
@@ -78,7 +96,9 @@ export function roadEditing(state: NetworkState) {
       state.exclusively(async () => {
         const segments = segmentsIn(scope, segment);
         const going = new Set(segments);
-        const junctions = state.junctions().filter(({ approaches }) => approaches.some((arm) => going.has(arm.segments[0]!)));
+        const junctions = state
+          .junctions()
+          .filter(({ approaches }) => approaches.some((arm) => going.has(arm.segments[0]!)));
         const named = junctions.map(({ name }) => junctionNamed(name));
         await state.refuseIfUsed({ kind: 'segments', segments: going }, refusals.roadInUse, named);
 

@@ -68,5 +68,7 @@ export async function unpackGraph(blocks: readonly Block[]): Promise<RoadGraph> 
     });
     await breathe();
   }
-  return connect({ ...graph, names: [...nameIndexes.keys()] });
+  const connected = connect({ ...graph, names: [...nameIndexes.keys()] });
+  await breathe();
+  return connected;
 }
