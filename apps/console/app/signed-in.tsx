@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { OfflineBanner } from '@/components/shell/offline-banner';
 import { AccountContext } from '@/hooks/use-account';
+import { useAlertDelivery } from '@/hooks/use-alert-delivery';
 import { useServerLink } from '@/hooks/use-server-link';
 import { createReadCache, persistenceFor } from '@/services/api/read-cache';
 import type { Account } from '@/stores/session';
@@ -11,6 +12,7 @@ import { Navigator } from './navigation/navigator';
 
 function Background() {
   useServerLink();
+  useAlertDelivery();
   return null;
 }
 

@@ -16,6 +16,8 @@ export interface ReadOptions<Data> {
   keepPrevious?: boolean;
   /** Not worth keeping on the device, such as search results. */
   transient?: boolean;
+  /** Keep polling while the console is out of sight. */
+  inBackground?: boolean;
 }
 
 /** What Loaded and List need in order to tell loading, failed and loaded apart. */
@@ -34,7 +36,7 @@ const useUsualPollMs = () => useConnection((state) => (state.streamOpen ? POLL_M
 export function useRead<Declared extends Endpoint>(
   declared: Declared,
   input?: CallInput<Declared>,
-  { enabled = true, everyMs, keepPrevious, transient }: ReadOptions<CallOutput<Declared>> = {},
+  { enabled = true, everyMs, keepPrevious, transient, inBackground }: ReadOptions<CallOutput<Declared>> = {},
 ): UseQueryResult<CallOutput<Declared>> {
   const allowed = useMayCall(declared);
   const usualMs = useUsualPollMs();
@@ -43,6 +45,7 @@ export function useRead<Declared extends Endpoint>(
     queryFn: ({ signal }) => call(declared, input, { signal }),
     enabled: enabled && allowed,
     refetchInterval: ({ state }) => (typeof everyMs === 'function' ? everyMs(state.data) : everyMs) ?? usualMs,
+    refetchIntervalInBackground: inBackground,
     placeholderData: keepPrevious ? (keepPreviousData as never) : undefined,
     meta: { transient: transient || Boolean(declared.download) },
   });

@@ -2,8 +2,10 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 import { toast } from 'sonner-native';
+import type { SystemNotice } from './push/notifier.types';
 
 const ERROR_SHOWN_MS = 8_000;
+const ALERT_SHOWN_MS = 10_000;
 
 function vibrate(type: NotificationFeedbackType) {
   if (Platform.OS !== 'web') void notificationAsync(type);
@@ -13,6 +15,19 @@ export const feedback = {
   success(message?: string) {
     vibrate(NotificationFeedbackType.Success);
     if (message) toast.success(message);
+  },
+  alert({ id, title, body, urgent, onOpen }: SystemNotice, openLabel: string) {
+    vibrate(NotificationFeedbackType.Warning);
+    const onClick = () => {
+      toast.dismiss(id);
+      onOpen();
+    };
+    toast[urgent ? 'warning' : 'info'](title, {
+      id,
+      description: body,
+      duration: ALERT_SHOWN_MS,
+      action: { label: openLabel, onClick },
+    });
   },
   error(message: string) {
     vibrate(NotificationFeedbackType.Error);

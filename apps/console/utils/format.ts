@@ -53,6 +53,8 @@ export function createFormat(language: Language, timezone: string) {
 
   return {
     phrase: (phrase: Phrase) => phrase[language],
+    /** With a capital first letter. */
+    sentence: (text: string) => text.charAt(0).toLocaleUpperCase(language) + text.slice(1),
     number,
     percent: (share: number) => t('units.percent', { value: number(share * 100) }),
     speed: (kmh: number) => t('units.kmh', { value: number(kmh) }),

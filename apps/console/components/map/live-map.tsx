@@ -1,5 +1,136 @@
-import { CityMap } from './city-map';
+// The live map and its controls: the phone's Map tab, and the middle of the desk.
+import { mapLevels, type MapLevel } from '@traffic/contract/map';
+import { networkEndpoints } from '@traffic/contract/network';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, IconButton, Segmented } from '@/components/shared';
+import { Dock } from '@/components/shell/dock';
+import { useAccount } from '@/hooks/use-account';
+import { go } from '@/hooks/use-go';
+import { LIVE_APPROACHES_FROM_ZOOM, useLiveMarkers } from '@/hooks/use-live-markers';
+import { useMapCamera } from '@/hooks/use-map-camera';
+import { useMapTiles } from '@/hooks/use-map-tiles';
+import { useRead } from '@/hooks/use-read';
+import { useIsDesk } from '@/hooks/use-theme';
+import { useOffline } from '@/stores/connection';
+import { useLentOverlay } from '@/stores/lent-overlay';
+import { useLiveMapMemory } from '@/stores/live-map';
+import { FirstJunctionPrompt } from './first-junction-prompt';
+import { MapCanvas } from './map-canvas';
+import { FeedNotice, ForecastNotice, MapNotice } from './map-notices';
+import type { MapMarker, MapTap } from './map-props';
+import { MapSearch, type FoundPlace } from './map-search';
+import { useMapStyles } from './styles/map.styles';
+import { TimeCard } from './time-card';
+import { ZoomButtons } from './zoom-buttons';
+
+const CONTROLS_HEIGHT = 60;
+
+const openSegment = ({ segment }: MapTap) => segment && go('Segment', { id: segment.id });
 
 export function LiveMap() {
-  return <CityMap label="Map" />;
+  const { t } = useTranslation(['map', 'common']);
+  const styles = useMapStyles();
+  const isDesk = useIsDesk();
+  const offline = useOffline();
+  const { simulated } = useAccount().tenant;
+  const summary = useRead(networkEndpoints.summary).data;
+  const lent = useLentOverlay((state) => state.overlay);
+  const level = useLiveMapMemory((memory) => memory.level);
+  const [horizonMin, setHorizonMin] = useState(0);
+  const [searching, setSearching] = useState(false);
+  const [found, setFound] = useState<FoundPlace>();
+
+  const [startAt] = useState(() => useLiveMapMemory.getState().view);
+  const camera = useMapCamera({ focus: lent?.focus, coveredPx: CONTROLS_HEIGHT, startAt });
+  const { view, size } = camera;
+  const roads = useMapTiles({ view, size, horizonMin, level, saved: true });
+  const live = useLiveMarkers(level, camera);
+  const isEmpty = summary?.bounds === null;
+  useEffect(() => useLiveMapMemory.setState({ view: isEmpty ? undefined : view }), [isEmpty, view]);
+
+  function chooseLevel(chosen: MapLevel) {
+    useLiveMapMemory.setState({ level: chosen });
+    const isClose = view !== undefined && view.zoom >= LIVE_APPROACHES_FROM_ZOOM;
+    if (chosen === 'macro' && isClose) camera.showNetwork();
+    if (chosen === 'micro' && !isClose && live.nearestJunction) {
+      camera.moveTo({ centre: live.nearestJunction.location, zoom: LIVE_APPROACHES_FROM_ZOOM + 0.5 });
+    }
+  }
+
+  function showPlace(place: FoundPlace | undefined) {
+    setSearching(false);
+    setFound(place);
+    if (place) camera.show(place.bounds);
+  }
+
+  // A record's own marker gives way to the live one in the same place, which can be tapped.
+  const standsAlone = ({ position }: MapMarker) =>
+    !live.markers.some((marker) => marker.position.join() === position.join());
+  const markers: MapMarker[] = [...(lent?.markers ?? []).filter(standsAlone), ...live.markers];
+  if (found)
+    markers.push({
+      id: 'found',
+      position: found.location,
+      label: found.name,
+      caption: found.name,
+      tone: 'accent',
+      icon: 'search',
+      onPress: () => setFound(undefined),
+    });
+
+  return (
+    <MapCanvas
+      {...lent}
+      label={t('title')}
+      camera={camera}
+      roads={roads}
+      underlines={live.corridorLines}
+      markers={markers}
+      onTap={lent?.onTap ?? openSegment}
+    >
+      <View style={styles.controls}>
+        <View style={styles.group}>
+          <View style={styles.bar}>
+            {searching ? (
+              <MapSearch onPick={showPlace} />
+            ) : (
+              <View style={styles.levels}>
+                <Segmented
+                  label={t('level')}
+                  options={mapLevels.map((value) => ({ value, label: t(`levels.${value}`) }))}
+                  value={level}
+                  onChange={chooseLevel}
+                />
+              </View>
+            )}
+            <IconButton
+              icon={searching ? 'close' : 'search-outline'}
+              label={searching ? t('common:close') : t('search')}
+              onPress={() => (searching ? showPlace(undefined) : setSearching(true))}
+            />
+          </View>
+          {horizonMin > 0 && <ForecastNotice horizonMin={horizonMin} />}
+          {summary && summary.segments > 0 && <FeedNotice />}
+          {roads.failed && !offline && <MapNotice tone="danger" icon="alert-circle-outline" text={t('tilesFailed')} />}
+          {live.hasNoCorridors && !isEmpty && <MapNotice tone="info" text={t('noCorridors')} />}
+        </View>
+
+        {isEmpty && <FirstJunctionPrompt />}
+
+        <View style={styles.group}>
+          <View style={styles.barEnd}>
+            <View style={styles.tag}>{simulated && <Badge tone="quiet" label={t('simulated')} />}</View>
+            <View style={styles.group}>
+              {isDesk && <ZoomButtons camera={camera} />}
+              <IconButton icon="scan-outline" label={t('wholeNetwork')} onPress={camera.showNetwork} />
+            </View>
+          </View>
+          <Dock style={styles.dock} />
+          <TimeCard horizonMin={horizonMin} onChange={setHorizonMin} />
+        </View>
+      </View>
+    </MapCanvas>
+  );
 }

@@ -1,5 +1,6 @@
 // What a screen can ask of a map. The roads and their colours are always there.
 import type { LonLat } from '@traffic/core/graph';
+import type { ReactNode } from 'react';
 import type { IconName } from '@/components/shared';
 import type { Tone } from '@/constants/theme';
 
@@ -23,6 +24,10 @@ export interface MapMarker {
   caption?: string;
   /** Larger, with a halo. */
   prominent?: boolean;
+  /** Drawn in place of the pin. */
+  content?: ReactNode;
+  /** Moves smoothly to each new position, as a vehicle does. */
+  glides?: boolean;
   onPress?(): void;
 }
 

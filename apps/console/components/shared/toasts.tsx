@@ -40,6 +40,14 @@ export function Toasts() {
           borderRadius: radius.card,
         },
         titleStyle: { ...typeScale.strong, fontWeight: 'normal', color: palette.text },
+        actionButtonStyle: {
+          minHeight: 40,
+          justifyContent: 'center',
+          paddingHorizontal: 24,
+          borderWidth: 0,
+          backgroundColor: palette.accent,
+        },
+        actionButtonTextStyle: { ...typeScale.strong, fontWeight: 'normal', color: palette.onTone },
         descriptionStyle: { ...typeScale.secondary, color: palette.quiet },
       }}
     />

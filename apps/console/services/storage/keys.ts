@@ -8,5 +8,7 @@ export const storageKeys = {
   serverUrl: 'server-url',
   account: `${ACCOUNT_PREFIX}profile`,
   updatedAt: `${ACCOUNT_PREFIX}updated-at`,
+  map: `${ACCOUNT_PREFIX}map`,
+  pushToken: `${ACCOUNT_PREFIX}push-token`,
   reads: (userId: string) => `${ACCOUNT_PREFIX}reads:${userId}`,
 };

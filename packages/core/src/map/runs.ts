@@ -1,7 +1,7 @@
 // Joins neighbouring segments that look alike into one line. A map draws a few long lines far faster than many
 // short ones.
 import { roadColours, type RoadColour } from '../display';
-import { boundsOf, boundsOverlap, type Bounds, type LonLat } from '../geo';
+import { bearingDeg, boundsOf, boundsOverlap, destination, type Bounds, type LonLat } from '../geo';
 import { segmentLevels } from '../graph';
 import { colourAt, type ColourTile } from './colour-tile';
 import type { RoadTile, TileSegment } from './road-tile';
@@ -65,6 +65,14 @@ export function runsAlong(tiles: readonly MapTile[], wanted: ReadonlySet<number>
 
 export const runsWithin = (runs: readonly Run[], bounds: Bounds): Run[] =>
   runs.filter(({ points }) => boundsOverlap(boundsOf(points), bounds));
+
+/** For a map that cannot offset a line by itself. */
+export const shiftedRight = (points: LonLat[], metres: number): LonLat[] =>
+  metres === 0
+    ? points
+    : points.map((point, index) =>
+        destination(point, metres, bearingDeg(points[index - 1] ?? point, points[index + 1] ?? point) + 90),
+      );
 
 /** Keeps every red run, then fills the budget: main roads before streets, worse before better, longer first. */
 export function withinBudget(runs: readonly Run[], budget: number): Run[] {

@@ -1,0 +1,81 @@
+// Finds a road or a junction by name.
+import { junctionEndpoints } from '@traffic/contract/junctions';
+import { networkEndpoints } from '@traffic/contract/network';
+import type { Bounds } from '@traffic/core/geo';
+import { searchKey } from '@traffic/core/text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Loaded, RecordRow, SearchBox, Text, Touchable, type IconName } from '@/components/shared';
+import { useFormat } from '@/hooks/use-format';
+import { useRead } from '@/hooks/use-read';
+import { useMapStyles } from './styles/map.styles';
+
+const MOST_OF_EACH = 5;
+
+export interface FoundPlace {
+  key: string;
+  icon: IconName;
+  name: string;
+  detail: string;
+  bounds: Bounds;
+  location: [number, number];
+}
+
+export function MapSearch({ onPick }: { onPick(place: FoundPlace): void }) {
+  const { t } = useTranslation(['map', 'common']);
+  const styles = useMapStyles();
+  const format = useFormat();
+  const [text, setText] = useState('');
+  const search = searchKey(text);
+  const junctions = useRead(junctionEndpoints.list).data ?? [];
+  const roads = useRead(
+    networkEndpoints.searchRoads,
+    { query: { search, limit: MOST_OF_EACH } },
+    { enabled: search !== '', keepPrevious: true, transient: true },
+  );
+
+  const places = [
+    ...(roads.data ?? []).map(({ segmentId, name, lengthM, bounds, location }): FoundPlace => ({
+      key: segmentId,
+      icon: 'trail-sign-outline',
+      name,
+      detail: `${t('road')} · ${format.distance(lengthM)}`,
+      bounds,
+      location,
+    })),
+    ...junctions
+      .filter(({ name }) => searchKey(name).includes(search))
+      .slice(0, MOST_OF_EACH)
+      .map(({ id, name, location }): FoundPlace => ({
+        key: id,
+        icon: 'git-network-outline',
+        name,
+        detail: t('common:screens.Junction'),
+        bounds: [...location, ...location],
+        location,
+      })),
+  ];
+
+  return (
+    <View style={styles.search}>
+      <SearchBox autoFocus label={t('search')} value={text} onChange={setText} />
+      {search !== '' && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.results}
+          contentContainerStyle={styles.resultList}
+        >
+          {places.map((place) => (
+            <Touchable key={place.key} label={`${place.name}, ${place.detail}`} onPress={() => onPick(place)}>
+              <RecordRow icon={place.icon} title={place.name} subtitle={place.detail} />
+            </Touchable>
+          ))}
+          {places.length === 0 && (
+            <Loaded read={roads}>{() => <Text variant="secondary">{t('common:noMatches')}</Text>}</Loaded>
+          )}
+        </ScrollView>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+// Where a map looks: it starts on the whole network or on its focus, and follows the user from there.
+import { networkEndpoints } from '@traffic/contract/network';
+import { boundsOf, type Bounds, type LonLat } from '@traffic/core/geo';
+import { boundsOfView, viewHolding, type MapView, type Size } from '@traffic/core/map';
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { MAX_ZOOM, MIN_ZOOM } from '@/components/map/surface-props';
+import { useRead } from './use-read';
+
+/** Where a map opens while the municipality has nothing on it. */
+const TURKEY: Bounds = [26, 36, 45, 42];
+const CLOSEST_NETWORK_ZOOM = 17;
+const CLOSEST_FOCUS_ZOOM = 15.5;
+const CLEAR_SHARE = 0.8;
+/** A focus that is already in view moves the map only if it would be this many zoom levels closer. */
+const WORTH_ZOOMING = 1.5;
+
+export type MapCamera = ReturnType<typeof useMapCamera>;
+
+const holds = (outer: Bounds, inner: Bounds) =>
+  outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3];
+
+interface CameraOptions {
+  focus?: LonLat[];
+  /** The height of the controls over the map's top and bottom edges, whichever is more. */
+  coveredPx?: number;
+  startAt?: MapView;
+}
+
+export function useMapCamera({ focus, coveredPx = 0, startAt }: CameraOptions) {
+  const summary = useRead(networkEndpoints.summary);
+  const [size, setSize] = useState<Size>();
+  const [destination, setDestination] = useState(startAt);
+  const [view, setView] = useState(startAt);
+  const network = summary.data?.bounds ?? undefined;
+  const clear = size && {
+    width: size.width * CLEAR_SHARE,
+    height: Math.max(size.height * 0.4, size.height * CLEAR_SHARE - coveredPx),
+  };
+
+  function moveTo({ centre, zoom }: MapView) {
+    const reachable = { centre, zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom)) };
+    setDestination(reachable);
+    if (!view) setView(reachable);
+  }
+  const show = (bounds: Bounds, maxZoom = CLOSEST_FOCUS_ZOOM) => clear && moveTo(viewHolding(bounds, clear, maxZoom));
+  const showNetwork = () => show(network ?? TURKEY, CLOSEST_NETWORK_ZOOM);
+
+  const focused = focus?.length ? boundsOf(focus) : undefined;
+  const subject = focused?.join() ?? (network ? 'network' : summary.isPending ? undefined : 'nothing');
+  const [followed, setFollowed] = useState<string | undefined>(startAt && 'network');
+  if (clear && subject && subject !== followed) {
+    setFollowed(subject);
+    if (focused) {
+      const inView = view && holds(boundsOfView(view, clear), focused);
+      if (!inView || viewHolding(focused, clear, CLOSEST_FOCUS_ZOOM).zoom > view.zoom + WORTH_ZOOMING) show(focused);
+    } else if (!view || (followed === 'nothing' && view.zoom < 8)) {
+      showNetwork();
+    }
+  }
+
+  return {
+    size,
+    view,
+    destination,
+    setView,
+    moveTo,
+    show,
+    showNetwork,
+    zoomBy: (levels: number) => view && moveTo({ ...view, zoom: view.zoom + levels }),
+    /** A hidden screen measures zero, and keeps the size that it had. */
+    onLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+      layout.width > 0 && layout.height > 0 && setSize({ width: layout.width, height: layout.height }),
+  };
+}
