@@ -7,11 +7,10 @@ import { boundsOverlap, distanceM, lineLengthM, pointAlong, type LonLat } from '
 import { boundsOfView } from '@traffic/core/map';
 import { useTranslation } from 'react-i18next';
 import { mayOpen } from '@/app/navigation/routes';
-import { incidentIcons, severityTone } from '@/components/incidents/appearance';
-import { stateLooks } from '@/components/junctions/appearance';
 import { LiveApproaches } from '@/components/map/live-approaches';
 import type { MapLine, MapMarker } from '@/components/map/map-props';
 import { vehicleIcons } from '@/components/priority/appearance';
+import { stateLooks } from '@/utils/junction-look';
 import { useAccount } from './use-account';
 import { useFormat } from './use-format';
 import { go } from './use-go';
@@ -67,9 +66,9 @@ export function useLiveMarkers(level: MapLevel, { view, size }: MapCamera) {
     .map(({ id, type, severity, road, location }): MapMarker => ({
       id,
       position: location,
-      label: t('incidentMarker', { type: t(`incidents:types.${type}`), severity, road: format.phrase(road) }),
-      tone: severityTone(severity),
-      icon: incidentIcons[type],
+      label: t('incidentMarker', { type: type, severity, road: format.phrase(road) }),
+      tone: 'danger',
+      icon: 'warning',
       prominent: true,
       onPress: () => go('Incident', { id }),
     }));

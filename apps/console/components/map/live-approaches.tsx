@@ -2,13 +2,13 @@
 import { junctionChannel, junctionEndpoints, type JunctionSummary } from '@traffic/contract/junctions';
 import { View } from 'react-native';
 import Svg, { Circle, G, Rect, Text as SvgText } from 'react-native-svg';
-import { stateLooks } from '@/components/junctions/appearance';
 import { Icon } from '@/components/shared';
 import { fonts } from '@/constants/theme';
 import { useLive, useLivePollMs } from '@/hooks/use-live';
 import { useRead } from '@/hooks/use-read';
 import { usePalette } from '@/hooks/use-theme';
 import { useOffline } from '@/stores/connection';
+import { stateLooks } from '@/utils/junction-look';
 
 const HALF = 52;
 const LAMP_AT = 22;

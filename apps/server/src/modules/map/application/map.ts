@@ -4,6 +4,9 @@ import type { HorizonMin } from '@traffic/core/forecasting';
 import type { TileId } from '@traffic/core/map';
 import { minuteAt } from '@traffic/core/time';
 import type { TenantContext } from '../../../platform';
+import type { Analysis } from '../../analysis';
+import type { Corridors } from '../../corridors';
+import type { Incidents } from '../../incidents';
 import type { Network } from '../../network';
 import type { Traffic } from '../../traffic';
 import { forecastPainter, measuredPainter } from '../domain/painters';
@@ -16,32 +19,48 @@ const LEAST_BETWEEN_NEWS_MS = 10_000;
 interface Lower {
   network: Network;
   traffic: Traffic;
+  analysis: Analysis;
+  incidents: Incidents;
+  corridors: Corridors;
 }
 
 export type CityMap = ReturnType<typeof startMap>;
 
-export function startMap(context: TenantContext, { network, traffic }: Lower) {
+export function startMap(context: TenantContext, { network, traffic, analysis, incidents, corridors }: Lower) {
   let roadTiles: RoadTiles | undefined;
   const roads = () => (roadTiles = roadTiles?.graph === network.graph ? roadTiles : roadTilesOf(network.graph));
   const layers = new Map<string, { basis: unknown[]; tileOf(tile: TileId): Uint8Array }>();
 
   function segmentsAt(level: MapLevel): Set<number> | undefined {
     if (level === 'meso') return undefined;
-    if (level === 'macro') return new Set();
+    if (level === 'macro')
+      return new Set(corridors.all().flatMap(({ segments, reverseSegments }) => [...segments, ...reverseSegments]));
     return new Set(network.junctions().flatMap(({ approaches }) => approaches.flatMap(({ segments }) => segments)));
   }
 
   function paint(horizonMin: HorizonMin, level: MapLevel) {
+    const forecast = analysis.forecast();
+    const estimate = forecast && { issuedAtMs: forecast.issuedAtMs, speedKmh: forecast.layers[horizonMin].speedKmh };
     const painter =
       horizonMin === 0
         ? measuredPainter(network.graph, traffic.latest(), context.clock.now())
-        : forecastPainter(network.graph, traffic.latest(), undefined);
-    return colourTilesOf(roads(), painter, { incidents: new Set(), level: segmentsAt(level) });
+        : forecastPainter(network.graph, traffic.latest(), estimate);
+    return colourTilesOf(roads(), painter, {
+      incidents: new Set(incidents.open().flatMap(({ segments }) => segments)),
+      level: segmentsAt(level),
+    });
   }
 
   function colours(tile: TileId, horizonMin: HorizonMin, level: MapLevel): Uint8Array {
     const key = `${horizonMin} ${level}`;
-    const basis = [roads(), network.version, traffic.latest().revision, minuteAt(context.clock.now())];
+    const speeds = horizonMin === 0 ? traffic.latest().revision : analysis.forecast();
+    const corridorVersions =
+      level === 'macro' &&
+      corridors
+        .all()
+        .map(({ id, version }) => id + version)
+        .join();
+    const basis = [roads(), network.version, speeds, corridorVersions, minuteAt(context.clock.now())];
     const known = layers.get(key);
     const layer = known?.basis.every((part, index) => part === basis[index])
       ? known
@@ -63,7 +82,9 @@ export function startMap(context: TenantContext, { network, traffic }: Lower) {
   }
 
   traffic.events.on('delivered', announceColours);
-  network.events.on('changed', () => context.stream.changed('map'));
+  analysis.events.on('forecast', () => context.stream.changed('map-forecast'));
+  incidents.events.on('changed', () => layers.clear());
+  network.events.on('changed', () => ['map', 'map-forecast'].forEach((topic) => context.stream.changed(topic)));
 
   return { roads, colours };
 }
