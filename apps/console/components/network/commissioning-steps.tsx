@@ -29,7 +29,7 @@ export function CommissioningSteps({ junctionId }: { junctionId: string }) {
                 {...stepLook(controller !== null)}
                 title={t('junction.controller')}
                 subtitle={t(controller ? 'junction.controllerDone' : 'junction.controllerToDo')}
-                onPress={() => (controller ? go('Device', { id: controller.id }) : go('Devices'))}
+                onPress={() => (controller ? go('Device', { id: controller.id }) : go('DeviceSetup', { junctionId }))}
               />
               <LinkRow
                 icon="pulse-outline"

@@ -1,6 +1,6 @@
 // A junction's approaches and its name, read from the roads around its nodes.
 import { bearingDeg, lineLengthM, pointAlong, type LonLat } from '../geo';
-import { followRoad, pointsOf, roadNameOf, segmentsAt, type Approach, type RoadGraph } from '../graph';
+import { bearingOf, followRoad, pointsOf, roadNameOf, segmentsAt, type Approach, type RoadGraph } from '../graph';
 import { networkLimits } from './limits';
 
 /** Emergency priority starts 300 m out, so an approach reaches a little further, past other signals if need be. */
@@ -32,6 +32,21 @@ export const findApproaches = (graph: RoadGraph, nodes: readonly number[]): Appr
     .filter((segment) => !nodes.includes(graph.fromNode[segment]!))
     .map((segment) => approachEndingAt(graph, segment, nodes))
     .sort((a, b) => a.bearingDeg - b.bearingDeg || a.segments[0]! - b.segments[0]!);
+
+/**
+ * Never empty, since a plan needs one. Where the map ends at the junction, traffic is taken to arrive in line with the
+ * roads that leave it; where there is no road at all, the junction starts as a plain crossroads.
+ */
+export function approachesAt(graph: RoadGraph, nodes: readonly number[]): Approach[] {
+  const found = findApproaches(graph, nodes);
+  if (found.length > 0) return found;
+  const inLine = nodes
+    .flatMap((node) => [...segmentsAt(graph.leaving, node)])
+    .filter((segment) => !nodes.includes(graph.toNode[segment]!))
+    .map((segment) => ({ name: roadNameOf(graph, segment), bearingDeg: Math.round(bearingOf(graph, segment)) % 360 }));
+  const arms = inLine.length > 0 ? inLine : [0, 90, 180, 270].map((bearingDeg) => ({ name: '', bearingDeg }));
+  return arms.map((arm) => ({ ...arm, segments: [] }));
+}
 
 /** Its two most important roads, or its coordinates where no road has a name. A name in use gets a number. */
 export function junctionNameAt(

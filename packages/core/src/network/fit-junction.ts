@@ -1,7 +1,7 @@
 // Keeps a junction true to the roads as they change. Signal plans refer to approaches by position, so those never move.
 import { angleBetweenDeg, distanceM, type LonLat } from '../geo';
 import type { Approach, JunctionSite, RoadGraph } from '../graph';
-import { findApproaches, junctionNameAt } from './approaches';
+import { approachesAt, findApproaches, junctionNameAt } from './approaches';
 import { armCountOf, isCrossing, nodesAround } from './junction-nodes';
 
 const SAME_ARM_DEG = 45;
@@ -39,7 +39,7 @@ export function siteAt(graph: RoadGraph, location: LonLat, others: readonly Junc
   const taken = new Set(others.flatMap(({ nodes }) => nodes));
   const nodes = nodesAround(graph, location, (node) => !taken.has(node));
   const name = junctionNameAt(graph, nodes, location, new Set(others.map((other) => other.name)));
-  return { name, location, nodes, approaches: findApproaches(graph, nodes) };
+  return { name, location, nodes, approaches: approachesAt(graph, nodes) };
 }
 
 /** Whether two sites are one junction. */
@@ -84,5 +84,5 @@ export function newJunctions(
   return inFile
     .map((site) => ({ ...site, nodes: site.nodes.map((node) => nodeOf[node]!) }))
     .filter((site) => !stored.some((other) => coincide(site, other)))
-    .map((site) => ({ ...site, approaches: findApproaches(graph, site.nodes) }));
+    .map((site) => ({ ...site, approaches: approachesAt(graph, site.nodes) }));
 }

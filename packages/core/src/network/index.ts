@@ -1,4 +1,3 @@
-export { findApproaches } from './approaches';
 export * from './draw';
 export * from './export';
 export * from './fit-junction';

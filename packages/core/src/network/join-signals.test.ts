@@ -81,3 +81,18 @@ test('a provider’s junctions are taken as given, however close', () => {
   );
   expect(junctions.map(({ name }) => name)).toEqual(['Sahil Yolu', 'Meydan']);
 });
+
+test('a junction always has an approach, even where no mapped road enters it', () => {
+  const { junctions } = read(
+    sampleRoad([
+      [0, 0],
+      [90, 0],
+    ]),
+    sampleSignal(0, 0),
+    sampleSignal(0, 900, { nodes: [] }),
+  );
+  expect(junctions.map(({ approaches }) => approaches.map(({ bearingDeg }) => bearingDeg))).toEqual([
+    [0, 90, 180, 270],
+    [90],
+  ]);
+});

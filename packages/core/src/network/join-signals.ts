@@ -2,7 +2,7 @@
 import Flatbush from 'flatbush';
 import { boundsAround, boundsOf, centreOf, distanceM, type LonLat } from '../geo';
 import type { JunctionSite, RoadGraph } from '../graph';
-import { findApproaches, junctionNameAt } from './approaches';
+import { approachesAt, junctionNameAt } from './approaches';
 import { armCountOf, isCrossing, locationOf, nodeNear, nodesToCrossing, withInnerNodes } from './junction-nodes';
 import type { NodeTable } from './node-table';
 import { onGrid } from './position';
@@ -71,7 +71,7 @@ export function junctionsFromSignals(
   const addSite = (nodes: number[], location: LonLat, name = junctionNameAt(graph, nodes, location, names)) => {
     for (const node of nodes) taken.add(node);
     names.add(name);
-    sites.push({ name, location, nodes, approaches: findApproaches(graph, nodes) });
+    sites.push({ name, location, nodes, approaches: approachesAt(graph, nodes) });
   };
 
   const loose = signals.filter(({ nodeNames, location, name }) => {

@@ -12,9 +12,6 @@ import type { NetworkState } from './network-state';
 
 type Editor = AuditedChange['actor'];
 
-/** Where no road is mapped yet, a junction starts as a plain crossroads. */
-const crossroads = [0, 90, 180, 270].map((bearingDeg) => ({ name: '', bearingDeg, segments: [] }));
-
 const layoutOf = ({ nodes, approaches }: JunctionSite) => [nodes, approaches.map(({ bearingDeg }) => bearingDeg)];
 
 export function junctionEditing(state: NetworkState) {
@@ -24,7 +21,7 @@ export function junctionEditing(state: NetworkState) {
     const site = siteAt(state.graph, location, othersThan(ownId));
     const there = othersThan(ownId).find((other) => coincide(site, other));
     if (there) throw new Refusal('conflict', refusals.junctionThere(there.name), 'location');
-    return site.approaches.length > 0 ? site : { ...site, approaches: crossroads };
+    return site;
   }
 
   function refuseTakenName(name: string, ownId?: string) {
@@ -45,7 +42,12 @@ export function junctionEditing(state: NetworkState) {
       state.exclusively(async () => {
         refuseTakenName(input.name);
         const junction = { ...withInput(suggest(input.location), input), id: randomUUID(), version: 0 };
-        const audit = { actor, action: 'junction.added', refId: junction.id, summary: auditSummaries.addedJunction(input.name) };
+        const audit = {
+          actor,
+          action: 'junction.added',
+          refId: junction.id,
+          summary: auditSummaries.addedJunction(input.name),
+        };
         await state.commit({ audit, junctions: [...state.junctions(), junction] });
         return junction;
       }),
@@ -60,7 +62,12 @@ export function junctionEditing(state: NetworkState) {
         if (!isDeepStrictEqual(layoutOf(after), layoutOf(before))) {
           await state.refuseIfUsed({ kind: 'rearrange', junctionId: id }, refusals.approachesInUse);
         }
-        const audit = { actor, action: 'junction.edited', refId: id, summary: auditSummaries.editedJunction(input.name) };
+        const audit = {
+          actor,
+          action: 'junction.edited',
+          refId: id,
+          summary: auditSummaries.editedJunction(input.name),
+        };
         await state.commit({ audit, junctions: state.junctions().map((other) => (other === before ? after : other)) });
         return found(state.junction(id));
       }),
