@@ -1,7 +1,28 @@
+import { worksEndpoints, type PlannedWorks } from '@traffic/contract/incidents';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/shared';
+import { WorksCard } from '@/components/incidents/works-card';
+import { WorksSheet } from '@/components/incidents/works-sheet';
+import { Button, List, Page } from '@/components/shared';
+import { useRead } from '@/hooks/use-read';
 
 export function PlannedWorksScreen() {
-  const { t } = useTranslation();
-  return <Page title={t('screens.PlannedWorks')} />;
+  const { t } = useTranslation('incidents');
+  const read = useRead(worksEndpoints.list);
+  const [editing, setEditing] = useState<{ works?: PlannedWorks }>();
+  return (
+    <Page fill title={t('works.title')} eyebrow={t('works.eyebrow')}>
+      <List
+        read={read}
+        items={read.data}
+        keyOf={({ id }) => id}
+        renderItem={(works) => <WorksCard works={works} onEdit={() => setEditing({ works })} />}
+        empty={{ icon: 'construct-outline', title: t('works.none'), hint: t('works.noneHint') }}
+        footer={
+          <Button variant="outline" icon="add" label={t('works.add')} needsServer onPress={() => setEditing({})} />
+        }
+      />
+      {editing && <WorksSheet works={editing.works} onClose={() => setEditing(undefined)} />}
+    </Page>
+  );
 }

@@ -22,7 +22,7 @@ export const MAX_QUEUE_M = 10_000;
 const MAX_SEGMENTS = 1000;
 
 export const severitySchema = z.int().min(1).max(4).describe('4 is worst');
-export const noteSchema = textSchema(2000).min(1);
+const noteSchema = textSchema(2000);
 const queueLengthSchema = z.int().min(1).max(MAX_QUEUE_M);
 
 /** A stretch of road in one direction. */
@@ -43,7 +43,7 @@ export const incidentSchema = placeSchema.extend({
   severity: severitySchema,
   status: z.enum(incidentStatuses),
   source: z.enum(['detection', 'detector', 'operator']),
-  detectionId: z.string().nullable().describe('The tracked queue behind it, when detection sees one'),
+  detectionId: z.string().describe('The id under which detection tracks its queue and keeps its evidence'),
   queueM: z.number(),
   detectedAt: instantSchema,
   onsetEstimateAt: instantSchema,
@@ -167,7 +167,7 @@ export const incidentEndpoints = {
     path: '/incidents/:id/notes',
     summary: 'Add a note to the timeline',
     params: idParams,
-    body: z.object({ text: noteSchema }),
+    body: z.object({ text: noteSchema.min(1) }),
   }),
   resolve: endpoint({
     ...acting,

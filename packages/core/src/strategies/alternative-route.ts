@@ -10,6 +10,8 @@ import { headOf } from './surroundings';
 
 const SIGN_TEXT_LENGTH = 72;
 const DETOUR_SHIFT_SEC = 6;
+/** Of the traffic bound for the incident, the share that sees a sign in time, by where the signs stand. */
+const PASSING_A_SIGN = { mainWay: 0.6, sideRoads: 0.3 };
 const MOST_SIGNS = 6;
 const MOST_JUNCTIONS = 4;
 
@@ -48,7 +50,8 @@ export const planAlternativeRoute: Planner = (situation, { signText, greenShiftS
   const signals = greenAlong(situation, principal, greenShiftSec);
 
   const model = queueModelOf(situation);
-  const diverted = model.arriving * FOLLOWING_A_DETOUR;
+  const diverted =
+    model.arriving * FOLLOWING_A_DETOUR * (principal.onMainWay ? PASSING_A_SIGN.mainWay : PASSING_A_SIGN.sideRoads);
   const savedVehMin =
     queueDelayVehMin(model) -
     queueDelayVehMin({ ...model, arriving: model.arriving - diverted }) -

@@ -5,7 +5,7 @@ import type { Phrase } from '../text';
 import { greenOfApproachSec } from './green-shift';
 import { messages } from './messages';
 import type { ExpectedEffect, SignalOrder, Situation } from './situation';
-import { headOf, isFastRoad, measuredQueueKmh, queueKmh } from './surroundings';
+import { headOf, isFastRoad, measuredQueueKmh, queueKmh, wayIn } from './surroundings';
 
 /** Nobody knows how long an obstruction will stay, so every estimate assumes the same. */
 export const ASSUMED_REMAINING_MIN = 15;
@@ -37,18 +37,21 @@ export interface QueueModel {
 export const usualFlow = (graph: RoadGraph, segment: number): number =>
   USUAL_FLOWS[graph.roadClass[segment]!]! * graph.lanes[segment]!;
 
+/** Vehicles in a kilometre of lane at a speed, on the congested side of a triangular flow-density curve. */
+const densityAt = (kmh: number) => (JAM_VEHICLES_PER_KM * BACKWARD_WAVE_KMH) / (kmh + BACKWARD_WAVE_KMH);
+
 export function queueModelOf(situation: Situation): QueueModel {
   const { graph, incident } = situation;
   const head = headOf(situation);
   const kmh = queueKmh(situation);
-  const vehiclesPerKm = (JAM_VEHICLES_PER_KM * BACKWARD_WAVE_KMH) / (kmh + BACKWARD_WAVE_KMH);
-  const laneKm = incident.segments.reduce((sum, at) => sum + (graph.lengthM[at]! * graph.lanes[at]!) / 1000, 0);
-  const lostShare = Math.max(0, 1 - kmh / graph.freeFlowKmh[head]!);
-  const queued = laneKm * vehiclesPerKm * lostShare;
+  const headKmh = situation.speedKmh(head) ?? kmh;
+  // Branches of a queue are mostly traffic that is bound elsewhere, so only the main way counts.
+  const laneKm = wayIn(situation, 0).queue.reduce((sum, at) => sum + (graph.lengthM[at]! * graph.lanes[at]!) / 1000, 0);
+  const queued = laneKm * densityAt(kmh) * Math.max(0, 1 - kmh / graph.freeFlowKmh[head]!);
 
   const draining = graph.lanes[head]! * (isFastRoad(situation) ? CAPACITY.fastRoad : CAPACITY.street);
   const highest = 0.85 * draining;
-  const passing = Math.min(0.8 * draining, (graph.lanes[head]! * vehiclesPerKm * kmh) / 60);
+  const passing = Math.min(0.8 * draining, (graph.lanes[head]! * densityAt(headKmh) * headKmh) / 60);
   const growthKnown = measuredQueueKmh(situation) !== null && incident.ageMin >= GROWTH_KNOWN_AFTER_MIN;
   // Even before it is measured, a reported queue means that at least as much arrives as gets past.
   const arriving = growthKnown ? passing + queued / incident.ageMin : Math.max(passing, usualFlow(graph, head));
@@ -67,8 +70,8 @@ export function queueDelayVehMin({ queued, arriving, passing, draining }: QueueM
 export function greenGainOf({ device, approach, timing }: SignalOrder): number {
   const shareOf = (greensSec: number[]) =>
     greenOfApproachSec(device.plan, greensSec, approach) / cycleSecOf(device.plan, greensSec);
-  const gain = shareOf(timing.greensSec) / shareOf(device.timing.greensSec);
-  return 1 + (gain - 1) * (device.sensed ? SENSED_RESPONSE : 1);
+  // Adaptive control serves a draining queue as fast as it comes, whatever the weight.
+  return device.sensed ? 1 : shareOf(timing.greensSec) / shareOf(device.timing.greensSec);
 }
 
 /** The waiting that new greens add, by Webster's uniform delay. `ownShare` of the order's own approach is counted. */

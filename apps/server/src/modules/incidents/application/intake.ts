@@ -133,7 +133,7 @@ export function openIntake(
         };
       };
       return ledger.upsert(actor, choose, async (edit) => {
-        await announce(edit, messages.reported(actor.displayName), 'incident.reported', report.note);
+        await announce(edit, messages.reported(actor.displayName), 'incident.reported', report.note || undefined);
         follow(edit);
         return edit.incident.id;
       });

@@ -1,0 +1,66 @@
+// Where the incident is, and why it was raised.
+import type { IncidentDetail } from '@traffic/contract/incidents';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EvidenceCard } from '@/components/evidence/evidence-card';
+import { Button, Column, Facts, Notice, Row, Text } from '@/components/shared';
+import { useFormat, useLanguage } from '@/hooks/use-format';
+import { useNow } from '@/hooks/use-now';
+import { CorrectionSheet } from './correction-sheet';
+
+interface IncidentSummaryProps {
+  incident: IncidentDetail;
+  version: number;
+  canAct: boolean;
+}
+
+export function IncidentSummary({ incident, version, canAct }: IncidentSummaryProps) {
+  const { t } = useTranslation('incidents');
+  const format = useFormat();
+  const language = useLanguage();
+  const today = format.date(useNow());
+  const [correcting, setCorrecting] = useState(false);
+  const { typeConfidence, closedAt } = incident;
+
+  const direction = format.phrase(incident.direction).replace(/^./, (first) => first.toLocaleUpperCase(language));
+  const details = [
+    direction,
+    t('detail.segments', { count: incident.segmentIds.length }),
+    typeConfidence !== null && t('detail.typeEstimate', { confidence: format.percent(typeConfidence) }),
+  ];
+  const when = (at: string) => (format.date(at) === today ? format.time(at) : format.dateTime(at));
+  const facts = [
+    { label: t('detail.began'), value: when(incident.onsetEstimateAt) },
+    {
+      label: t(incident.source === 'operator' ? 'detail.reported' : 'detail.detected'),
+      value: when(incident.detectedAt),
+    },
+    closedAt
+      ? { label: t('detail.closed'), value: when(closedAt) }
+      : { label: t('detail.queue'), value: format.distance(incident.queueM) },
+    { label: t('detail.lanes'), value: format.number(incident.lanes) },
+  ];
+
+  return (
+    <>
+      <Row>
+        <Column grow gap={0}>
+          <Text variant="title">{format.phrase(incident.road)}</Text>
+          <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
+        </Column>
+        {canAct && (
+          <Button variant="link" label={t('detail.correct')} needsServer onPress={() => setCorrecting(true)} />
+        )}
+      </Row>
+      {incident.looksCleared && !closedAt && (
+        <Notice tone="good" icon="checkmark-circle-outline" text={t('detail.looksCleared')} />
+      )}
+      <EvidenceCard detectionId={incident.detectionId}>
+        <Facts facts={facts} />
+      </EvidenceCard>
+      {correcting && (
+        <CorrectionSheet id={incident.id} version={version} incident={incident} onClose={() => setCorrecting(false)} />
+      )}
+    </>
+  );
+}
