@@ -7,12 +7,13 @@ import {
   type DayRange,
   type StrategyEffect,
 } from '@traffic/contract/analytics';
+import { groupBy } from '@traffic/core/collections';
 import { Refusal, type Phrase } from '@traffic/core/text';
 import { HOURS_PER_DAY, minuteAt, MINUTES_PER_HOUR, minuteToIso } from '@traffic/core/time';
 import type { Incidents } from '../../incidents';
 import type { Strategies } from '../../strategies';
 import type { Traffic } from '../../traffic';
-import { dateOf, dayNumberOf, localHourAt, localHoursOf } from '../domain/local-hours';
+import { dateOf, dayNumberOf, localHourAt, localHoursOf, type LocalHour } from '../domain/local-hours';
 import { averageOf, toTenths, usualAt, USUAL_OVER_DAYS, type MeasuredHour } from '../domain/travel-figures';
 import { messages } from '../messages';
 import type { TravelAround } from './travel-around';
@@ -31,10 +32,14 @@ export interface Road {
   segments: number[];
 }
 
-async function measureHours({ traffic, timezone }: ReportSources, road: Road, firstDay: number, lastDay: number) {
-  const hours = localHoursOf(firstDay, lastDay, timezone);
+async function measure({ traffic }: ReportSources, road: Road, hours: LocalHour[]): Promise<MeasuredHour[]> {
   const times = await traffic.hourlyTravel(road.segments, hours[0]!.utcHour, hours.at(-1)!.utcHour + 1);
-  return hours.map((hour, index): MeasuredHour => ({ ...hour, travel: times[index]! }));
+  return hours.map(({ day, hourOfDay }, index) => ({ day, hourOfDay, travel: times[index]! }));
+}
+
+function averagesBy(hours: MeasuredHour[], keyOf: (hour: MeasuredHour) => number) {
+  const groups = groupBy(hours, keyOf);
+  return (key: number) => averageOf((groups.get(key) ?? []).map(({ travel }) => travel));
 }
 
 async function compareAround(
@@ -60,15 +65,20 @@ export async function buildReport(
   const fault = rangeFaultOf(from, to);
   if (fault) throw new Refusal('invalid', messages[fault], 'to');
   const [firstDay, lastDay] = [dayNumberOf(from), dayNumberOf(to)];
-  const hours = await measureHours(sources, road, firstDay, lastDay);
+  const localHours = localHoursOf(firstDay, lastDay, sources.timezone);
   const scope = {
     segments: road.segments,
-    from: minuteToIso(hours[0]!.utcHour * MINUTES_PER_HOUR),
-    to: minuteToIso((hours.at(-1)!.utcHour + 1) * MINUTES_PER_HOUR),
+    from: minuteToIso(localHours[0]!.utcHour * MINUTES_PER_HOUR),
+    to: minuteToIso((localHours.at(-1)!.utcHour + 1) * MINUTES_PER_HOUR),
   };
+  const [hours, incidents, inForce] = await Promise.all([
+    measure(sources, road, localHours),
+    sources.incidents.overlapping(scope),
+    sources.strategies.appliedBetween(scope),
+  ]);
 
   const dayAt = (epochMs: number) => localHourAt(minuteAt(epochMs), sources.timezone).day;
-  const openDays = (await sources.incidents.overlapping(scope))
+  const openDays = incidents
     .filter(({ status }) => status !== 'false_alarm')
     .map(({ onsetEstimateAt, closedAt }) => ({
       first: dayAt(Date.parse(onsetEstimateAt)),
@@ -77,18 +87,18 @@ export async function buildReport(
   const incidentsOn = (fromDay: number, toDay: number) =>
     openDays.filter(({ first, last }) => first <= toDay && last >= fromDay).length;
 
-  const applied = (await sources.strategies.appliedBetween(scope))
+  const applied = inForce
     .filter(({ startedAt }) => Date.parse(startedAt) >= Date.parse(scope.from))
     .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
-  const earlier = applied.length > 0 ? await measureHours(sources, road, firstDay - USUAL_OVER_DAYS, firstDay - 1) : [];
-  const known = [...earlier, ...hours];
+  const weeksBefore = () => localHoursOf(firstDay - USUAL_OVER_DAYS, firstDay - 1, sources.timezone);
+  const known = applied.length > 0 ? [...(await measure(sources, road, weeksBefore())), ...hours] : [];
   const strategies: StrategyEffect[] = [];
   for (const { id, incidentId, type, startedAt } of applied) {
     strategies.push({ id, incidentId, type, startedAt, ...(await compareAround(sources, road, startedAt, known)) });
   }
 
-  const averageWhere = (chosen: (hour: MeasuredHour) => boolean) =>
-    averageOf(hours.filter(chosen).map(({ travel }) => travel));
+  const onDay = averagesBy(hours, ({ day }) => day);
+  const atHour = averagesBy(hours, ({ hourOfDay }) => hourOfDay);
   const { lengthM, freeFlowSec } = hours[0]!.travel;
   return {
     name: road.name,
@@ -97,14 +107,14 @@ export async function buildReport(
     lengthM,
     freeFlowKmh: toTenths((3.6 * lengthM) / freeFlowSec),
     freeFlowSec: toTenths(freeFlowSec),
-    overall: averageWhere(() => true),
+    overall: averageOf(hours.map(({ travel }) => travel)),
     incidentCount: incidentsOn(firstDay, lastDay),
     days: Array.from({ length: lastDay - firstDay + 1 }, (_, index) => firstDay + index).map((day) => ({
       date: dateOf(day),
-      travel: averageWhere((hour) => hour.day === day),
+      travel: onDay(day),
       incidentCount: incidentsOn(day, day),
     })),
-    hoursOfDay: Array.from({ length: HOURS_PER_DAY }, (_, index) => averageWhere((hour) => hour.hourOfDay === index)),
+    hoursOfDay: Array.from({ length: HOURS_PER_DAY }, (_, hourOfDay) => atHour(hourOfDay)),
     strategies,
   };
 }

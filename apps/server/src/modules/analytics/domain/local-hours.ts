@@ -21,19 +21,28 @@ export interface LocalHour {
   hourOfDay: number;
 }
 
-export function localHourAt(minute: number, timezone: string): LocalHour {
-  const wallHour = Math.floor(wallMinuteOf(minute, timezone) / MINUTES_PER_HOUR);
-  return {
-    utcHour: Math.floor(minute / MINUTES_PER_HOUR),
-    day: Math.floor(wallHour / HOURS_PER_DAY),
-    hourOfDay: wallHour % HOURS_PER_DAY,
-  };
-}
+const wallHourAt = (minute: number, timezone: string) => Math.floor(wallMinuteOf(minute, timezone) / MINUTES_PER_HOUR);
+
+const localHour = (utcHour: number, wallHour: number): LocalHour => ({
+  utcHour,
+  day: Math.floor(wallHour / HOURS_PER_DAY),
+  hourOfDay: wallHour % HOURS_PER_DAY,
+});
+
+export const localHourAt = (minute: number, timezone: string): LocalHour =>
+  localHour(Math.floor(minute / MINUTES_PER_HOUR), wallHourAt(minute, timezone));
 
 /** Every UTC hour that begins on one of these local days, in order. A day has 23 or 25 when the clocks change. */
 export function localHoursOf(firstDay: number, lastDay: number, timezone: string): LocalHour[] {
-  const firstHour = (firstDay - 1) * HOURS_PER_DAY;
-  return Array.from({ length: (lastDay - firstDay + 3) * HOURS_PER_DAY }, (_, index) =>
-    localHourAt((firstHour + index) * MINUTES_PER_HOUR, timezone),
-  ).filter(({ day }) => day >= firstDay && day <= lastDay);
+  const offsetAt = (utcHour: number) => wallHourAt(utcHour * MINUTES_PER_HOUR, timezone) - utcHour;
+  const hours: LocalHour[] = [];
+  // Asking for an offset is slow, so it is done hour by hour only on the days when it changes.
+  for (let start = (firstDay - 1) * HOURS_PER_DAY; start < (lastDay + 2) * HOURS_PER_DAY; start += HOURS_PER_DAY) {
+    const offset = offsetAt(start);
+    const steady = offset === offsetAt(start + HOURS_PER_DAY);
+    for (let utcHour = start; utcHour < start + HOURS_PER_DAY; utcHour++) {
+      hours.push(localHour(utcHour, utcHour + (steady ? offset : offsetAt(utcHour))));
+    }
+  }
+  return hours.filter(({ day }) => day >= firstDay && day <= lastDay);
 }

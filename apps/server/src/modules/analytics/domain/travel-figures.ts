@@ -5,7 +5,7 @@ import { isWeekend, type LocalHour } from './local-hours';
 
 export const USUAL_OVER_DAYS = 28;
 
-export interface MeasuredHour extends LocalHour {
+export interface MeasuredHour extends Omit<LocalHour, 'utcHour'> {
   travel: TravelTime;
 }
 
@@ -27,7 +27,7 @@ export function averageOf(times: readonly TravelTime[]): TravelFigures {
 }
 
 /** The median leaves out the earlier days that had an incident of their own. */
-export function usualAt({ day, hourOfDay }: Omit<LocalHour, 'utcHour'>, hours: readonly MeasuredHour[]): TravelFigures {
+export function usualAt({ day, hourOfDay }: LocalHour, hours: readonly MeasuredHour[]): TravelFigures {
   const alike = hours
     .filter((hour) => hour.hourOfDay === hourOfDay && hour.day < day && hour.day >= day - USUAL_OVER_DAYS)
     .filter((hour) => isWeekend(hour.day) === isWeekend(day) && hour.travel.measuredShare > 0)

@@ -31,7 +31,7 @@ export async function startTraffic(context: TenantContext, { network }: { networ
     return newest === undefined ? [] : live.between(newest - windowMin + 1, newest);
   }
   const travelIn = (minutes: PackedMinute[], segments: Iterable<number>) =>
-    travelTimeOver(legsOf(network.graph, segments), (segment) => pooledSpeedKmh(minutes, segment));
+    travelTimeOver(legsOf(network.graph, segments), (segment) => pooledSpeedKmh(minutes, segment) ?? NaN);
 
   return {
     events,

@@ -26,25 +26,28 @@ export function pooledSpeedKmh(minutes: readonly PackedMinute[], segment: number
 export interface Leg {
   segment: number;
   lengthM: number;
-  freeFlowKmh: number;
+  freeFlowSec: number;
 }
 
 export const legsOf = ({ lengthM, freeFlowKmh }: RoadGraph, segments: Iterable<number>): Leg[] =>
-  Array.from(segments, (segment) => ({ segment, lengthM: lengthM[segment]!, freeFlowKmh: freeFlowKmh[segment]! }));
+  Array.from(segments, (segment) => ({
+    segment,
+    lengthM: lengthM[segment]!,
+    freeFlowSec: driveSec(lengthM[segment]!, freeFlowKmh[segment]!),
+  }));
 
-/** Road with no readings is taken to be delayed in the same proportion as the road with them. */
+/** `speedOf` gives NaN for road with no readings, which is taken to be delayed in the same proportion as the rest. */
 export function travelTimeOver(
   legs: readonly Leg[],
-  speedOf: (segment: number, position: number) => number | undefined,
+  speedOf: (segment: number, position: number) => number,
 ): TravelTime {
   let [totalM, totalFreeFlowSec, measuredM, measuredFreeFlowSec, measuredSec] = [0, 0, 0, 0, 0];
   for (let position = 0; position < legs.length; position++) {
-    const { segment, lengthM, freeFlowKmh } = legs[position]!;
-    const freeFlowSec = driveSec(lengthM, freeFlowKmh);
+    const { segment, lengthM, freeFlowSec } = legs[position]!;
     totalM += lengthM;
     totalFreeFlowSec += freeFlowSec;
     const speedKmh = speedOf(segment, position);
-    if (speedKmh === undefined) continue;
+    if (Number.isNaN(speedKmh)) continue;
     measuredM += lengthM;
     measuredFreeFlowSec += freeFlowSec;
     measuredSec += driveSec(lengthM, speedKmh);

@@ -55,6 +55,6 @@ test('a tile pools an hour by probes, ignores filled-in speeds and keeps its oth
   second.rollUp(encodeMinutes([at(START + 60, 0, 1, 5)]));
 
   const tile = new TileSet(second.storeOpened()).at(dayOf(hour), tileOf(segment));
-  expect([hour, hour + 1, hour + 2].map((each) => tile.speedKmh(segment, each))).toEqual([20, 0, undefined]);
-  expect(tile.speedKmh(segment + 1, hour)).toBeUndefined();
+  expect([hour, hour + 1, hour + 2].map((each) => tile.speedKmh(segment, each % 24))).toEqual([20, 0, NaN]);
+  expect(tile.speedKmh(segment + 1, hour % 24)).toBeNaN();
 });

@@ -1,14 +1,19 @@
 // A frame is one minute of one block of 4,096 segments: a bit for each segment that reported, then the readings'
 // bytes in four planes, deflated. A chunk is the frames of one hour end to end, each after its minute and length.
 // Chunks of the same hour and block can therefore be joined as they are, and a later frame overrides an earlier one.
+import { constants, deflateSync, inflateSync } from 'node:zlib';
+import { groupBy } from '@traffic/core/collections';
 import { mergeMinutes, rowFrom, type PackedMinute } from '@traffic/core/readings';
 import { MINUTES_PER_HOUR } from '@traffic/core/time';
 import type { MinuteRange } from '../traffic-types';
-import { compress, expand, groupBy, type Chunk } from './chunk';
+import type { Chunk } from './chunk';
 
 export const BLOCK_SEGMENTS = 4096;
 const BITMAP_BYTES = BLOCK_SEGMENTS / 8;
 const PREFIX_BYTES = 3;
+// Readings hardly ever repeat in sequence, so searching for matches would only cost time. A small memory level makes
+// short deflate blocks, which lets each plane of bytes have a Huffman code of its own.
+const DEFLATE_OPTIONS = { strategy: constants.Z_RLE, memLevel: 5 };
 
 export const blockOf = (segment: number): number => Math.floor(segment / BLOCK_SEGMENTS);
 export const hourOf = (minute: number): number => Math.floor(minute / MINUTES_PER_HOUR);
@@ -32,11 +37,11 @@ function deflateRows(segments: Uint32Array, values: Uint32Array): Uint8Array {
     bytes[at + 2 * count] = ((value >>> 20) & 0xf0) | (value & 0x0f);
     bytes[at + 3 * count] = value & 0xf0;
   }
-  return compress(bytes);
+  return deflateSync(bytes, DEFLATE_OPTIONS);
 }
 
 function inflateFrame({ minute, block, deflated }: Frame): PackedMinute {
-  const bytes = expand(deflated);
+  const bytes = inflateSync(deflated);
   const count = (bytes.length - BITMAP_BYTES) / 4;
   const segments = new Uint32Array(count);
   const values = new Uint32Array(count);

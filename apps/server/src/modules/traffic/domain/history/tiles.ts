@@ -4,7 +4,7 @@ import { speedKmhOf, type PackedMinute } from '@traffic/core/readings';
 import { HOURS_PER_DAY } from '@traffic/core/time';
 import type { TravelTime } from '../traffic-types';
 import { probeWeightOf, travelTimeOver, type Leg } from '../travel-time';
-import { compress, expand, type Chunk } from './chunk';
+import type { Chunk } from './chunk';
 import { BLOCK_SEGMENTS, decodeMinutes } from './frames';
 
 export const TILE_SEGMENTS = 64;
@@ -16,34 +16,26 @@ export const dayOf = (hour: number): number => Math.floor(hour / HOURS_PER_DAY);
 export const tilesOfBlock = (block: number): number[] =>
   Array.from({ length: TILES_PER_BLOCK }, (_, index) => block * TILES_PER_BLOCK + index);
 
-/** Cells hold tenths of a km/h plus one, so that 0 is "no reading": all the high bytes, then all the low ones. */
+/**
+ * Cells hold tenths of a km/h plus one, so that 0 is "no reading": all the high bytes, then all the low ones. A tile is
+ * not deflated, because inflating hundreds took longer than adding them up. The stores compress sparse ones themselves.
+ */
 class Tile {
-  private readonly bytes: Uint8Array;
+  constructor(readonly bytes: Uint8Array = new Uint8Array(2 * CELLS)) {}
 
-  constructor(stored?: Uint8Array) {
-    this.bytes = stored ? expand(stored) : new Uint8Array(2 * CELLS);
-  }
-
-  speedKmh(segment: number, hour: number): number | undefined {
-    const cell = Tile.cellOf(segment, hour);
+  /** NaN with no reading. */
+  speedKmh(segment: number, hourOfDay: number): number {
+    const cell = hourOfDay * TILE_SEGMENTS + (segment & (TILE_SEGMENTS - 1));
     const stored = (this.bytes[cell]! << 8) | this.bytes[CELLS + cell]!;
-    return stored === 0 ? undefined : (stored - 1) / 10;
+    return stored === 0 ? NaN : (stored - 1) / 10;
   }
 
   /** NaN clears the cell. */
-  set(segment: number, hour: number, speedKmh: number) {
-    const cell = Tile.cellOf(segment, hour);
+  set(segment: number, hourOfDay: number, speedKmh: number) {
+    const cell = hourOfDay * TILE_SEGMENTS + (segment & (TILE_SEGMENTS - 1));
     const stored = Number.isNaN(speedKmh) ? 0 : Math.round(speedKmh * 10) + 1;
     this.bytes[cell] = stored >>> 8;
     this.bytes[CELLS + cell] = stored;
-  }
-
-  store(): Uint8Array {
-    return compress(this.bytes);
-  }
-
-  private static cellOf(segment: number, hour: number) {
-    return (hour % HOURS_PER_DAY) * TILE_SEGMENTS + (segment % TILE_SEGMENTS);
   }
 }
 
@@ -66,7 +58,7 @@ function poolBlock(minutes: PackedMinute[], block: number, onSegment: (segment: 
   });
 }
 
-/** Tiles by day and number, unpacked when first used. */
+/** Tiles by day and number, made when first used. */
 export class TileSet {
   private readonly stored: Map<string, Uint8Array>;
   private readonly opened = new Map<string, { day: number; number: number; tile: Tile }>();
@@ -87,26 +79,34 @@ export class TileSet {
       const tiles: Tile[] = [];
       poolBlock(decodeMinutes([chunk]), chunk.part, (segment, speedKmh) => {
         const tile = (tiles[tileOf(segment) % TILES_PER_BLOCK] ??= this.at(dayOf(chunk.period), tileOf(segment)));
-        tile.set(segment, chunk.period, speedKmh);
+        tile.set(segment, chunk.period % HOURS_PER_DAY, speedKmh);
       });
     }
   }
 
   hourlyTravel(legs: readonly Leg[], fromHour: number, toHour: number): TravelTime[] {
-    let tiles: Tile[] = [];
-    return Array.from({ length: toHour - fromHour }, (_, index) => {
-      const hour = fromHour + index;
-      if (index === 0 || hour % HOURS_PER_DAY === 0)
-        tiles = legs.map(({ segment }) => this.at(dayOf(hour), tileOf(segment)));
-      return travelTimeOver(legs, (segment, position) => tiles[position]!.speedKmh(segment, hour));
-    });
+    const times: TravelTime[] = [];
+    const tiles: Tile[] = [];
+    let hourOfDay = 0;
+    const speedOf = (segment: number, position: number) => tiles[position]!.speedKmh(segment, hourOfDay);
+    for (let hour = fromHour; hour < toHour; hour++) {
+      hourOfDay = hour % HOURS_PER_DAY;
+      if (hour === fromHour || hourOfDay === 0) {
+        legs.forEach(({ segment }, position) => {
+          const sameTile = position > 0 && tileOf(legs[position - 1]!.segment) === tileOf(segment);
+          tiles[position] = sameTile ? tiles[position - 1]! : this.at(dayOf(hour), tileOf(segment));
+        });
+      }
+      times.push(travelTimeOver(legs, speedOf));
+    }
+    return times;
   }
 
   storeOpened(): Chunk[] {
     return [...this.opened.values()].map(({ day, number, tile }) => ({
       period: day,
       part: number,
-      data: tile.store(),
+      data: tile.bytes,
     }));
   }
 }
