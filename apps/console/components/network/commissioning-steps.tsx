@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, LinkRow, Loaded } from '@/components/shared';
 import { go } from '@/hooks/use-go';
 import { useRead } from '@/hooks/use-read';
-import { readinessBadge } from '@/utils/readiness';
+import { junctionBadge, planInUse } from '@/utils/junction-look';
 
 const stepLook = (done: boolean) =>
   done ? ({ icon: 'checkmark', tone: 'good' } as const) : ({ icon: 'ellipse-outline', tone: 'caution' } as const);
@@ -13,10 +13,11 @@ export function CommissioningSteps({ junctionId }: { junctionId: string }) {
   const { t } = useTranslation('network');
   const read = useRead(junctionEndpoints.get, { params: { id: junctionId } });
   return (
-    <Card label={t('junction.steps')} aside={read.data && <Badge {...readinessBadge(read.data.obstacle)} />}>
+    <Card label={t('junction.steps')} aside={read.data && <Badge {...junctionBadge(read.data)} />}>
       <Loaded read={read}>
-        {({ controller, plans, planId }) => {
-          const confirmed = plans.some((plan) => plan.id === planId && plan.status === 'confirmed');
+        {(junction) => {
+          const { controller } = junction;
+          const confirmed = planInUse(junction).status === 'confirmed';
           return (
             <>
               <LinkRow

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, LinkRow, Loaded, SearchBox, Text } from '@/components/shared';
 import { go } from '@/hooks/use-go';
 import { useRead } from '@/hooks/use-read';
-import { readinessBadge } from '@/utils/readiness';
+import { junctionBadge } from '@/utils/junction-look';
 
 const MOST_SHOWN = 6;
 
@@ -37,7 +37,7 @@ export function JunctionsCard() {
                 icon="git-network-outline"
                 title={name}
                 subtitle={t('hub.approaches', { count: approachCount })}
-                badge={states.has(id) ? readinessBadge(states.get(id)!.obstacle) : undefined}
+                badge={states.has(id) ? junctionBadge(states.get(id)!) : undefined}
                 onPress={() => go('JunctionSetup', { id })}
               />
             ))}

@@ -102,14 +102,6 @@ export const network = {
     planDone: 'Confirmed',
     live: 'Live state',
     liveHint: 'Lamps, mode and history',
-    obstacles: {
-      no_controller: 'No controller',
-      draft_plan: 'Draft plan',
-      no_contact: 'No contact',
-      fault: 'Fault',
-      local_control: 'Local control',
-    },
-    working: 'Working',
   },
   import: {
     file: 'File',

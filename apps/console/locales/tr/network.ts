@@ -105,14 +105,6 @@ export const network: Translation<typeof english> = {
     planDone: 'Onaylandı',
     live: 'Canlı durum',
     liveHint: 'Lambalar, mod ve geçmiş',
-    obstacles: {
-      no_controller: 'Cihaz yok',
-      draft_plan: 'Taslak plan',
-      no_contact: 'Bağlantı yok',
-      fault: 'Arıza',
-      local_control: 'Yerel kumanda',
-    },
-    working: 'Çalışıyor',
   },
   import: {
     file: 'Dosya',

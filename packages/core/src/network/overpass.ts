@@ -28,7 +28,8 @@ export function networkFromOverpass(
   refuseFailedQuery(remark);
   const extract = new OsmExtract();
   let spareId = Number.MIN_SAFE_INTEGER;
-  for (const { type, id, lon, lat, tags, nodes, geometry } of elements.filter(isRecord)) {
+  for (const { type: givenType, id, lon, lat, tags, nodes, geometry } of elements.filter(isRecord)) {
+    const type = typeof givenType === 'string' ? givenType.trim().toLowerCase() : undefined;
     if (type === 'node' && (lon !== undefined || lat !== undefined)) extract.addNode(idOf(id), lon, lat, tags);
     if (type !== 'way') continue;
     const points: unknown[] = Array.isArray(geometry) ? geometry : [];

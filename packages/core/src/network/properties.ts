@@ -43,4 +43,5 @@ export const nameIn = (tags: Tags): string =>
   (tags.get('name') ?? tags.get('ref') ?? '')
     .slice(0, networkLimits.nameLength)
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim()
     .normalize();

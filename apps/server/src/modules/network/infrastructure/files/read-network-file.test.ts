@@ -90,6 +90,7 @@ test.each([
   ],
   [xml().replace('</way>', ''), /XML file is corrupt or cut short at line 8/],
   [xml().replace("lon='29'", "lon='x'"), /node 1, \["x","41"\] is not a longitude/],
+  [JSON.stringify(straightRoad(80), null, 1).replace('50', 'NaN'), /JSON file is corrupt or cut short at line 10/],
   ['<kml></kml>', /holds <kml>/],
   [Buffer.from(xml(), 'latin1'), /not UTF-8/],
   [gzipSync(xml()).subarray(0, 60), /gzip file is corrupt/],

@@ -39,17 +39,21 @@ function textOf(file: Buffer): string {
   }
 }
 
+/** V8 gives the position of a JSON error, or else quotes the ten characters on either side of it. */
+function lineOfJsonError(text: string, message: string): number | undefined {
+  const quoted = /\.\.\."(.*)"(\.\.\.)? is not valid/s.exec(message)?.[1];
+  const given = message.includes('end of JSON') ? text.trimEnd().length : Number(/position (\d+)/.exec(message)?.[1]);
+  const position = quoted ? text.indexOf(quoted) + 10 : given;
+  let line = 1;
+  for (let at = text.indexOf('\n'); at >= 0 && at < position; at = text.indexOf('\n', at + 1)) line++;
+  return Number.isNaN(position) ? undefined : line;
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    const message = String(error);
-    const position = message.includes('end of JSON')
-      ? text.trimEnd().length
-      : Number(/position (\d+)/.exec(message)?.[1]);
-    let line = 1;
-    for (let at = text.indexOf('\n'); at >= 0 && at < position; at = text.indexOf('\n', at + 1)) line++;
-    throw new Refusal('invalid', fileMessages.corrupt('JSON', Number.isNaN(position) ? undefined : line));
+    throw new Refusal('invalid', fileMessages.corrupt('JSON', lineOfJsonError(text, String(error))));
   }
 }
 
