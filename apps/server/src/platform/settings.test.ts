@@ -22,3 +22,11 @@ test('beyond loopback, TLS is needed unless a proxy adds it', () => {
   expect(() => read({}, '0.0.0.0')).toThrow('needs TLS');
   expect(read({ TRAFFIC_BEHIND_PROXY: 'true' }, '0.0.0.0').host).toBe('0.0.0.0');
 });
+
+test('RSMP is off until it has a port, and beyond loopback needs certificates or a list of addresses', () => {
+  const open = { TRAFFIC_RSMP_PORT: '12111', TRAFFIC_RSMP_HOST: '0.0.0.0' };
+  expect(read({}).rsmp).toBeUndefined();
+  expect(() => read(open)).toThrow('TRAFFIC_RSMP_CLIENT_CA');
+  expect(() => read({ ...open, TRAFFIC_RSMP_ALLOW: 'cabinets' })).toThrow('must list addresses');
+  expect(read({ ...open, TRAFFIC_RSMP_ALLOW: '127.0.0.2' }).rsmp.port).toBe(12111);
+});

@@ -1,1 +1,2 @@
 export { SimulatedRsmpController } from './rsmp-controller';
+export { typicalProgramme } from './typical-programme';
