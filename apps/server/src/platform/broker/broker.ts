@@ -8,8 +8,8 @@ export const deviceTopic = (tenantId: string, deviceId: string, direction: 'up' 
   `traffic/${tenantId}/${deviceId}/${direction}/${name}`;
 
 export interface TenantLink {
-  /** Whether this is the device's current secret. The embedded broker asks at each connection. */
-  verify(deviceId: string, secret: string): boolean;
+  /** Whether this is the device's current secret; undefined until the keys are loaded. Only the embedded broker asks. */
+  verify(deviceId: string, secret: string): boolean | undefined;
   receive(topic: string, payload: Buffer): void;
 }
 
@@ -37,7 +37,7 @@ export function tenantBroker(shared: Broker, tenantId: string, holdsLease: () =>
   let credentials: Credentials | undefined;
 
   const link: TenantLink = {
-    verify: (deviceId, secret) => credentials?.verify(deviceId, secret) ?? false,
+    verify: (deviceId, secret) => credentials?.verify(deviceId, secret),
     receive(topic, payload) {
       const [, , deviceId = '', , ...name] = topic.split('/');
       if (!credentials?.isAdmitted(deviceId) || payload.length > MAX_PAYLOAD_BYTES) return;

@@ -10,6 +10,7 @@ import { deviceTopic, type Broker, type TenantLink } from './broker';
 // Aedes would buffer a packet of up to 256 MB, even from a stranger.
 const MAX_BYTES_PER_WINDOW = 2 * 2 ** 20;
 const WINDOW_MS = 10_000;
+const SERVER_UNAVAILABLE = 3;
 
 function limitRate(socket: Socket): void {
   let windowStart = { atMs: performance.now(), bytes: 0 };
@@ -42,9 +43,12 @@ export async function openEmbeddedBroker({ host, mqttPort, tls }: Settings): Pro
     concurrency: 2_000,
     authenticate(client, deviceId = '', password, done) {
       const secret = password?.toString() ?? '';
-      const tenantId = tenantOfSecret(secret) ?? '';
-      const known = links.get(tenantId)?.verify(deviceId, secret) ?? false;
-      if (known) tenantOf.set(client, tenantId);
+      const tenantId = tenantOfSecret(secret);
+      const known = tenantId ? links.get(tenantId)?.verify(deviceId, secret) : false;
+      // While a tenant is starting, its devices must try again rather than think that their secret is wrong.
+      if (known === undefined)
+        return done(Object.assign(new Error('Starting'), { returnCode: SERVER_UNAVAILABLE }), null);
+      if (known) tenantOf.set(client, tenantId!);
       done(null, known);
     },
     authorizePublish(client, packet, done) {

@@ -8,6 +8,7 @@ import { admit, FORWARDED_HEADER, type Admission, type Gate } from './gate';
 import { rememberAnswers } from './idempotency';
 import { routeSchemaOf } from './openapi';
 import { languageOf, parseInput, sendProblem } from './problems';
+import { readUpload } from './read-upload';
 import { Download, type Routes } from './routes';
 
 // Per address. A control room shares one, and hashing a password is slow on purpose.
@@ -63,7 +64,7 @@ export function routesOn<City>(app: FastifyInstance, services: ProcessServices, 
     if (!declared.upload) return void app.route(route);
     void app.register(async (uploads) => {
       uploads.removeAllContentTypeParsers();
-      uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, file, done) => done(null, file));
+      uploads.addContentTypeParser('*', readUpload);
       uploads.route(route);
     });
   }
