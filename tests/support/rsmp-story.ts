@@ -73,7 +73,7 @@ export async function passAmbulance(city: TestCity, site: Site): Promise<void> {
   await site
     .eventually(() => driveOn(380).then(lastEvent))
     .toMatchObject({ vehicleId: vehicle.id, outcome: 'granted', greenAt: expect.any(String) });
-  expect(site.state?.following).toBe('priority');
+  await site.eventually(() => driveOn(380).then(() => site.state?.following)).toBe('priority');
   await site.eventually(() => driveOn(520).then(() => site.state?.following)).not.toBe('priority');
   expect(site.statuses()).toMatchObject({ S0033: [], S0035: [] });
 }

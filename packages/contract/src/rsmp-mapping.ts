@@ -11,7 +11,7 @@ const number = z.int().min(1).max(255);
 export const rsmpMappingSchema = z.object({
   siteId: name,
   componentId: name.describe('Of the controller itself'),
-  securityCode: name.optional().describe('Level 2. Never returned; leave it out to keep the stored one'),
+  securityCode: textSchema(100).default('').describe('Level 2. Never returned; leave it empty to keep the stored one'),
   timePlan: number.describe('The time plan that is set aside for the centre to retime'),
   fallbackMin: z.int().min(1).max(60).describe('How long the controller keeps those timings after losing the centre'),
   cabinetLimitSec: z
@@ -34,7 +34,11 @@ export const rsmpMappingSchema = z.object({
     .array(z.object({ position: number.describe('In the signal group status, counted from 1') }))
     .min(1)
     .max(MAX_GROUPS),
-  approaches: z.array(z.object({ signalGroupId: name.nullable(), route: number.nullable() })).max(MAX_APPROACHES),
+  approaches: z
+    .array(
+      z.object({ signalGroupId: textSchema(100).describe('Empty for no priority request'), route: number.nullable() }),
+    )
+    .max(MAX_APPROACHES),
   detectors: z
     .array(
       z.object({
@@ -52,6 +56,7 @@ export type RsmpMapping = z.infer<typeof rsmpMappingSchema>;
 export const draftMapping = (plan: SignalPlan, approachCount: number): RsmpMapping => ({
   siteId: '',
   componentId: 'TC',
+  securityCode: '',
   timePlan: 2,
   fallbackMin: 2,
   cabinetLimitSec: null,
@@ -61,6 +66,6 @@ export const draftMapping = (plan: SignalPlan, approachCount: number): RsmpMappi
     holdInput: null,
   })),
   groups: plan.groups.map((_, group) => ({ position: group + 1 })),
-  approaches: Array.from({ length: approachCount }, () => ({ signalGroupId: null, route: null })),
+  approaches: Array.from({ length: approachCount }, () => ({ signalGroupId: '', route: null })),
   detectors: [],
 });

@@ -27,6 +27,7 @@ export type ScreenParams = {
   CorridorSetup: { id?: string } | None;
   Devices: None;
   DeviceSetup: { id?: string; junctionId?: string } | None;
+  RsmpSetup: { junctionId: string };
   Vehicles: None;
   Import: None;
   Keys: None;
@@ -66,6 +67,7 @@ export const routes: Record<ScreenName, RouteFacts> = {
   CorridorSetup: { path: 'setup/corridors/:id?', roles: supervisorOnly, pane: 'page' },
   Devices: { path: 'devices', roles: controlRoom, pane: 'list' },
   DeviceSetup: { path: 'setup/devices/:id?', roles: supervisorOnly, pane: 'page' },
+  RsmpSetup: { path: 'setup/rsmp/:junctionId', roles: supervisorOnly, pane: 'page' },
   Vehicles: { path: 'setup/vehicles', roles: supervisorOnly, pane: 'page' },
   Import: { path: 'setup/import', roles: supervisorOnly, pane: 'page' },
   Keys: { path: 'setup/keys', roles: supervisorOnly, pane: 'page' },

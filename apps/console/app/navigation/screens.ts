@@ -17,6 +17,7 @@ import { PlannedWorksScreen } from '../planned-works';
 import { PublicationScreen } from '../publication';
 import { ReportIncidentScreen } from '../report-incident';
 import { RoadsScreen } from '../roads';
+import { RsmpSetupScreen } from '../rsmp-setup';
 import { SegmentScreen } from '../segment';
 import { AlertsScreen } from '../tabs/alerts';
 import { AnalyticsScreen } from '../tabs/analytics';
@@ -54,6 +55,7 @@ export const screens: { [Name in ScreenName]: ComponentType<PropsOf<Name>> } = {
   CorridorSetup: CorridorSetupScreen,
   Devices: DevicesScreen,
   DeviceSetup: DeviceSetupScreen,
+  RsmpSetup: RsmpSetupScreen,
   Vehicles: VehiclesScreen,
   Import: ImportScreen,
   Keys: KeysScreen,

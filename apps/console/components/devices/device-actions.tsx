@@ -7,7 +7,7 @@ import { go, goBack } from '@/hooks/use-go';
 import { CredentialSheet } from './credential-sheet';
 
 /** A supervisor's controls. Each one that cuts the device off asks first. */
-export function DeviceActions({ device: { id, name, protocol, hasCredential } }: { device: Device }) {
+export function DeviceActions({ device: { id, name, protocol, junctionId, hasCredential } }: { device: Device }) {
   const { t } = useTranslation(['devices', 'common']);
   const [asking, setAsking] = useState<'renew' | 'revoke' | 'remove'>();
   const [credential, setCredential] = useState<DeviceCredential>();
@@ -24,6 +24,7 @@ export function DeviceActions({ device: { id, name, protocol, hasCredential } }:
   };
   if (!actions.remove.allowed) return null;
 
+  const edit = () => (protocol === 'rsmp' ? go('RsmpSetup', { junctionId: junctionId! }) : go('DeviceSetup', { id }));
   const offer = (name: keyof typeof actions) => (
     <Button
       variant="outline"
@@ -35,7 +36,7 @@ export function DeviceActions({ device: { id, name, protocol, hasCredential } }:
   );
   return (
     <>
-      <Button variant="outline" label={t('common:edit')} needsServer onPress={() => go('DeviceSetup', { id })} />
+      <Button variant="outline" label={t('common:edit')} needsServer onPress={edit} />
       {protocol === 'mqtt' && offer('renew')}
       {hasCredential && offer('revoke')}
       {offer('remove')}

@@ -6,13 +6,14 @@ import { MapWithPanel } from '@/components/network/map-with-panel';
 import { Button, ChoiceField, TextField } from '@/components/shared';
 import { useDeviceForm } from '@/hooks/use-device-form';
 import { useFormat } from '@/hooks/use-format';
+import { goInstead } from '@/hooks/use-go';
 import { deviceIcons } from '@/utils/device-look';
 import { CredentialSheet } from './credential-sheet';
 import { SignPlace } from './sign-place';
 
 /** With no device, it adds one. */
 export function DeviceEditor({ device, junctionId }: { device?: Device; junctionId?: string }) {
-  const { t } = useTranslation(['devices', 'common']);
+  const { t } = useTranslation(['devices', 'common', 'rsmp']);
   const format = useFormat();
   const { form, kind, isSign, junctions, site, segment, credential, action, placeOn, save, finish } = useDeviceForm(
     device,
@@ -66,6 +67,14 @@ export function DeviceEditor({ device, junctionId }: { device?: Device; junction
         />
       )}
       <Button label={t(device ? 'common:save' : 'add')} action={action} onPress={save} />
+      {!device && kind === 'controller' && site && (
+        <Button
+          variant="outline"
+          label={t('rsmp:instead')}
+          needsServer
+          onPress={() => goInstead('RsmpSetup', { junctionId: site.id })}
+        />
+      )}
       <CredentialSheet credential={credential} onClose={finish} />
     </MapWithPanel>
   );

@@ -80,6 +80,7 @@ export const common = {
     PlanSetup: 'Signal plan',
     CorridorSetup: 'Corridor set-up',
     Devices: 'Devices',
+    RsmpSetup: 'RSMP controller',
     DeviceSetup: 'Device set-up',
     Vehicles: 'Emergency vehicles',
     Import: 'Import network',

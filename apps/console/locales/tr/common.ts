@@ -83,6 +83,7 @@ export const common: Translation<typeof english> = {
     PlanSetup: 'Sinyal planı',
     CorridorSetup: 'Koridor kurulumu',
     Devices: 'Cihazlar',
+    RsmpSetup: 'RSMP denetleyicisi',
     DeviceSetup: 'Cihaz kurulumu',
     Vehicles: 'Acil durum araçları',
     Import: 'Ağı içe aktar',

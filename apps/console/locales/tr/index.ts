@@ -10,5 +10,6 @@ export * from './junctions';
 export * from './map';
 export * from './network';
 export * from './publication';
+export * from './rsmp';
 export * from './users';
 export * from './vehicles';

@@ -52,7 +52,7 @@ export class RsmpConnection extends EventEmitter<{ message: [RsmpMessage]; close
     socket.on('error', (error) => this.close(error.message));
     socket.on('close', () => {
       clearInterval(deadlineCheck);
-      this.close('The controller hung up');
+      this.close('The controller hung up', 'info');
     });
   }
 
@@ -67,10 +67,10 @@ export class RsmpConnection extends EventEmitter<{ message: [RsmpMessage]; close
     });
   }
 
-  close(reason: string): void {
+  close(reason: string, level: 'info' | 'warn' = 'warn'): void {
     if (this.closed) return;
     this.closed = true;
-    this.log.warn({ reason }, 'An RSMP connection was closed');
+    this.log[level]({ reason }, 'An RSMP connection was closed');
     this.socket.end();
     setTimeout(() => this.socket.destroy(), GOODBYE_MS).unref();
     for (const { reject } of this.awaited.values()) reject(new Error(reason));

@@ -74,7 +74,7 @@ export async function openRsmpListener({ rsmp, tls }: Pick<Settings, 'rsmp' | 't
     port: await listenOn(server, rsmp.host, rsmp.port, 'TRAFFIC_RSMP_PORT'),
     async close(): Promise<void> {
       server.close();
-      for (const connection of connections) connection.close('The server is stopping');
+      for (const connection of connections) connection.close('The server is stopping', 'info');
     },
   };
 }

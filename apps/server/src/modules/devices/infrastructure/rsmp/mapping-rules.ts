@@ -17,15 +17,16 @@ export const capabilitiesOf = (mapping: RsmpMapping): ControllerCapabilities => 
   adaptive: takesTimings(mapping) ? 'timings' : 'none',
   timing: takesTimings(mapping),
   holdPhases: indexesWhere(mapping.phases, ({ holdInput }) => holdInput),
-  priorityApproaches: indexesWhere(mapping.approaches, ({ signalGroupId, route }) => signalGroupId ?? route),
+  priorityApproaches: indexesWhere(mapping.approaches, ({ signalGroupId, route }) => signalGroupId || route),
 });
 
 export function checkMapping(settings: unknown): RsmpMapping {
-  const { data: mapping, error } = rsmpMappingSchema.required({ securityCode: true }).safeParse(settings);
+  const { data: mapping, error } = rsmpMappingSchema.safeParse(settings);
   if (!mapping) {
     const field = error.issues[0]!.path.join('.');
     throw new Refusal('invalid', messages.badSetting(field), `settings.${field}`);
   }
+  if (!mapping.securityCode) throw new Refusal('invalid', messages.needsSecurityCode, 'settings.securityCode');
   const ownNumbers = {
     'phases.#.band': mapping.phases.map(({ band }) => band),
     'phases.#.holdInput': mapping.phases.map(({ holdInput }) => holdInput),

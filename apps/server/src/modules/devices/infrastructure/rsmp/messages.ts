@@ -9,6 +9,7 @@ export const messages = {
     en: `Number ${value} is used twice`,
     tr: `${value} numarası iki kez kullanılmış`,
   }),
+  needsSecurityCode: { en: 'Enter the controller’s security code 2', tr: 'Denetleyicinin 2. güvenlik kodunu girin' },
   siteTaken: {
     en: 'Another controller already has this site id',
     tr: 'Bu saha kimliği başka bir denetleyicide kayıtlı',

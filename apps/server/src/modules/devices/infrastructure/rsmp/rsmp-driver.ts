@@ -28,7 +28,7 @@ export function startRsmpDriver(context: TenantContext, inbox: DeviceInbox): Dev
     kinds: ['controller'],
     usesCredential: false,
     checkSettings({ id, settings }, stored) {
-      const mapping = checkMapping({ securityCode: stored?.securityCode, ...settings });
+      const mapping = checkMapping({ ...settings, securityCode: settings.securityCode || stored?.securityCode });
       if (rsmpSites.has(mapping.siteId) && siteIds.get(id) !== mapping.siteId) {
         throw new Refusal('conflict', messages.siteTaken, 'settings.siteId');
       }

@@ -30,7 +30,7 @@ export function siteDialogue(
   maySend: () => boolean,
 ) {
   const address = { cId: mapping.componentId, ntsOId: '', xNId: '' };
-  const securityCode = mapping.securityCode!;
+  const { securityCode } = mapping;
 
   async function exchange(message: object, responseType: RsmpMessage['type']): Promise<void> {
     let responded = () => {};

@@ -91,7 +91,7 @@ export function openSiteSession(
 
   return {
     take: (command) => void (ready && orders.take(command)),
-    close: (reason) => connection.close(reason),
+    close: (reason) => connection.close(reason, 'info'),
     everySecond() {
       if (!ready) return;
       const nowMs = clock.now();
