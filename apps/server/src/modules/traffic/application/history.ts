@@ -9,7 +9,7 @@ import type { ChunkQuery } from '../domain/history/history-store';
 import { dayOf, tileOf, tilesOfBlock } from '../domain/history/tiles';
 import { oldestLiveMinute } from '../domain/live-state';
 import type { MinuteRange } from '../domain/traffic-types';
-import type { Leg } from '../domain/travel-time';
+import type { Route } from '../domain/travel-time';
 import { clearFromInbox, readInbox, waitingBefore } from '../infrastructure/inbox';
 import { historyOnDemand } from '../infrastructure/open-history';
 import type { OnThread } from '../infrastructure/readings-thread';
@@ -93,15 +93,15 @@ export function openHistory(context: TenantContext, onThread: OnThread) {
       }
     },
 
-    async hourlyTravel(legs: Leg[], fromHour: number, toHour: number) {
-      const partsBy = (partOf: (segment: number) => number) => distinct(legs.map(({ segment }) => partOf(segment)));
+    async hourlyTravel(route: Route, fromHour: number, toHour: number) {
+      const partsBy = (partOf: (segment: number) => number) => distinct(route.segments.map(partOf));
       const waiting = await transaction((tx) =>
         readInbox(tx, { fromPeriod: fromHour, toPeriod: toHour, parts: partsBy(blockOf) }),
       );
       const frames = await completing(waiting);
       const days = { fromPeriod: dayOf(fromHour), toPeriod: dayOf(toHour - 1) + 1, parts: partsBy(tileOf) };
       const tiles = await (await store()).read('tiles', days);
-      return onThread((worker) => worker.hourlyTravel(legs, tiles, frames, fromHour, toHour));
+      return onThread((worker) => worker.hourlyTravel(route, tiles, frames, fromHour, toHour));
     },
   };
 }

@@ -6,7 +6,7 @@ import type { TenantContext } from '../../../platform';
 import type { NetworkView } from '../../network';
 import { LiveState, oldestLiveMinute } from '../domain/live-state';
 import type { Traffic, TrafficEvents } from '../domain/traffic-types';
-import { legsOf, pooledSpeedKmh, travelTimeOver } from '../domain/travel-time';
+import { routeOf, pooledSpeedKmh, travelTimeOver } from '../domain/travel-time';
 import { readingsThread } from '../infrastructure/readings-thread';
 import { openFeed } from './feed';
 import { openHistory } from './history';
@@ -30,8 +30,13 @@ export async function startTraffic(context: TenantContext, { network }: { networ
     const newest = live.newestFreshMinute(context.clock.now());
     return newest === undefined ? [] : live.between(newest - windowMin + 1, newest);
   }
-  const travelIn = (minutes: PackedMinute[], segments: Iterable<number>) =>
-    travelTimeOver(legsOf(network.graph, segments), (segment) => pooledSpeedKmh(minutes, segment) ?? NaN);
+  function travelIn(minutes: PackedMinute[], segments: Iterable<number>) {
+    const route = routeOf(network.graph, segments);
+    return travelTimeOver(
+      route,
+      Float64Array.from(route.segments, (segment) => pooledSpeedKmh(minutes, segment) ?? NaN),
+    );
+  }
 
   return {
     events,
@@ -42,7 +47,7 @@ export async function startTraffic(context: TenantContext, { network }: { networ
     recentSpeedKmh: (segment, windowMin) => pooledSpeedKmh(recentMinutes(windowMin), segment),
     travelTime: (segments, windowMin) => travelIn(recentMinutes(windowMin), segments),
     hourlyTravel: (segments, fromHour, toHour) =>
-      history.hourlyTravel(legsOf(network.graph, segments), fromHour, toHour),
+      history.hourlyTravel(routeOf(network.graph, segments), fromHour, toHour),
     async *minutesBetween(range, segments) {
       for await (const minute of history.minutesBetween(range, segments)) yield unpackMinute(minute);
     },

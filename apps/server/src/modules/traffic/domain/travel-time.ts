@@ -23,34 +23,36 @@ export function pooledSpeedKmh(minutes: readonly PackedMinute[], segment: number
   return weights > 0 ? weightedKmh / weights : undefined;
 }
 
-export interface Leg {
-  segment: number;
-  lengthM: number;
-  freeFlowSec: number;
+/** A list of segments with what is needed to drive them, as columns. */
+export interface Route {
+  segments: Uint32Array;
+  lengthsM: Float64Array;
+  freeFlowSec: Float64Array;
 }
 
-export const legsOf = ({ lengthM, freeFlowKmh }: RoadGraph, segments: Iterable<number>): Leg[] =>
-  Array.from(segments, (segment) => ({
-    segment,
-    lengthM: lengthM[segment]!,
-    freeFlowSec: driveSec(lengthM[segment]!, freeFlowKmh[segment]!),
-  }));
+export function routeOf({ lengthM, freeFlowKmh }: RoadGraph, list: Iterable<number>): Route {
+  const segments = Uint32Array.from(list);
+  return {
+    segments,
+    lengthsM: Float64Array.from(segments, (segment) => lengthM[segment]!),
+    freeFlowSec: Float64Array.from(segments, (segment) => driveSec(lengthM[segment]!, freeFlowKmh[segment]!)),
+  };
+}
 
-/** `speedOf` gives NaN for road with no readings, which is taken to be delayed in the same proportion as the rest. */
-export function travelTimeOver(
-  legs: readonly Leg[],
-  speedOf: (segment: number, position: number) => number,
-): TravelTime {
-  let [totalM, totalFreeFlowSec, measuredM, measuredFreeFlowSec, measuredSec] = [0, 0, 0, 0, 0];
-  for (let position = 0; position < legs.length; position++) {
-    const { segment, lengthM, freeFlowSec } = legs[position]!;
-    totalM += lengthM;
-    totalFreeFlowSec += freeFlowSec;
-    const speedKmh = speedOf(segment, position);
-    if (Number.isNaN(speedKmh)) continue;
-    measuredM += lengthM;
-    measuredFreeFlowSec += freeFlowSec;
-    measuredSec += driveSec(lengthM, speedKmh);
+/** A speed is NaN where there are no readings. That road is taken to be delayed in the same proportion as the rest. */
+export function travelTimeOver({ lengthsM, freeFlowSec }: Route, speedsKmh: Float64Array): TravelTime {
+  let totalM = 0;
+  let totalFreeFlowSec = 0;
+  let measuredM = 0;
+  let measuredFreeFlowSec = 0;
+  let measuredSec = 0;
+  for (let position = 0; position < speedsKmh.length; position++) {
+    totalM += lengthsM[position]!;
+    totalFreeFlowSec += freeFlowSec[position]!;
+    if (Number.isNaN(speedsKmh[position])) continue;
+    measuredM += lengthsM[position]!;
+    measuredFreeFlowSec += freeFlowSec[position]!;
+    measuredSec += driveSec(lengthsM[position]!, speedsKmh[position]!);
   }
   const travelSec = totalFreeFlowSec * (measuredM > 0 ? measuredSec / measuredFreeFlowSec : 1);
   return {

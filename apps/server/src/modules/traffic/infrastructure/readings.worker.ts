@@ -10,7 +10,7 @@ import type { Chunk } from '../domain/history/chunk';
 import { compactChunks, decodeMinutes, encodeMinutes } from '../domain/history/frames';
 import { TileSet } from '../domain/history/tiles';
 import type { MinuteRange } from '../domain/traffic-types';
-import type { Leg } from '../domain/travel-time';
+import type { Route } from '../domain/travel-time';
 
 let segmentOf: RowRules['segmentOf'] = () => undefined;
 
@@ -55,10 +55,10 @@ const api = {
     return { frames: compacted, tiles: tileSet.storeOpened() };
   },
 
-  hourlyTravel(legs: Leg[], tiles: Chunk[], unrolledFrames: Chunk[], fromHour: number, toHour: number) {
+  hourlyTravel(route: Route, tiles: Chunk[], unrolledFrames: Chunk[], fromHour: number, toHour: number) {
     const tileSet = new TileSet(tiles);
     tileSet.rollUp(compactChunks(unrolledFrames));
-    return tileSet.hourlyTravel(legs, fromHour, toHour);
+    return tileSet.hourlyTravel(route, fromHour, toHour);
   },
 };
 

@@ -3,7 +3,7 @@
 import { speedKmhOf, type PackedMinute } from '@traffic/core/readings';
 import { HOURS_PER_DAY } from '@traffic/core/time';
 import type { TravelTime } from '../traffic-types';
-import { probeWeightOf, travelTimeOver, type Leg } from '../travel-time';
+import { probeWeightOf, travelTimeOver, type Route } from '../travel-time';
 import type { Chunk } from './chunk';
 import { BLOCK_SEGMENTS, decodeMinutes } from './frames';
 
@@ -84,22 +84,30 @@ export class TileSet {
     }
   }
 
-  hourlyTravel(legs: readonly Leg[], fromHour: number, toHour: number): TravelTime[] {
+  hourlyTravel(route: Route, fromHour: number, toHour: number): TravelTime[] {
+    const { segments } = route;
     const times: TravelTime[] = [];
-    const tiles: Tile[] = [];
-    let hourOfDay = 0;
-    const speedOf = (segment: number, position: number) => tiles[position]!.speedKmh(segment, hourOfDay);
+    const speedsKmh = new Float64Array(segments.length);
+    let tiles: Tile[] = [];
     for (let hour = fromHour; hour < toHour; hour++) {
-      hourOfDay = hour % HOURS_PER_DAY;
-      if (hour === fromHour || hourOfDay === 0) {
-        legs.forEach(({ segment }, position) => {
-          const sameTile = position > 0 && tileOf(legs[position - 1]!.segment) === tileOf(segment);
-          tiles[position] = sameTile ? tiles[position - 1]! : this.at(dayOf(hour), tileOf(segment));
-        });
+      const hourOfDay = hour % HOURS_PER_DAY;
+      if (hour === fromHour || hourOfDay === 0) tiles = this.along(segments, dayOf(hour));
+      for (let position = 0; position < segments.length; position++) {
+        speedsKmh[position] = tiles[position]!.speedKmh(segments[position]!, hourOfDay);
       }
-      times.push(travelTimeOver(legs, speedOf));
+      times.push(travelTimeOver(route, speedsKmh));
     }
     return times;
+  }
+
+  /** The tile of each segment. */
+  private along(segments: Uint32Array, day: number): Tile[] {
+    const tiles: Tile[] = [];
+    segments.forEach((segment, position) => {
+      const sameTile = position > 0 && tileOf(segments[position - 1]!) === tileOf(segment);
+      tiles.push(sameTile ? tiles[position - 1]! : this.at(day, tileOf(segment)));
+    });
+    return tiles;
   }
 
   storeOpened(): Chunk[] {
