@@ -12,7 +12,8 @@ export function useStrategyDock(): DockItem[] {
   const { t } = useTranslation('incidents');
   const format = useFormat();
   const { data } = useRead(strategyEndpoints.inForce, undefined, { everyMs: pollWhileApplying });
-  useStrategyOutcome(data);
+  // Away from the incident, a failure is announced by its alert.
+  useStrategyOutcome(data?.filter(({ state }) => state === 'active'));
   return (data ?? [])
     .filter(({ state }) => state === 'applying')
     .map((action) => ({
