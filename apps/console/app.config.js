@@ -7,10 +7,11 @@ module.exports = {
   slug: 'traffic-console',
   scheme: 'traffic',
   version: require('./package.json').version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'org.traffic.console', supportsTablet: true },
   android: { package: 'org.traffic.console' },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     'expo-localization',
     'expo-notifications',

@@ -10,6 +10,7 @@ import { mayOpen } from '@/app/navigation/routes';
 import { LiveApproaches } from '@/components/map/live-approaches';
 import type { MapLine, MapMarker } from '@/components/map/map-props';
 import { vehicleIcons } from '@/components/priority/appearance';
+import { incidentIcons, severityTone } from '@/utils/incident-look';
 import { stateLooks } from '@/utils/junction-look';
 import { useAccount } from './use-account';
 import { useFormat } from './use-format';
@@ -66,9 +67,9 @@ export function useLiveMarkers(level: MapLevel, { view, size }: MapCamera) {
     .map(({ id, type, severity, road, location }): MapMarker => ({
       id,
       position: location,
-      label: t('incidentMarker', { type: type, severity, road: format.phrase(road) }),
-      tone: 'danger',
-      icon: 'warning',
+      label: t('incidentMarker', { type: t(`incidents:types.${type}`), severity, road: format.phrase(road) }),
+      tone: severityTone(severity),
+      icon: incidentIcons[type],
       prominent: true,
       onPress: () => go('Incident', { id }),
     }));
@@ -78,7 +79,7 @@ export function useLiveMarkers(level: MapLevel, { view, size }: MapCamera) {
     const caption = travelSec === null ? name : `${name} · ${format.duration(travelSec)}`;
     return {
       id,
-      position: pointAlong(path, lineLengthM(path) / 3),
+      position: pointAlong(path, lineLengthM(path) / 4),
       label: caption,
       caption,
       tone: 'accent',

@@ -11,7 +11,9 @@ import { useRead } from './use-read';
 const TURKEY: Bounds = [26, 36, 45, 42];
 const CLOSEST_NETWORK_ZOOM = 17;
 const CLOSEST_FOCUS_ZOOM = 15.5;
-const CLEAR_SHARE = 0.8;
+const CLEAR_SHARE = 0.86;
+/** A city opens this much closer than fits, so that its centre fills the map and its outskirts run off it. */
+const OPENING_CROP = { levels: 0.8, belowZoom: 13.5 };
 /** A focus that is already in view moves the map only if it would be this many zoom levels closer. */
 const WORTH_ZOOMING = 1.5;
 
@@ -22,7 +24,7 @@ const holds = (outer: Bounds, inner: Bounds) =>
 
 interface CameraOptions {
   focus?: LonLat[];
-  /** The height of the controls over the map's top and bottom edges, whichever is more. */
+  /** How much of the map's height lies under controls. */
   coveredPx?: number;
   startAt?: MapView;
 }
@@ -55,7 +57,9 @@ export function useMapCamera({ focus, coveredPx = 0, startAt }: CameraOptions) {
       const inView = view && holds(boundsOfView(view, clear), focused);
       if (!inView || viewHolding(focused, clear, CLOSEST_FOCUS_ZOOM).zoom > view.zoom + WORTH_ZOOMING) show(focused);
     } else if (!view || (followed === 'nothing' && view.zoom < 8)) {
-      showNetwork();
+      const { centre, zoom } = viewHolding(network ?? TURKEY, clear, CLOSEST_NETWORK_ZOOM);
+      const crop = network ? Math.max(0, Math.min(OPENING_CROP.levels, OPENING_CROP.belowZoom - zoom)) : 0;
+      moveTo({ centre, zoom: zoom + crop });
     }
   }
 

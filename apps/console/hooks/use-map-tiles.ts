@@ -1,6 +1,6 @@
 // The roads and colours of a map's view.
 import { useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { boundsOfView, colourRunsOf, streetsOf, tilesCovering, type MapView, type Size } from '@traffic/core/map';
+import { colourRunsOf, streetsOf, tilesOfView, type MapView, type Size } from '@traffic/core/map';
 import { useEffect, useMemo, useState } from 'react';
 import { KEEP_UNUSED_TILE_MS, loadTile, type LoadedTile, type MapLayer } from '@/services/api/map-tiles';
 import { loadSavedMap, saveMap } from '@/services/storage/saved-map';
@@ -9,7 +9,6 @@ import { useNow } from './use-now';
 const MINUTE_MS = 60_000;
 // Just over a minute, so that the stream's news of the next minute comes first and saves a download.
 const REFRESH_MS = 62_000;
-const MARGIN_PX = 64;
 const SAVE_AFTER_REST_MS = 3_000;
 
 const sameItems = (a: readonly unknown[], b: readonly unknown[]) =>
@@ -30,7 +29,7 @@ interface TileOptions extends MapLayer {
 
 export function useMapTiles({ view, size, horizonMin, level, saved }: TileOptions) {
   const cache = useQueryClient();
-  const wanted = view && size ? tilesCovering(boundsOfView(view, size, MARGIN_PX), view.zoom) : [];
+  const wanted = view && size ? tilesOfView(view, size) : [];
   const { loaded, waiting, failed } = progressOf(
     useQueries({
       queries: wanted.map((tile) => ({

@@ -4,12 +4,16 @@ import { languages, type Language } from '@traffic/core/text';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { resources } from '@/locales';
 import { inputMessage } from '@/utils/input-message';
 import { storageKeys } from './storage/keys';
 
 const supported = (code?: string | null) => languages.find((language) => language === code);
+
+// Screen readers choose their voice by it.
+if (Platform.OS === 'web') i18next.on('languageChanged', (language) => (document.documentElement.lang = language));
 
 void i18next.use(initReactI18next).init({
   resources,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isSection, mayOpen, sectionsInBar } from '@/app/navigation/routes';
-import { Card, Icon, RecordRow, Touchable } from '@/components/shared';
+import { Card, LinkRow } from '@/components/shared';
 import { useAccount } from '@/hooks/use-account';
 import { go } from '@/hooks/use-go';
 import { useIsDesk } from '@/hooks/use-theme';
@@ -38,13 +38,7 @@ export function MoreMenu() {
     return (
       <Card key={title} label={t(`groups.${title}`)}>
         {shown.map(([name, icon]) => (
-          <Touchable key={name} label={t(`common:screens.${name}`)} hitSlop={4} onPress={() => go(name)}>
-            <RecordRow
-              icon={icon}
-              title={t(`common:screens.${name}`)}
-              trailing={<Icon name="chevron-forward" size={16} tone="quiet" />}
-            />
-          </Touchable>
+          <LinkRow key={name} icon={icon} title={t(`common:screens.${name}`)} onPress={() => go(name)} />
         ))}
       </Card>
     );

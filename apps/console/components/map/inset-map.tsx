@@ -13,7 +13,7 @@ export function InsetMap({ height = 200, ...map }: CityMapProps & { height?: num
   useEffect(() => {
     if (!besideMap) return;
     useLentOverlay.setState({ overlay: map });
-    return () => useLentOverlay.setState({ overlay: undefined });
+    return () => useLentOverlay.setState(({ overlay }) => ({ overlay: overlay === map ? undefined : overlay }));
   });
 
   if (besideMap) return null;

@@ -25,7 +25,9 @@ import { useMapStyles } from './styles/map.styles';
 import { TimeCard } from './time-card';
 import { ZoomButtons } from './zoom-buttons';
 
-const CONTROLS_HEIGHT = 60;
+const CONTROLS_HEIGHT = 120;
+/** From this width the dock fits at the top, beside the level switch. */
+const DOCK_ON_TOP_FROM = 700;
 
 const openSegment = ({ segment }: MapTap) => segment && go('Segment', { id: segment.id });
 
@@ -48,6 +50,7 @@ export function LiveMap() {
   const roads = useMapTiles({ view, size, horizonMin, level, saved: true });
   const live = useLiveMarkers(level, camera);
   const isEmpty = summary?.bounds === null;
+  const dockOnTop = size !== undefined && size.width >= DOCK_ON_TOP_FROM && !searching;
   useEffect(() => useLiveMapMemory.setState({ view: isEmpty ? undefined : view }), [isEmpty, view]);
 
   function chooseLevel(chosen: MapLevel) {
@@ -127,10 +130,11 @@ export function LiveMap() {
               <IconButton icon="scan-outline" label={t('wholeNetwork')} onPress={camera.showNetwork} />
             </View>
           </View>
-          <Dock style={styles.dock} />
+          {!dockOnTop && <Dock style={styles.dock} />}
           <TimeCard horizonMin={horizonMin} onChange={setHorizonMin} />
         </View>
       </View>
+      {dockOnTop && <Dock style={styles.dockOnTop} />}
     </MapCanvas>
   );
 }

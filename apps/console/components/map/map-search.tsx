@@ -6,7 +6,7 @@ import { searchKey } from '@traffic/core/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Loaded, RecordRow, SearchBox, Text, Touchable, type IconName } from '@/components/shared';
+import { LinkRow, Loaded, SearchBox, Text, type IconName } from '@/components/shared';
 import { useFormat } from '@/hooks/use-format';
 import { useRead } from '@/hooks/use-read';
 import { useMapStyles } from './styles/map.styles';
@@ -67,9 +67,13 @@ export function MapSearch({ onPick }: { onPick(place: FoundPlace): void }) {
           contentContainerStyle={styles.resultList}
         >
           {places.map((place) => (
-            <Touchable key={place.key} label={`${place.name}, ${place.detail}`} onPress={() => onPick(place)}>
-              <RecordRow icon={place.icon} title={place.name} subtitle={place.detail} />
-            </Touchable>
+            <LinkRow
+              key={place.key}
+              icon={place.icon}
+              title={place.name}
+              subtitle={place.detail}
+              onPress={() => onPick(place)}
+            />
           ))}
           {places.length === 0 && (
             <Loaded read={roads}>{() => <Text variant="secondary">{t('common:noMatches')}</Text>}</Loaded>

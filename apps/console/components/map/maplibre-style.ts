@@ -21,7 +21,7 @@ import {
 export const sourceNames = ['streets', 'names', 'runs', 'underlines', 'lines'] as const;
 export type SourceName = (typeof sourceNames)[number];
 
-const STREET_NAMES_FROM_ZOOM = 14.5;
+const NAMES_FROM_ZOOM = { main: 12.5, street: 14.5 };
 
 const collection = (features: Feature[]): FeatureCollection => ({ type: 'FeatureCollection', features });
 
@@ -98,7 +98,7 @@ function nameLayer(palette: Palette, main: boolean): LayerSpecification {
     id: main ? 'main-road-names' : 'street-names',
     source: 'names',
     type: 'symbol',
-    minzoom: main ? 0 : STREET_NAMES_FROM_ZOOM,
+    minzoom: NAMES_FROM_ZOOM[main ? 'main' : 'street'],
     filter: ['==', ['get', 'main'], main],
     layout: {
       'symbol-placement': 'line',
@@ -148,7 +148,7 @@ export function mapStyle(palette: Palette, backdrop?: StyleSpecification): Style
           'interpolate',
           ['linear'],
           ['zoom'],
-          11,
+          12,
           mapStreet,
           FULL_GREY_FROM_ZOOM.main,
           ['case', ['get', 'main'], road.grey, mapStreet],

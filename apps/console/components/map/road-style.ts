@@ -48,4 +48,4 @@ export function groupedByKind(runs: readonly Run[]): { kind: RoadKind; runs: Run
 }
 
 /** Closer than this, roads without data are full grey. Further out they recede into the backdrop. */
-export const FULL_GREY_FROM_ZOOM = { main: 15, street: 16.5 };
+export const FULL_GREY_FROM_ZOOM = { main: 16, street: 16.8 };

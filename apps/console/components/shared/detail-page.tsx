@@ -1,4 +1,5 @@
 // One record: a whole screen on the phone, and the panel at the right on the desk.
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,6 +25,7 @@ export function DetailPage({ title, badges = [], actions, ...body }: DetailPageP
   const { back, close } = useWayBack();
   return (
     <View style={[styles.detail, { paddingTop: useTopInset() }]}>
+      {back && <StatusBar style="auto" />}
       <View style={styles.detailHeader}>
         {back && <IconButton icon="chevron-back" label={t('back')} onPress={back} />}
         <Row grow wrap spread gap={4}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { usePageStyles } from './styles/page.styles';
 
 export interface PageBodyProps {
@@ -10,15 +10,10 @@ export interface PageBodyProps {
 
 export function PageBody({ fill, children }: PageBodyProps) {
   const styles = usePageStyles();
+  if (fill) return <View style={styles.fill}>{children}</View>;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      {fill ? (
-        children
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent} tabIndex={0}>
-          <View style={[styles.reading, styles.stack]}>{children}</View>
-        </ScrollView>
-      )}
-    </KeyboardAvoidingView>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent} tabIndex={0}>
+      <View style={[styles.reading, styles.stack]}>{children}</View>
+    </ScrollView>
   );
 }

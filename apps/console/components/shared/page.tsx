@@ -1,8 +1,10 @@
 // A top-level screen: the teal header, over a surface with rounded top corners.
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/hooks/use-account';
+import { useIsDesk } from '@/hooks/use-theme';
 import { useTopInset } from '@/hooks/use-top-inset';
 import { useWayBack } from '@/hooks/use-go';
 import { IconButton } from './button';
@@ -23,9 +25,11 @@ export function Page({ title, eyebrow, actions, ...body }: PageProps) {
   const { t } = useTranslation();
   const styles = usePageStyles();
   const { tenant } = useAccount();
+  const isDesk = useIsDesk();
   const { back } = useWayBack();
   return (
     <View style={[styles.page, { paddingTop: useTopInset() }]}>
+      <StatusBar style="light" />
       <View style={styles.header}>
         {back && <IconButton onHeader icon="chevron-back" label={t('back')} onPress={back} />}
         <Column grow gap={0}>
@@ -38,7 +42,7 @@ export function Page({ title, eyebrow, actions, ...body }: PageProps) {
         </Column>
         {actions}
       </View>
-      <View style={styles.surface}>
+      <View style={[styles.surface, isDesk && styles.surfaceOnDesk]}>
         <PageBody {...body} />
       </View>
     </View>

@@ -1,8 +1,10 @@
 import type { Bounds } from '../geo';
-import { latAt, lonAt, worldX, worldY } from './viewport';
+import { boundsOfView, latAt, lonAt, worldX, worldY, type MapView, type Size } from './viewport';
 
 /** Closer views enlarge these tiles. */
 export const MAX_TILE_ZOOM = 14;
+
+const MARGIN_PX = 64;
 
 export interface TileId {
   z: number;
@@ -26,3 +28,7 @@ export function tilesCovering([west, south, east, north]: Bounds, viewZoom: numb
   }
   return tiles;
 }
+
+/** With a margin, so that a small pan shows no empty edge. */
+export const tilesOfView = (view: MapView, size: Size): TileId[] =>
+  tilesCovering(boundsOfView(view, size, MARGIN_PX), view.zoom);

@@ -22,6 +22,7 @@ export const usePageStyles = themedStyles((palette) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.surface,
   },
+  surfaceOnDesk: { borderTopRightRadius: 0 },
   detail: { flex: 1, backgroundColor: palette.page },
   detailHeader: {
     flexDirection: 'row',
