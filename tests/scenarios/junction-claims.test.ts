@@ -176,8 +176,8 @@ test('a clean stop releases the signals, and holds, claims and pending reverts c
     expect(controller.tick()!.following).toBe('own_plan');
     shown.link.dropOrder();
   });
-  await expect.poll(controller.read).toMatchObject({ link: 'online' });
-  await expect.poll(shown.read).toMatchObject({ link: 'online' });
+  for (const { read } of [controller, shown])
+    await expect.poll(() => pass(1).then(read)).toMatchObject({ link: 'online' });
   await pass(6);
   await expect.poll(read).toMatchObject({ mode: 'manual', holdEndsAt, controller: { confirmed: true } });
   expect(controller.tick()!.following).toBe('hold');

@@ -45,7 +45,9 @@ export function DevicesScreen() {
           <RecordCard
             icon={deviceIcons[device.kind]}
             title={device.name}
-            subtitle={[t(`kinds.${device.kind}`), device.place].filter(Boolean).join(' · ')}
+            subtitle={[t(`kinds.${device.kind}`), !device.name.includes(device.place) && device.place]
+              .filter(Boolean)
+              .join(' · ')}
             badge={deviceBadge(device)}
             selected={openId === device.id}
             onPress={() => go('Device', { id: device.id })}

@@ -48,7 +48,7 @@ export function PlanEditor({ junction, stored, picker }: PlanEditorProps) {
         text={t(isDraft ? 'editor.isDraft' : isInUse ? 'editor.isInUse' : 'editor.isConfirmed')}
       />
       <Card>
-        <JunctionDiagram {...junction} />
+        <JunctionDiagram approaches={junction.approaches} exitBearingsDeg={junction.exitBearingsDeg} />
         {isSafe && <PlanBar plan={plan} greensSec={timingOf(plan).greensSec} />}
         {isSafe && <Text variant="secondary">{t('splits.cycle', { seconds: cycleSecOf(plan) })}</Text>}
         <Row align="flex-start">

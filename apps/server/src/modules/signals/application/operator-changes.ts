@@ -53,7 +53,7 @@ export function startOperatorChanges(context: TenantContext, board: JunctionBoar
   // The arbiter ends a hold on the second by itself. This only stores that, and so may be late without harm.
   const hasRunOut = ({ settings: { hold } }: RunningJunction) => hold !== null && hold.expiresAtMs <= clock.now();
   context.every(1000, async () => {
-    for (const { site } of board.all().filter(hasRunOut)) {
+    for (const { site } of board.controlled().filter(hasRunOut)) {
       await change(null, site.id, {}, (junction) => (hasRunOut(junction) ? rules.expireHold(junction) : undefined));
     }
   });
