@@ -3,7 +3,8 @@ import { deviceEndpoints } from '@traffic/contract/devices';
 import { junctionSiteEndpoints } from '@traffic/contract/network';
 import { channelKey } from '@traffic/contract/stream';
 import { signalGrid } from '@traffic/core/sample-networks';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { AdaptiveControl } from '@traffic/core/signals';
+import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { addController, addSensor, makeJunctionWork, stopDevices } from '../support/field';
 import { importNetwork } from '../support/network';
 import { feedSpeeds } from '../support/readings';
@@ -190,6 +191,22 @@ describe('adaptive control', () => {
     await pass(40);
     expect(await read()).toMatchObject({ live: { guidance: 'none' }, sensorNotes: { length: 4 } });
     expect(controller.state!.following).toBe('own_plan');
+  });
+
+  test('a junction hears of platoons from the sensed junction before it on the same road', async () => {
+    const city = await standIn.addTenant();
+    const { junctions } = await importNetwork(city, signalGrid({ rows: 1, columns: 2 }));
+    for (const { id } of junctions) {
+      await makeJunctionWork(city, id);
+      (await addSensor(city, id)).reports = [0, 1, 2, 3].map((approach) => ({ approach, vehicles: [] }));
+    }
+    await pass(6);
+    const linked = vi.spyOn(AdaptiveControl.prototype, 'setUpstream');
+    await pass(5);
+    const [eastbound, westbound] = [1, 3].map((approach) => [{ approach, group: approach, distanceM: 200 }]);
+    const links = linked.mock.calls.map(([own]) => own.map(({ from, ...link }) => link));
+    linked.mockRestore();
+    expect(links).toEqual(expect.arrayContaining([eastbound, westbound]));
   });
 
   test('with only floating cars, moves green toward the slow road', async () => {

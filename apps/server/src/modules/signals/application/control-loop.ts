@@ -5,11 +5,14 @@ import type { Network } from '../../network';
 import type { Traffic } from '../../traffic';
 import type { RunningJunction } from '../domain/running-junction';
 import type { JunctionBoard } from './junction-board';
+import { neighbourLinker } from './neighbours';
 
 /** Floating car speeds are pooled over this much of an approach, since one cell is mostly noise. */
 const POOLED_SEGMENTS = 4;
 /** Lamps are pushed as they change. This is for a console that has only just begun to watch. */
 const QUIET_PUSH_EVERY_SEC = 3;
+/** A neighbour's sensing comes and goes, and its control is made anew when its plan changes. */
+const RELINK_EVERY_SEC = 5;
 const RELEASE_PATIENCE_MS = 1_000;
 const RELEASE_CHECK_MS = 20;
 
@@ -19,6 +22,7 @@ export function startControlLoop(
   { network, traffic }: { network: Network; traffic: Traffic },
 ) {
   const { clock, log } = context;
+  const linkNeighbours = neighbourLinker(network, board);
   const recordLoopTime = context.metrics.duration('traffic_control_loop_seconds', 'One pass over all junctions');
 
   function speedRatioOf(segments: number[]): number | null {
@@ -30,7 +34,9 @@ export function startControlLoop(
   }
 
   function step(junction: RunningJunction, nowMs: number): void {
+    const second = Math.floor(nowMs / 1000);
     try {
+      if (junction.hasLiveSensing && second % RELINK_EVERY_SEC === 0) linkNeighbours(junction);
       junction.step(nowMs, () => junction.site.approaches.map(({ segments }) => speedRatioOf(segments)));
     } catch (err) {
       // One junction's trouble must neither stop the others nor leave its last request being renewed.
@@ -39,7 +45,7 @@ export function startControlLoop(
     }
     board.announce(junction);
     const hasQueues = junction.watch.picture.queues.some((queue) => queue !== null);
-    if (hasQueues || Math.floor(nowMs / 1000) % QUIET_PUSH_EVERY_SEC === 0) board.pushLive(junction);
+    if (hasQueues || second % QUIET_PUSH_EVERY_SEC === 0) board.pushLive(junction);
   }
 
   context.every(1000, async () => {

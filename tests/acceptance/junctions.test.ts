@@ -1,0 +1,125 @@
+import { corridorEndpoints } from '@traffic/contract/corridors';
+import { signalGrid } from '@traffic/core/sample-networks';
+import { SimulatedController } from '@traffic/simulator/field';
+import { makeJunctionWork, stopDevices } from '../support/field';
+import { importNetwork } from '../support/network';
+import { DESK, expect, expectAccessible, test } from './support';
+
+test.afterEach(stopDevices);
+
+test('an operator holds a phase and ends the hold, and the controller follows', async ({ page, city, signIn }) => {
+  const { junctions } = await importNetwork(city, signalGrid({ rows: 1, columns: 1 }));
+  const controller = await makeJunctionWork(city, junctions[0].id);
+  await signIn('operator', '/junctions');
+  await expectAccessible(page, 'Junctions');
+  await page.getByRole('button', { name: /^1\. Cadde.*Normal/ }).click();
+
+  await page.getByRole('radio', { name: 'Manual hold' }).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio', { name: '1. Cadde' }).click();
+  await sheet.getByRole('radio', { name: 'Police request' }).click();
+  await sheet.getByRole('button', { name: 'Hold for 5 min' }).click();
+  await expect(page.getByRole('timer')).toHaveText(/^[45]:\d\d$/);
+  await expect.poll(() => controller.state.following).toBe('hold');
+
+  await city.clock.advance(20_000);
+  await expect(page.getByText('1. Cadde, eastbound').last().locator('..')).toContainText('Green');
+  await expect(page.getByText(/for 5 min: Police request/)).toBeVisible();
+  await expectAccessible(page, 'Junction Detail');
+
+  await page.getByRole('button', { name: 'End the hold' }).click();
+  await sheet.getByRole('radio', { name: 'Traffic is back to normal' }).click();
+  await sheet.getByRole('button', { name: 'Switch to adaptive' }).click();
+  await expect(page.getByRole('radio', { name: 'Adaptive' })).toBeChecked();
+  await expect.poll(() => controller.state.following).toBe('own_plan');
+});
+
+test('a supervisor attaches a controller and confirms its plan with no terminal', async ({ page, city, signIn }) => {
+  const { junctions } = await importNetwork(city, signalGrid({ rows: 1, columns: 1 }));
+  const junctionPage = `/junctions/${junctions[0].id}`;
+  await signIn('supervisor', junctionPage);
+  await page.getByRole('button', { name: 'Attach' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Cabinet 7');
+  await expectAccessible(page, 'Device set-up');
+  await page.getByRole('button', { name: 'Add a device' }).last().click();
+
+  const shown = async (label: string) =>
+    (
+      await page
+        .getByRole('button', { name: `Copy: ${label}` })
+        .locator('xpath=preceding-sibling::*')
+        .textContent()
+    ).trim();
+  const [brokerUrl, username, secret, topicPrefix] = await Promise.all(
+    ['MQTT broker', 'User name', 'Secret', 'Topic prefix'].map(shown),
+  );
+  const controller = new SimulatedController({
+    brokerUrl,
+    credential: { brokerUrl, username, secret, topicPrefix },
+    nowMs: city.clock.now,
+  });
+  await controller.link.connect();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByText('Nothing has been sent to it yet.')).toBeVisible();
+  await expectAccessible(page, 'Device');
+
+  await page.goto(city.url + junctionPage);
+  await page.getByRole('button', { name: 'Review' }).click();
+  await page.getByLabel('Yellow (s)').first().fill('4');
+  await page.getByRole('button', { name: 'Save the plan' }).click();
+  await expectAccessible(page, 'Signal plan');
+  await page.getByRole('button', { name: 'Confirm the plan' }).click();
+  await page.getByRole('button', { name: 'Confirm', exact: true }).click();
+  await expect.poll(() => controller.plan?.phases[0].yellowSec).toBe(4);
+  await controller.link.disconnect();
+});
+
+test.describe('on the desk', () => {
+  test.use({ viewport: DESK });
+
+  test('a corridor is reordered by keyboard and by dragging, then switched on', async ({ page, city, signIn }) => {
+    const { junctions } = await importNetwork(city, signalGrid({ rows: 1, columns: 3 }));
+    const [west, middle, east] = junctions.sort((one, other) => one.location[0] - other.location[0]);
+    for (const { id } of junctions) await makeJunctionWork(city, id);
+    const { id } = await city.supervisor(corridorEndpoints.create, {
+      body: { name: 'Sahil', junctionIds: [east.id, middle.id, west.id] },
+    });
+    await signIn('supervisor', `/corridors/${id}`);
+    await page.getByRole('button', { name: 'Edit the corridor' }).click();
+    const row = (place: number, { name }) =>
+      page.getByText(`${place} · ${name}`, { exact: true }).filter({ visible: true });
+
+    await page.getByRole('button', { name: `Move ${east.name} down` }).focus();
+    await page.keyboard.press('Enter');
+    await expect(row(2, east)).toBeVisible();
+    await page.keyboard.press('Enter');
+    await expect(row(3, east)).toBeVisible();
+    await expectAccessible(page, 'Corridor set-up');
+
+    const handleOf = (place: number, junction) => row(place, junction).locator('xpath=../preceding-sibling::*');
+    await handleOf(2, west).hover();
+    await page.mouse.down();
+    const target = await handleOf(1, middle).boundingBox();
+    await page.mouse.move(target.x + target.width / 2, target.y + 20, { steps: 20 });
+    await expect
+      .poll(async () => {
+        await page.mouse.move(target.x + target.width / 2, target.y, { steps: 3 });
+        return (await handleOf(1, middle).boundingBox()).y;
+      })
+      .toBeGreaterThan(target.y + 30);
+    await page.mouse.up();
+    await expect(row(1, west)).toBeVisible();
+    await page.getByRole('button', { name: 'Save' }).click();
+
+    await page.getByRole('switch', { name: 'Coordination' }).click();
+    await page.getByRole('radio', { name: 'Peak hour' }).click();
+    await page.getByRole('button', { name: 'Switch on' }).click();
+    await expect(page.getByRole('button', { name: /^3 · .*400 m.*Coordinated/ })).toBeVisible();
+    await expectAccessible(page, 'Corridor');
+    expect((await city.operator(corridorEndpoints.get, { params: { id } })).junctionIds).toEqual([
+      west.id,
+      middle.id,
+      east.id,
+    ]);
+  });
+});
