@@ -7,6 +7,14 @@ import { CorridorScreen } from './corridor';
 import { CorridorSetupScreen } from './corridor-setup';
 import { CorridorsScreen } from './tabs/corridors';
 
+// Dragging runs on Reanimated's own thread, which Jest does not have. A browser check drags a row.
+jest.mock('react-native-sortables', () => {
+  const { createElement, Fragment } = require('react');
+  const Grid = ({ data, renderItem }) =>
+    data.map((item) => createElement(Fragment, { key: item.id }, renderItem({ item })));
+  return { __esModule: true, default: { Grid, Handle: Fragment } };
+});
+
 const junctions = ['Moda', 'Göztepe', 'Bostancı'].map((name, index) => namedJunction(index + 1, name));
 const greens = [{ startSec: 0, durationSec: 30 }];
 const corridor = {
