@@ -6,8 +6,8 @@ import type { MapOverlay } from '@/components/map/map-props';
 import { useRead } from './use-read';
 import { useRoadSketch } from './use-road-sketch';
 
-/** Beyond this many, markers would slow the map, and the roads through the junctions are there to snap to. */
-const MOST_JUNCTION_MARKERS = 150;
+/** A new city's junctions are shown, to draw roads through. More would only hide the roads that they already have. */
+const MOST_JUNCTION_MARKERS = 12;
 
 const useSegmentOnRoad = (id?: string) =>
   useRead(segmentEndpoints.road, { params: { id: id ?? '' } }, { enabled: id !== undefined, transient: true });
@@ -31,7 +31,8 @@ export function useRoadsScreen(openedOn?: string) {
       id,
       position: location,
       label: name,
-      tone: 'accent',
+      tone: 'info',
+      icon: 'git-network-outline',
       onPress: drawing ? () => sketch.add(location) : undefined,
     })),
     onTap: (tap) => (drawing ? void sketch.addTap(tap) : tap.segment && setChosenId(tap.segment.id)),

@@ -84,11 +84,13 @@ export function PreviewCards({ preview }: { preview: ImportPreview }) {
       ))}
       <Card emphasised label={t('import.changes')}>
         <Facts
-          facts={changeKinds.map((kind) => ({
-            label: t(`import.${kind}`),
-            value: format.number(preview[kind]),
-            tone: kind === 'archived' && preview.archived > 0 ? 'danger' : undefined,
-          }))}
+          facts={changeKinds
+            .filter((kind) => kind === 'added' || preview[kind] > 0)
+            .map((kind) => ({
+              label: t(`import.${kind}`),
+              value: format.number(preview[kind]),
+              tone: kind === 'archived' ? 'danger' : undefined,
+            }))}
         />
       </Card>
     </>

@@ -35,6 +35,7 @@ export function JunctionsCard() {
               <LinkRow
                 key={id}
                 icon="git-network-outline"
+                trailing={null}
                 title={name}
                 subtitle={t('hub.approaches', { count: approachCount })}
                 badge={states.has(id) ? junctionBadge(states.get(id)!) : undefined}

@@ -36,7 +36,7 @@ export function PlaceInput({ place, error, button, onEnter }: PlaceInputProps) {
   }
 
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" onBlur={place === undefined ? undefined : enter}>
       <TextField
         grow
         control={control}

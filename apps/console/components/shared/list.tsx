@@ -32,6 +32,8 @@ export function List<Item>({ read, items, keyOf, renderItem, empty, header, foot
       onEndReached={read.loadMore}
       // New records arrive at the top, where they must be seen rather than scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
+      // A list of plain text has nothing else to take the keyboard's focus and scroll it.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.listContent}
     />

@@ -2,6 +2,7 @@ import { userEndpoints, type User } from '@traffic/contract/identity';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, ConfirmSheet, Divider, Sheet } from '@/components/shared';
+import { space } from '@/constants/theme';
 import { useAccount } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useZodForm } from '@/hooks/use-zod-form';
@@ -51,7 +52,7 @@ export function UserSheet({ user, onClose }: { user: User; onClose(): void }) {
     <Sheet open title={user.email} dirty={form.formState.isDirty} onClose={onClose} actions={save}>
       <UserFields control={form.control} />
       {!isOwn && (
-        <Column gap={0}>
+        <Column gap={space.gutter} style={{ paddingBottom: space.between }}>
           <Divider />
           {user.active ? (
             <>

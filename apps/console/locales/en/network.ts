@@ -22,7 +22,7 @@ export const network = {
   },
   place: {
     label: 'Latitude, longitude',
-    hint: 'Tap the map, or type a place such as 40.9901, 29.0291',
+    hint: 'Tap the map, or type like 40.99, 29.03',
     invalid: 'Enter a latitude and a longitude, such as 40.9901, 29.0291',
   },
   classes: {
@@ -119,7 +119,7 @@ export const network = {
     inFile: 'In the file',
     extent: 'From {{from}} to {{to}} (latitude, longitude)',
     changes: 'What will change',
-    added: 'New',
+    added: 'New segments',
     updated: 'Updated',
     unchanged: 'Unchanged',
     archived: 'Archived',

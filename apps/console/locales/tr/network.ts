@@ -25,7 +25,7 @@ export const network: Translation<typeof english> = {
   },
   place: {
     label: 'Enlem, boylam',
-    hint: 'Haritaya dokunun ya da 40.9901, 29.0291 gibi bir konum yazın',
+    hint: 'Haritaya dokunun ya da yazın: 40.99, 29.03',
     invalid: '40.9901, 29.0291 gibi bir enlem ve boylam girin',
   },
   classes: {
@@ -122,7 +122,7 @@ export const network: Translation<typeof english> = {
     inFile: 'Dosyadakiler',
     extent: '{{from}} ile {{to}} arası (enlem, boylam)',
     changes: 'Değişecekler',
-    added: 'Yeni',
+    added: 'Yeni kesim',
     updated: 'Güncellenen',
     unchanged: 'Değişmeyen',
     archived: 'Arşivlenen',

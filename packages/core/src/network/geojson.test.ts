@@ -82,6 +82,29 @@ describe('cutting', () => {
     expect(warnings[0].en).toBe('Roads under 1 m long, left out: 1 (feature 2)');
   });
 
+  test('a road that ends on the side of another, or a hair from its end, joins it', () => {
+    const { graph } = read(
+      sampleRoad([
+        [0, 0],
+        [60, 0],
+      ]),
+      sampleRoad([
+        [30, -20],
+        [30, -0.2],
+      ]),
+      sampleRoad([
+        [60.3, 0],
+        [90, 0],
+      ]),
+      sampleRoad([
+        [45, -20],
+        [45, -2],
+      ]),
+    );
+    expect([...graph.lengthM]).toEqual([30, 30, 20, 30, 18]);
+    expect([2, 1, 4].map((segment) => segmentsAfter(graph, segment))).toEqual([[1], [3], []]);
+  });
+
   test('a line given twice is taken once', () => {
     const road = sampleRoad([
       [0, 0],

@@ -3,6 +3,7 @@ import type { LonLat } from '../geo';
 import { Refusal, type Phrase } from '../text';
 import { assembleNetwork } from './assemble';
 import { networkLimits } from './limits';
+import { joinLooseEnds } from './loose-ends';
 import { refusalMessages, sources, withTag } from './messages';
 import { looksSwapped, readPosition, samePlace, withoutRepeats } from './position';
 import { isRecord, nameIn, tagsOf, type Tags } from './properties';
@@ -148,5 +149,6 @@ export function networkFromGeoJson(json: unknown, onProgress?: ProgressListener)
     addFeature(survey, feature, sources.feature(index));
   });
   if (members.axis_order !== 'lonlat') refuseSwapped(survey);
+  joinLooseEnds(survey.roads);
   return assembleNetwork(survey, (share) => onProgress?.(0.4 + 0.6 * share));
 }
