@@ -1,8 +1,15 @@
 // The palette in force, and styles built from it.
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { desk, palettes, type Palette } from '@/constants/theme';
 
-export const useScheme = (): keyof typeof palettes => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const systemScheme = (): keyof typeof palettes => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+// One subscription for all. On the web, `useColorScheme` subscribes anew at each render and can miss the change.
+const useSystemScheme = create(systemScheme);
+Appearance.addChangeListener(() => useSystemScheme.setState(systemScheme(), true));
+
+export const useScheme = () => useSystemScheme();
 
 export const usePalette = (): Palette => palettes[useScheme()];
 

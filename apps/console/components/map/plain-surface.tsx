@@ -136,7 +136,7 @@ export function PlainSurface(props: SurfaceProps) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <Animated.View style={[styles.floating, moved]}>
+      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, moved]}>
         {markers.map((marker) => {
           const [left, top] = pixelOf(marker.position, view, size);
           return (

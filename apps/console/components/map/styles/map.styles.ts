@@ -15,7 +15,6 @@ export const useMapStyles = themedStyles((palette) => {
   return {
     map: { flex: 1, overflow: 'hidden', backgroundColor: palette.mapGround },
     surface: StyleSheet.absoluteFill,
-    floating: { ...StyleSheet.absoluteFill, ...passThrough },
     pinAnchor: {
       ...passThrough,
       position: 'absolute',
