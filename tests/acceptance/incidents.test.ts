@@ -8,8 +8,10 @@ import { DESK, expect, expectAccessible, test } from './support';
 
 test.afterEach(stopDevices);
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).filter({ visible: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true }).first();
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).filter({ visible: true });
+const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true }).first();
 
 async function townWithSigns(city: TestCity) {
   const town = await buildIncidentTown(city);
@@ -17,7 +19,7 @@ async function townWithSigns(city: TestCity) {
 }
 
 async function slideToApply(page: Page) {
-  const { x, y, width, height } = (await button(page, 'Confirm and apply').boundingBox())!;
+  const { x, y, width, height } = (await button(page, /Confirm and apply/).boundingBox())!;
   await page.mouse.move(x + height / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width - 2, y + height / 2, { steps: 10 });
@@ -39,7 +41,9 @@ test('Check 5: Incident alert', async ({ page, city, signIn }) => {
 
   await town.raise({ severity: 2, type: 'accident' });
   await expect.poll(() => page.evaluate('window.pushed')).toEqual(['Accident, severity 2: 1. Cadde, eastbound']);
-  await expect(page.getByRole('button', { name: /^Accident, 1\. Cadde, eastbound, Severity 2, New.*Alternative route$/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Accident, 1\. Cadde, eastbound, Severity 2, New.*Alternative route$/ }),
+  ).toBeVisible();
   await expectAccessible(page);
 });
 
@@ -88,7 +92,9 @@ test('Check 9: Role limit', async ({ page, city, signIn }) => {
   const desk = await town.raise();
   await signIn('planner', `/incidents/${desk.incident.id}`);
   await expect(shown(page, 'Alternative route')).toBeVisible();
-  await expect(page.getByRole('button', { name: /Apply|Reject|Change|Resolve|false alarm|Correct|note/ })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /Apply|Reject|Change|Resolve|false alarm|Correct|note/ })).toHaveCount(
+    0,
+  );
   expect((await desk.detail()).status).toBe('detected');
 });
 
@@ -101,7 +107,7 @@ test('From alert to Apply in three actions, by keyboard, with the stream down', 
 
   await page.getByRole('button', { name: /^Accident, severity 2/ }).press('Enter');
   await button(page, 'Apply').press('Enter');
-  await button(page, 'Confirm and apply').press('Enter');
+  await button(page, /Confirm and apply/).press('Enter');
   await expect(shown(page, 'Active')).toBeVisible();
   await expect(shown(page, 'Mitigating')).toBeVisible();
   expect(signs[0].text).not.toBeNull();

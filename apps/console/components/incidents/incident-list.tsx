@@ -1,6 +1,7 @@
 import { incidentEndpoints, incidentStatuses, incidentTypes } from '@traffic/contract/incidents';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FeedNotice } from '@/components/map/map-notices';
 import { Button, Chips, ChoiceChip, List } from '@/components/shared';
 import { useMayCall } from '@/hooks/use-account';
 import { go } from '@/hooks/use-go';
@@ -55,7 +56,13 @@ export function IncidentList({ footer }: { footer?: ReactNode }) {
       empty={
         status || type
           ? { icon: 'funnel-outline', title: t('list.noMatches'), hint: t('list.noMatchesHint') }
-          : { icon: 'checkmark-circle-outline', tone: 'good', title: t('list.none'), hint: t('list.noneHint') }
+          : {
+              icon: 'checkmark-circle-outline',
+              tone: 'good',
+              title: t('list.none'),
+              hint: t('list.noneHint'),
+              children: <FeedNotice />,
+            }
       }
       header={header}
       footer={

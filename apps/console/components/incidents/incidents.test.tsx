@@ -11,7 +11,13 @@ import { refusal, renderScreen, TENANT_ID } from '@/testing/render-screen';
 const phrase = (text: string) => ({ en: text, tr: text });
 const id = '11111111-1111-4111-8111-111111111111';
 const at = '2027-01-06T05:10:00.000Z';
-const place = { segmentIds: [TENANT_ID], road: phrase('Bağdat Caddesi'), direction: phrase('eastbound'), location: [29, 41], lines: [] };
+const place = {
+  segmentIds: [TENANT_ID],
+  road: phrase('Bağdat Caddesi'),
+  direction: phrase('eastbound'),
+  location: [29, 41],
+  lines: [],
+};
 const incident = {
   ...place,
   ...{ id, version: 3, type: 'accident', typeConfidence: null, severity: 2, status: 'detected', source: 'detector' },
@@ -24,7 +30,16 @@ const proposal = {
   sentence: phrase('Send traffic round by Sahil Yolu.'),
   params: { signText: 'KAZA' },
   limitRangeKmh: null,
-  devices: [{ deviceId: 'sign', kind: 'message_sign', name: 'West sign', location: [29, 41], change: phrase('Blank to KAZA'), online: true }],
+  devices: [
+    {
+      deviceId: 'sign',
+      kind: 'message_sign',
+      name: 'West sign',
+      location: [29, 41],
+      change: phrase('Blank to KAZA'),
+      online: true,
+    },
+  ],
   leftOut: [],
   detour: [],
   effect: { verdict: 'harms', delaySavedVehMin: -40, summary: phrase('Likely to add delay.') },
@@ -41,7 +56,12 @@ const board = {
 const openIncident = (setting = {}, more = []) =>
   renderScreen(<IncidentScreen id={id} />, {
     ...setting,
-    answers: [[incidentEndpoints.get, incident], [strategyEndpoints.board, board], [incidentEndpoints.acknowledge, incident], ...more],
+    answers: [
+      [incidentEndpoints.get, incident],
+      [strategyEndpoints.board, board],
+      [incidentEndpoints.acknowledge, incident],
+      ...more,
+    ],
   });
 async function press(name: string | RegExp) {
   const buttons = await screen.findAllByRole('button', { name });
@@ -66,8 +86,10 @@ test('opening acknowledges, and Apply warns of harm and sends what was seen', as
   await press('Apply');
   expect(screen.getByText('West sign')).toBeOnTheScreen();
   expect(screen.getAllByText('Estimate: Likely to add delay.').length).toBeGreaterThan(0);
-  fireEvent(screen.getByRole('button', { name: 'Confirm and apply' }), 'accessibilityAction');
-  await waitFor(() => expect(sent(strategyEndpoints.apply)).toMatchObject([{ body: { version: 3, fingerprint: 'seen' } }]));
+  fireEvent(screen.getByRole('button', { name: /Confirm and apply/ }), 'accessibilityAction');
+  await waitFor(() =>
+    expect(sent(strategyEndpoints.apply)).toMatchObject([{ body: { version: 3, fingerprint: 'seen' } }]),
+  );
   expect(sent(incidentEndpoints.acknowledge)).toHaveLength(1);
 });
 
@@ -87,7 +109,9 @@ test('Change strategy gives the reason for one that cannot work, and sends only 
   await press('Change strategy');
   expect(screen.getByText('There is no speed sign before the queue.')).toBeOnTheScreen();
   await press('Use this strategy');
-  await waitFor(() => expect(sent(strategyEndpoints.change)[0]?.body).toEqual({ version: 3, type: 'alt_route', params: {} }));
+  await waitFor(() =>
+    expect(sent(strategyEndpoints.change)[0]?.body).toEqual({ version: 3, type: 'alt_route', params: {} }),
+  );
 });
 
 test('a planner sees no action and acknowledges nothing', async () => {
@@ -116,8 +140,21 @@ test('a report needs a place, which can be found by name', async () => {
 });
 
 test('planned works are removed only after a question', async () => {
-  const works = { ...place, id, title: 'Resurfacing', lengthM: 200, startsAt: at, endsAt: at, enteredBy: 'Test operator' };
-  const { sent } = renderScreen(<PlannedWorksScreen />, { answers: [[worksEndpoints.list, [works]], [worksEndpoints.remove, undefined]] });
+  const works = {
+    ...place,
+    id,
+    title: 'Resurfacing',
+    lengthM: 200,
+    startsAt: at,
+    endsAt: at,
+    enteredBy: 'Test operator',
+  };
+  const { sent } = renderScreen(<PlannedWorksScreen />, {
+    answers: [
+      [worksEndpoints.list, [works]],
+      [worksEndpoints.remove, undefined],
+    ],
+  });
   await press('Remove: Resurfacing');
   expect(sent(worksEndpoints.remove)).toEqual([]);
   await press('Remove');

@@ -20,7 +20,7 @@ export const incidents = {
     type: 'Type',
     anyType: 'Any type',
     none: 'No open incidents',
-    noneHint: 'Detection checks every road each minute, and you will get an alert.',
+    noneHint: 'You will get an alert when one is detected.',
     noMatches: 'No incidents match',
     noMatchesHint: 'Try another type or status.',
     queue: 'queue {{length}}',

@@ -23,7 +23,7 @@ export const incidents: Translation<typeof english> = {
     type: 'Tür',
     anyType: 'Tüm türler',
     none: 'Açık olay yok',
-    noneHint: 'Tespit her dakika tüm yolları tarar; bir olay olursa uyarı alırsınız.',
+    noneHint: 'Bir olay tespit edildiğinde uyarı alırsınız.',
     noMatches: 'Eşleşen olay yok',
     noMatchesHint: 'Başka bir tür veya durum deneyin.',
     queue: 'kuyruk {{length}}',

@@ -9,6 +9,8 @@ import { headOf, isFastRoad, measuredQueueKmh, queueKmh, wayIn } from './surroun
 
 /** Nobody knows how long an obstruction will stay, so every estimate assumes the same. */
 export const ASSUMED_REMAINING_MIN = 15;
+/** Beyond this, the estimate would rest on little but the guessed capacity. */
+const COUNTED_DRAINING_MIN = 5;
 export const FOLLOWING_A_DETOUR = 0.3;
 export const FOLLOWING_A_LIMIT = 0.7;
 /** Of the traffic on the road before a queue, the share that turns off before reaching it. */
@@ -50,20 +52,25 @@ export function queueModelOf(situation: Situation): QueueModel {
   const queued = laneKm * densityAt(kmh) * Math.max(0, 1 - kmh / graph.freeFlowKmh[head]!);
 
   const draining = graph.lanes[head]! * (isFastRoad(situation) ? CAPACITY.fastRoad : CAPACITY.street);
-  const highest = 0.85 * draining;
   const passing = Math.min(0.8 * draining, (graph.lanes[head]! * densityAt(headKmh) * headKmh) / 60);
+  // A queue also gathers traffic that is bound elsewhere, so fast growth is believed only so far.
+  const highest = Math.max(passing, Math.min(0.85 * draining, 1.5 * usualFlow(graph, head)));
   const growthKnown = measuredQueueKmh(situation) !== null && incident.ageMin >= GROWTH_KNOWN_AFTER_MIN;
   // Even before it is measured, a reported queue means that at least as much arrives as gets past.
   const arriving = growthKnown ? passing + queued / incident.ageMin : Math.max(passing, usualFlow(graph, head));
   return { queued, passing, draining, arriving: Math.min(highest, arriving) };
 }
 
-/** The area under the queue, from now until it has drained. */
+/** The area under a queue that changes at a steady rate, and stays gone once it has gone. */
+const areaVehMin = (vehicles: number, growth: number, minutes: number): number =>
+  vehicles + growth * minutes >= 0 ? (vehicles + (growth * minutes) / 2) * minutes : vehicles ** 2 / (-2 * growth);
+
 export function queueDelayVehMin({ queued, arriving, passing, draining }: QueueModel): number {
-  const growth = arriving - passing;
-  const atClearing = queued + growth * ASSUMED_REMAINING_MIN;
-  if (atClearing <= 0) return queued > 0 ? queued ** 2 / (-2 * growth) : 0;
-  return ((queued + atClearing) / 2) * ASSUMED_REMAINING_MIN + atClearing ** 2 / (2 * (draining - arriving));
+  const atClearing = Math.max(0, queued + (arriving - passing) * ASSUMED_REMAINING_MIN);
+  return (
+    areaVehMin(queued, arriving - passing, ASSUMED_REMAINING_MIN) +
+    areaVehMin(atClearing, arriving - draining, COUNTED_DRAINING_MIN)
+  );
 }
 
 /** How much an order raises or lowers the green of its approach: 1 is no change. */

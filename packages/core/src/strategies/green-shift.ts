@@ -3,7 +3,7 @@ import { groupsOfApproach, lampIn, validateTiming, type SignalPlan } from '../pl
 import type { SignalOrder, StopLine } from './situation';
 
 export const DEFAULT_SHIFT_SEC = 12;
-const WEIGHT_RANGE = { min: 0.3, max: 2.5 };
+const WEIGHT_RANGE = { min: 0.5, max: 2 };
 
 /** By phase, the share of the approach's signal groups that it lets go. */
 function serviceOf(plan: SignalPlan, approach: number): number[] {
@@ -43,9 +43,9 @@ export function shiftGreen({ junction, approach }: StopLine, shiftSec: number): 
   const shifted = { greensSec, offsetSec: timing.offsetSec };
   if (movedSec === 0 || validateTiming(plan, shifted).length > 0) return undefined;
 
-  // A weight multiplies an approach's delay, and green follows roughly the square root of that.
+  // Adaptive control is near its best already, so a weight moves in step with the green and no further.
   const ratio = greenOfApproachSec(plan, greensSec, approach) / greenOfApproachSec(plan, timing.greensSec, approach);
-  const weight = Math.round(10 * Math.min(WEIGHT_RANGE.max, Math.max(WEIGHT_RANGE.min, ratio ** 2))) / 10;
+  const weight = Math.round(20 * Math.min(WEIGHT_RANGE.max, Math.max(WEIGHT_RANGE.min, ratio))) / 20;
   const approachWeights = junction.approaches.map((_, index) => (index === approach ? weight : 1));
   return { kind: 'signal', device: junction, approach, timing: shifted, approachWeights };
 }
