@@ -1,6 +1,7 @@
 // Floating car data: the feed, the last hour in memory, and history.
 export { startTraffic } from './application/traffic';
-export { parseReadings, segmentFinder } from './domain/feed/parse-readings';
+export { parseReadings } from './domain/feed/parse-readings';
+export { segmentFinder, type SegmentFinder } from './domain/feed/segment-finder';
 export { encodeMinutes } from './domain/history/frames';
 export type * from './domain/traffic-types';
 export { driveSec } from './domain/travel-time';

@@ -7,6 +7,7 @@ import { isFresh, unpackMinute, type PackedMinute } from '@traffic/core/readings
 import { Refusal } from '@traffic/core/text';
 import { MINUTE_MS, minuteAt, MINUTES_PER_DAY, minuteToIso } from '@traffic/core/time';
 import { Mutex } from 'async-mutex';
+import { transfer } from 'comlink';
 import { isoOf, type TenantContext } from '../../../platform';
 import type { NetworkView } from '../../network';
 import type { LiveState } from '../domain/live-state';
@@ -25,6 +26,10 @@ interface FeedParts {
   events: EventEmitter<TrafficEvents>;
   onThread: OnThread;
 }
+
+/** A file with memory of its own moves to the worker, where a copy would hold up this thread. */
+const handOver = (file: Uint8Array) =>
+  file.length === file.buffer.byteLength && file.length > 0 ? transfer(file, [file.buffer as ArrayBuffer]) : file;
 
 const countRows = (minutes: PackedMinute[]) => minutes.reduce((sum, { segments }) => sum + segments.length, 0);
 
@@ -64,7 +69,7 @@ export async function openFeed(context: TenantContext, { network, live, events, 
       maxMinutes: MAX_MINUTES_PER_DELIVERY,
     };
     const { minutes, chunks, rejected, problems } = await onThread(
-      (worker) => worker.parse(file, rules),
+      (worker) => worker.parse(handOver(file), rules),
       network.graph,
     );
     const [first, last] = [minutes[0], minutes.at(-1)];

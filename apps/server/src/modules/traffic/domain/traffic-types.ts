@@ -46,7 +46,7 @@ export interface MinuteRange {
 
 export interface Traffic {
   events: EventEmitter<TrafficEvents>;
-  /** Stores a readings file. It is committed when this resolves. */
+  /** Stores a readings file, and may take its memory. It is committed when this resolves. */
   deliver(file: Uint8Array): Promise<FeedReceipt>;
   health(): FeedHealth;
   latest(): Readonly<LatestReadings>;

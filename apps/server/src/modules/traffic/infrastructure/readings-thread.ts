@@ -2,6 +2,7 @@
 import type { RoadGraph } from '@traffic/core/graph';
 import { Refusal } from '@traffic/core/text';
 import { spawnWorker, type RunningWorker, type TenantContext } from '../../../platform';
+import { joinIds } from '../domain/feed/segment-finder';
 import type { ReadingsWorker } from './readings.worker';
 
 type Worker = RunningWorker<ReadingsWorker>;
@@ -22,7 +23,7 @@ export function readingsThread({ tenant, onStop }: TenantContext): OnThread {
     const thread = (running ??= { worker: spawnWorker<ReadingsWorker>(import.meta.url, 'readings') });
     try {
       if (graph && (graph.providerIds !== thread.graph?.providerIds || graph.flags !== thread.graph.flags)) {
-        await thread.worker.call.useSegments(tenant.id, graph.providerIds.join('\0'), graph.flags);
+        await thread.worker.call.useSegments(tenant.id, joinIds(graph.providerIds), graph.flags);
         thread.graph = graph;
       }
       return await job(thread.worker.call);

@@ -4,15 +4,16 @@ import { segmentNumberOf, segmentFlags } from '@traffic/core/graph';
 import { keepSegments, type PackedMinute } from '@traffic/core/readings';
 import { transfer } from 'comlink';
 import { serveFromWorker } from '../../../platform/workers';
-import { parseReadings, segmentFinder } from '../domain/feed/parse-readings';
+import { parseReadings } from '../domain/feed/parse-readings';
 import type { RowRules } from '../domain/feed/row-collector';
+import { joinedIdFinder, type SegmentFinder } from '../domain/feed/segment-finder';
 import type { Chunk } from '../domain/history/chunk';
 import { compactChunks, decodeMinutes, encodeMinutes } from '../domain/history/frames';
 import { TileSet } from '../domain/history/tiles';
 import type { MinuteRange } from '../domain/traffic-types';
 import type { Route } from '../domain/travel-time';
 
-let segmentOf: RowRules['segmentOf'] = () => undefined;
+let segmentOf: SegmentFinder = () => undefined;
 
 const memoryOf = (minutes: PackedMinute[]) =>
   minutes.flatMap(({ segments, values }) => [segments.buffer, values.buffer] as ArrayBuffer[]);
@@ -23,15 +24,15 @@ const withMinutes = <Result>(result: Result, minutes: PackedMinute[]) =>
   minutes.length <= MAX_MINUTES_HANDED_OVER ? transfer(result, memoryOf(minutes)) : result;
 
 const api = {
-  /** The ids come joined by NUL, which none can hold: one long string crosses far faster than a million short ones. */
+  /** The ids come joined, because one long string crosses far faster than a million short ones. */
   useSegments(tenantId: string, joinedIds: string, flags: Uint8Array) {
-    const byProviderId = segmentFinder({ providerIds: joinedIds.split('\0', flags.length), flags });
+    const byProviderId = joinedIdFinder(joinedIds, flags);
     const byPublicId = (id: string) => {
       const segment = id.length === tenantId.length ? segmentNumberOf(tenantId, id) : undefined;
       const inUse = segment !== undefined && segment < flags.length && !(flags[segment]! & segmentFlags.archived);
       return inUse ? segment : undefined;
     };
-    segmentOf = (id) => byProviderId(id) ?? byPublicId(id);
+    segmentOf = (text, start, end) => byProviderId(text, start, end) ?? byPublicId(text.slice(start, end));
   },
 
   parse(file: Uint8Array, rules: Omit<RowRules, 'segmentOf'>) {

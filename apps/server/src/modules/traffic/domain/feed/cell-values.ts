@@ -2,25 +2,32 @@
 import { minuteAt, minutesShowing } from '@traffic/core/time';
 
 const ZERO = '0'.charCodeAt(0);
-const DECIMAL_MARKS = ['.'.charCodeAt(0), ','.charCodeAt(0)];
+const POINT = '.'.charCodeAt(0);
+const COMMA = ','.charCodeAt(0);
 const SCIENTIFIC = /^\+?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 
 /**
- * A number that is not negative, with a decimal point or comma; otherwise NaN. No column goes up to a thousand, so
- * neither mark can be grouping digits.
+ * Digits with a decimal point or comma; otherwise NaN. No column goes up to a thousand, so neither mark can be
+ * grouping digits.
  */
-export function readNumber(text: string): number {
+export function readDecimal(text: string, start: number, end: number): number {
   let digits = 0;
   let scale = 0;
-  for (let at = 0; at < text.length; at++) {
+  for (let at = start; at < end; at++) {
     const code = text.charCodeAt(at);
     if (code >= ZERO && code <= ZERO + 9) {
-      digits = digits * 10 + code - ZERO;
+      digits = digits * 10 + (code - ZERO);
       scale *= 10;
-    } else if (scale === 0 && text.length > 1 && DECIMAL_MARKS.includes(code)) scale = 1;
-    else return SCIENTIFIC.test(text) ? Number(text.replace(',', '.')) : NaN;
+    } else if (scale === 0 && end - start > 1 && (code === POINT || code === COMMA)) scale = 1;
+    else return NaN;
   }
-  return text === '' ? NaN : digits / (scale || 1);
+  return end > start ? digits / (scale || 1) : NaN;
+}
+
+/** Also as a spreadsheet may write a number, such as `1E-02`. */
+export function readNumber(text: string): number {
+  const decimal = readDecimal(text, 0, text.length);
+  return Number.isNaN(decimal) && SCIENTIFIC.test(text) ? Number(text.replace(',', '.')) : decimal;
 }
 
 /** A share from 0 to 1, or a percentage with its sign at either end. */

@@ -4,7 +4,8 @@ import { Refusal } from '@traffic/core/text';
 import { minuteToIso } from '@traffic/core/time';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { parseReadings, segmentFinder } from './parse-readings';
+import { parseReadings } from './parse-readings';
+import { segmentFinder } from './segment-finder';
 
 const HEADER = 'segment_id,minute,speed_kmh,coverage,sample_count';
 const AT = '2027-01-06T05:14:00Z';
@@ -147,5 +148,44 @@ test('any damage to a file gives sound readings or a refusal', () => {
       }
     }),
     { seed: 1, numRuns: 2000 },
+  );
+});
+
+test('finds every id, and nothing else', () => {
+  const id = fc.string({ unit: fc.constantFrom(...'ab1İ'), minLength: 1, maxLength: 4 });
+  fc.assert(
+    fc.property(fc.uniqueArray(id, { maxLength: 100 }), id, (providerIds, other) => {
+      const find = segmentFinder({ providerIds, flags: new Uint8Array(providerIds.length) });
+      for (const wanted of [...providerIds, other]) {
+        expect(find(`,${wanted},`, 1, wanted.length + 1) ?? -1).toBe(providerIds.indexOf(wanted));
+      }
+    }),
+    { seed: 1 },
+  );
+});
+
+test('the quick path for plain rows agrees with csv-parse', () => {
+  const cell = (...usual) =>
+    fc.oneof(
+      { arbitrary: fc.constantFrom(...usual), weight: 5 },
+      fc.constantFrom('', ' ', '.', '1.2.3', ' 7', '300', '1e1', '5%'),
+    );
+  const row = fc.tuple(
+    cell('a41', 'a42', 'gone'),
+    cell(AT, '06.01.2027 08:15'),
+    cell('22.4', '0'),
+    cell('0.6', '1'),
+    cell('3', '2.0'),
+  );
+  const rows = fc.array(fc.tuple(row, fc.integer({ min: 4, max: 8 })), { maxLength: 8 });
+  fc.assert(
+    fc.property(rows, fc.constantFrom('\n', '\r\n'), (list, lineEnd) => {
+      const body = list
+        .map(([cells, width]) => [...cells, '1'].slice(0, width === 8 ? 6 : Math.min(width, 5)).join() + lineEnd)
+        .join('');
+      const endingWith = (id) => parse(`${HEADER}${lineEnd}${body}${id},${AT},1,1,1`);
+      expect(endingWith('a41')).toEqual(endingWith('"a41"'));
+    }),
+    { seed: 1, numRuns: 300 },
   );
 });

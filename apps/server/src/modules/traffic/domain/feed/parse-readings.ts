@@ -1,6 +1,5 @@
 // The one reader of readings files, for the live feed and for replay: CSV or JSON, gzipped or not.
 import { gunzipSync } from 'node:zlib';
-import { segmentFlags, type RoadGraph } from '@traffic/core/graph';
 import { Refusal } from '@traffic/core/text';
 import { fileMessages, places } from './messages';
 import { readCsv } from './read-csv';
@@ -42,13 +41,4 @@ export function parseReadings(file: Uint8Array, { maxBytes = MAX_TEXT_BYTES, ...
     throw new Refusal('invalid', fileMessages.nothingKept(firstProblem.message));
   }
   return collected;
-}
-
-/** Looks up the segments in use by the id that readings give them. */
-export function segmentFinder({ providerIds, flags }: Pick<RoadGraph, 'providerIds' | 'flags'>): RowRules['segmentOf'] {
-  const numbers = new Map<string, number>();
-  providerIds.forEach((id, segment) => {
-    if ((flags[segment]! & segmentFlags.archived) === 0) numbers.set(id, segment);
-  });
-  return (id) => numbers.get(id);
 }

@@ -1,7 +1,7 @@
 // Finds the header of a CSV file, wherever it is and whatever separates its cells, and hands over the rows below it.
 import { Refusal } from '@traffic/core/text';
 import { CsvError, parse } from 'csv-parse/sync';
-import { columnNamed, columnNames, requiredColumns, type ColumnName } from './columns';
+import { columnNamed, positionsIn, requiredColumns, type ColumnName } from './columns';
 import { fileMessages, rowMessages } from './messages';
 import { MAX_MALFORMED_ROWS, type RowCollector } from './row-collector';
 
@@ -43,24 +43,26 @@ function findHeader(text: string): Header {
 }
 
 /** With no quotation marks, CSV is only lines and separators. A feed's is, and this reads it several times faster. */
-function splitPlainRows(text: string, { line, end, lineBreak, separator }: Header, onRow: RowHandler) {
+function splitPlainRows(text: string, header: Header, rows: RowCollector, onRow: RowHandler) {
+  const { separator, lineBreak, columns } = header;
+  const positions = positionsIn(columns);
+  const starts = new Uint32Array(columns.length + 1);
+  // Not found is -1, which becomes a position past the end.
   const find = (mark: string, from: number) => text.indexOf(mark, from) >>> 0;
-  let nextSeparator = find(separator, end);
-  for (let start = end; start < text.length;) {
-    const lineEnd = Math.min(find(lineBreak, start), text.length);
-    line++;
-    if (lineEnd > start) {
-      const cells: string[] = [];
-      while (nextSeparator < lineEnd && cells.length < MAX_ROW_CHARS) {
-        cells.push(text.slice(start, nextSeparator));
-        start = nextSeparator + 1;
-        nextSeparator = find(separator, start);
-      }
-      cells.push(text.slice(start, lineEnd));
-      if (nextSeparator < lineEnd) nextSeparator = find(separator, lineEnd);
-      onRow(line, cells);
+  let nextSeparator = 0;
+  for (let start = header.end, line = header.line + 1; start < text.length; line++) {
+    const breakAt = Math.min(find(lineBreak, start), text.length);
+    const end = text[breakAt - 1] === '\r' ? breakAt - 1 : breakAt;
+    if (nextSeparator < start) nextSeparator = find(separator, start);
+    let cellCount = 1;
+    for (starts[0] = start; nextSeparator < end && cellCount < columns.length; cellCount++) {
+      starts[cellCount] = nextSeparator + 1;
+      nextSeparator = find(separator, nextSeparator + 1);
     }
-    start = lineEnd + 1;
+    starts[cellCount] = end + 1;
+    const kept = cellCount === columns.length && nextSeparator > end && rows.addIfPlain(text, starts, positions);
+    if (!kept && end > start) onRow(line, text.slice(start, end).split(separator, MAX_ROW_CHARS));
+    start = breakAt + 1;
   }
 }
 
@@ -108,9 +110,7 @@ export function readCsv(text: string, rows: RowCollector): void {
   const header = findHeader(text);
   const width = header.columns.length;
   const lastUsed = header.columns.findLastIndex(Boolean);
-  const [id = 0, minute = 0, speed = 0, coverage = 0, samples = 0] = columnNames.map((name) =>
-    header.columns.indexOf(name),
-  );
+  const { id, minute, speed, coverage, samples } = positionsIn(header.columns);
 
   const onRow: RowHandler = (line, cells) => {
     if (cells.every(isEmpty)) return;
@@ -129,7 +129,7 @@ export function readCsv(text: string, rows: RowCollector): void {
     );
   };
 
-  if (!text.includes('"', header.end)) return splitPlainRows(text, header, onRow);
+  if (!text.includes('"', header.end)) return splitPlainRows(text, header, rows, onRow);
   const openOnLine = splitQuotedRows(text, header, onRow);
   if (openOnLine) rows.reject(openOnLine, 'malformed_row', () => rowMessages.openQuote);
 }

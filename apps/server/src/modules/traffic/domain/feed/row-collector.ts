@@ -2,17 +2,17 @@
 import type { RowFault, RowProblem } from '@traffic/contract/feed';
 import { MAX_SPEED_KMH, packReading, type PackedMinute } from '@traffic/core/readings';
 import { Refusal, type Phrase } from '@traffic/core/text';
-import { isBlank, readMinute, readNumber, readShare } from './cell-values';
-import { columnNamed } from './columns';
+import { isBlank, readDecimal, readMinute, readNumber, readShare } from './cell-values';
+import { columnNamed, type ColumnPositions } from './columns';
 import { fileMessages, rowMessages } from './messages';
+import type { SegmentFinder } from './segment-finder';
 
 const PROBLEMS_SHOWN_PER_FAULT = 20;
 export const MAX_MALFORMED_ROWS = 20_000;
 const MAX_REMEMBERED_TIMES = 100_000;
 
 export interface RowRules {
-  /** The segment number for an id in the file. */
-  segmentOf: (id: string) => number | undefined;
+  segmentOf: SegmentFinder;
   /** For times written without an offset. */
   timezone: string;
   earliestMinute?: number;
@@ -52,6 +52,8 @@ export class RowCollector {
   private readonly faultCounts = new Map<RowFault, number>();
   private readonly problems: RowProblem[] = [];
   private rejected = 0;
+  private lastMinuteText = '';
+  private lastMinute: MinuteRows | CellFault = 'bad_minute';
 
   constructor(
     private readonly rules: RowRules,
@@ -65,7 +67,7 @@ export class RowCollector {
       if (minuteText.length === 'minute'.length && columnNamed(minuteText)) return;
       return this.rejectCell(line, 'unknown_segment', id);
     }
-    const rows = this.byMinuteText.get(minuteText) ?? this.openMinute(minuteText);
+    const rows = this.minuteFor(minuteText);
     if (typeof rows === 'string') return this.rejectCell(line, rows, minuteText);
     const speedKmh = readNumber(speedText);
     if (!(speedKmh <= MAX_SPEED_KMH) && !isBlank(speedText)) return this.rejectCell(line, 'bad_speed', speedText);
@@ -77,6 +79,24 @@ export class RowCollector {
     }
     rows.segments.push(segment);
     rows.values.push(packReading(speedKmh, coverage, sampleCount || 0));
+  }
+
+  /**
+   * The quick way in for a row with nothing unusual about it, read where it lies in the text. Cell n runs from
+   * `starts[n]` to just before `starts[n + 1] - 1`. Returns false, having kept nothing, if the row needs `add`.
+   */
+  addIfPlain(text: string, starts: Uint32Array, { id, minute, speed, coverage, samples }: ColumnPositions): boolean {
+    const segment = this.rules.segmentOf(text, starts[id], starts[id + 1]! - 1);
+    const speedKmh = readDecimal(text, starts[speed]!, starts[speed + 1]! - 1);
+    const share = readDecimal(text, starts[coverage]!, starts[coverage + 1]! - 1);
+    const sampleCount = samples < 0 ? 0 : readDecimal(text, starts[samples]!, starts[samples + 1]! - 1);
+    if (segment === undefined || !(speedKmh <= MAX_SPEED_KMH && share <= 1 && Number.isInteger(sampleCount)))
+      return false;
+    const rows = this.minuteFor(text.slice(starts[minute], starts[minute + 1]! - 1));
+    if (typeof rows === 'string') return false;
+    rows.segments.push(segment);
+    rows.values.push(packReading(speedKmh, share, sampleCount));
+    return true;
   }
 
   reject(line: number, fault: RowFault, explain: () => Phrase) {
@@ -105,6 +125,14 @@ export class RowCollector {
 
   private rejectCell(line: number, fault: CellFault, value: string) {
     this.reject(line, fault, () => rowMessages[fault](value));
+  }
+
+  private minuteFor(text: string): MinuteRows | CellFault {
+    if (text !== this.lastMinuteText) {
+      this.lastMinuteText = text;
+      this.lastMinute = this.byMinuteText.get(text) ?? this.openMinute(text);
+    }
+    return this.lastMinute;
   }
 
   private openMinute(text: string): MinuteRows | CellFault {
