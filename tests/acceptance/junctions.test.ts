@@ -96,17 +96,15 @@ test.describe('on the desk', () => {
     await expect(row(3, east)).toBeVisible();
     await expectAccessible(page, 'Corridor set-up');
 
-    const handleOf = (place: number, junction) => row(place, junction).locator('xpath=../preceding-sibling::*');
-    await handleOf(2, west).hover();
+    const [top, dragged] = [await row(1, middle).boundingBox(), await row(2, west).boundingBox()];
+    const handleX = top.x - 22;
+    await page.mouse.move(handleX, dragged.y + 10);
     await page.mouse.down();
-    const target = await handleOf(1, middle).boundingBox();
-    await page.mouse.move(target.x + target.width / 2, target.y + 20, { steps: 20 });
-    await expect
-      .poll(async () => {
-        await page.mouse.move(target.x + target.width / 2, target.y, { steps: 3 });
-        return (await handleOf(1, middle).boundingBox()).y;
-      })
-      .toBeGreaterThan(target.y + 30);
+    await expect(async () => {
+      await page.mouse.move(handleX, top.y + 10, { steps: 10 });
+      await page.mouse.move(handleX, top.y - 5, { steps: 3 });
+      expect((await row(1, middle).boundingBox()).y).toBeGreaterThan(top.y + 30);
+    }).toPass();
     await page.mouse.up();
     await expect(row(1, west)).toBeVisible();
     await page.getByRole('button', { name: 'Save' }).click();
