@@ -159,7 +159,7 @@ export class ApproachTraffic {
     if (vehicle.unseenSec <= COAST_SEC || !sensorSpoke) return true;
     this.byId.delete(vehicle.id);
     // Lost at the stop line, it most likely crossed: some sensors report no departures.
-    if (vehicle.distanceM > 0) for (const place of vehicle.places) this.turning.learn(place, null);
+    if (vehicle.distanceM > tuning.vehicleSpacingM) for (const place of vehicle.places) this.turning.learn(place, null);
     else this.flows.forEach((flow, turn) => flow.add(this.turning.shares[placeOf(vehicle.lane, 0)]![turn]));
     return false;
   }
@@ -172,11 +172,7 @@ export class ApproachTraffic {
     }
     for (const entrance of this.entrances) {
       if (entrance.freeSec > 2) entrance.backlog = entrance.crowdedSec = 0;
-      else if (++entrance.crowdedSec > 4) {
-        // A queue that has kept coming for a long time is likely to keep coming.
-        const likely = Math.min(tuning.mostBacklog, (entrance.crowdedSec - 4) * entrance.flow.perSec);
-        entrance.backlog = Math.max(entrance.backlog + entrance.flow.perSec, likely);
-      }
+      else if (++entrance.crowdedSec > 4) entrance.backlog += entrance.flow.perSec;
     }
   }
 }

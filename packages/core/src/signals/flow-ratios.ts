@@ -1,9 +1,11 @@
 // How much of the cycle each phase needs, from the flow in each lane.
 import type { JunctionModel } from './junction-model';
-import { tuning } from './tuning';
+
 
 /** A turn that gives way moves at about this share of a protected one's rate. */
 const GIVE_WAY_RATE = 0.5;
+/** Between queued vehicles, turning ones included. */
+const MIXED_HEADWAY_SEC = 2.2;
 
 /** `flows` are vehicles a second, by lane and by the lane's groups. */
 export function flowRatiosOf({ lanes, lamps }: JunctionModel, flows: number[][]): number[] {
@@ -15,7 +17,7 @@ export function flowRatiosOf({ lanes, lamps }: JunctionModel, flows: number[][])
       // One vehicle with a red holds up all behind it.
       return (1 - shareOf('red')) ** 4 * (1 - (1 - GIVE_WAY_RATE) * shareOf('permissive'));
     });
-    return { ratio: total * tuning.headwaySec, rates };
+    return { ratio: total * MIXED_HEADWAY_SEC, rates };
   });
   // Green goes, a little at a time, to whichever phase does most for the lanes that are still short of it.
   const ratios = lamps.map(() => 0);

@@ -52,10 +52,14 @@ export class PhaseSearch {
     const earliestSec = Math.max(0, green.startSec + minGreenSec);
     const latestSec = Math.max(earliestSec + 2, green.startSec + maxGreenSec);
     const clearedSec = Math.min(latestSec, Math.max(earliestSec, Math.ceil(this.playout.clearingSec(level, green))));
-    if (level >= tuning.searchDepth) return this.end(level, clearedSec, costBefore);
+    // With nobody else in sight, a green rests until it is time to change for whoever comes first.
+    const neededSec = Math.floor(this.playout.rivalDueSec(level, green.phase)) - this.model.plan.phases[green.phase]!.yellowSec - 2;
+    const restedSec = tuning.rest ? Math.max(clearedSec, Math.min(neededSec, clearedSec + 15, latestSec)) : clearedSec;
+    if (level >= tuning.searchDepth) return this.end(level, restedSec, costBefore);
     // Staying comes before leaving, so that a tie changes nothing.
     const ends =
       level === 0 ? [Math.max(clearedSec, earliestSec + 1), earliestSec, earliestSec + 2] : [clearedSec, earliestSec];
+    ends.push(restedSec);
     this.addPlatoonEnds(ends, level, earliestSec, latestSec);
     ends.forEach((endSec, n) => ends.indexOf(endSec) === n && this.end(level, endSec, costBefore));
   }

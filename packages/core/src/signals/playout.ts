@@ -90,6 +90,21 @@ export class Playout {
     return anyone ? total : -1;
   }
 
+  /** When someone will first need a green that this phase does not give. */
+  rivalDueSec(level: number, phase: number): number {
+    const { arrivalSec, vehicles, first, green } = this.queues;
+    const row = phase * this.packetCount;
+    let dueSec = Infinity;
+    for (let lane = 0; lane < this.laneCount; lane++) {
+      let rivals = 0;
+      for (let packet = this.next[level * this.laneCount + lane]!; packet < first[lane + 1]!; packet++) {
+        if (arrivalSec[packet]! >= dueSec) break;
+        if ((rivals += vehicles[packet]! * (1 - green[row + packet]!)) >= 0.5) dueSec = arrivalSec[packet]!;
+      }
+    }
+    return dueSec;
+  }
+
   /** How much waiting a phase would relieve for each second that it takes, counting arrivals up to `bySec`. */
   worth(level: number, phase: number, bySec: number, clearanceSec: number): number {
     const { arrivalSec, cost, vehicles, first, green, givingWay } = this.queues;

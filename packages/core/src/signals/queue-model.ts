@@ -1,5 +1,6 @@
 // The traffic that a junction has to serve: for each stop-line lane, packets of vehicles in order of arrival.
 import type { JunctionModel } from './junction-model';
+import { tuning } from './tuning';
 
 /** One vehicle, the chance of one, or a few that are expected but not yet seen. */
 export interface Packet {
@@ -40,7 +41,7 @@ export class QueueModel {
         const index = this.packets.push(packet) - 1;
         this.arrivalSec[index] = packet.arrivalSec;
         this.vehicles[index] = packet.vehicles;
-        this.cost[index] = packet.cost;
+        this.cost[index] = packet.cost / (1 + (packet.arrivalSec / tuning.discountSec) ** 2);
         this.moving[index] = Number(packet.moving);
         let mostGreen = 1e-9;
         for (let phase = 0; phase < lamps.length; phase++) {

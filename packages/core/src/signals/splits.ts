@@ -9,13 +9,21 @@ export const approachesOfPhase = (plan: SignalPlan, phase: number): number[] => 
   ...new Set(greenGroupsOf(plan.phases[phase]!).flatMap((group) => plan.groups[group]!.approach ?? [])),
 ];
 
-/** Webster's cycle where there are counts, and the plan's own otherwise. */
+/** A green that is this full on average seldom leaves anyone behind. */
+const PRACTICAL_SATURATION = 0.85;
+const START_LOSS_SEC = 2;
+const LONGEST_CYCLE_SEC = 90;
+
+/** The shortest cycle in which every phase has green to spare. Without counts, the plan's own. */
 export function neededCycleSec(plan: SignalPlan, { flowRatios }: JunctionLoad): number {
   if (!flowRatios) return cycleSecOf(plan);
   const lostSec = sum(clearancesSecOf(plan));
-  const shortestSec = lostSec + sum(plan.phases.map((phase) => phase.minGreenSec));
-  const websterSec = (1.5 * lostSec + 5) / Math.max(0.1, 1 - sum(flowRatios));
-  return Math.round(Math.max(shortestSec + 10, Math.min(websterSec, Math.max(90, cycleSecOf(plan)))));
+  const greensSecIn = (cycleSec: number) =>
+    plan.phases.map(({ minGreenSec }, phase) => Math.max(minGreenSec, START_LOSS_SEC + (cycleSec * flowRatios[phase]!) / PRACTICAL_SATURATION));
+  const longestSec = Math.max(LONGEST_CYCLE_SEC, cycleSecOf(plan));
+  let cycleSec = lostSec;
+  while (cycleSec < longestSec && lostSec + sum(greensSecIn(cycleSec)) > cycleSec) cycleSec++;
+  return cycleSec;
 }
 
 /** Each phase's claim on the cycle. Without counts, a slow approach stretches the plan's green by up to a half. */
@@ -23,8 +31,10 @@ function claimsOf(plan: SignalPlan, load: JunctionLoad, weights: number[]): numb
   return plan.phases.map((phase, index) => {
     const approaches = approachesOfPhase(plan, index);
     const slowness = approaches.map((approach) => 1 - Math.min(1, load.approaches[approach]?.speedRatio ?? 0.7));
+    // Counts cannot exceed what the green lets through, so a standing queue claims more.
+    const fullest = Math.max(0, ...approaches.map((approach) => load.approaches[approach]?.occupancy ?? 0));
     const claim = load.flowRatios
-      ? load.flowRatios[index]! + 0.01
+      ? (load.flowRatios[index]! + 0.02) * (1 + fullest)
       : phase.greenSec * (1 + Math.max(0, ...slowness) / 2);
     return approaches.reduce((weighted, approach) => weighted * Math.sqrt(weights[approach] ?? 1), claim);
   });

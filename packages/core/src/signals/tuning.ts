@@ -1,11 +1,11 @@
 // The one parameter set of adaptive control. Everything particular to a junction is learned as it runs.
 export const tuning = {
   /** Between queued vehicles crossing the stop line. */
-  headwaySec: 2,
+  headwaySec: 1.9,
   /** From green to the first standing vehicle crossing. */
-  startLossSec: 1,
+  startLossSec: 0.7,
   /** The part of a yellow that vehicles too close to stop still use. */
-  usedYellowSec: 0.7,
+  usedYellowSec: 0.4,
   accelerationMs2: 2,
   vehicleSpacingM: 7,
   /** What coming to a stop costs a moving vehicle, beyond the wait itself. */
@@ -17,7 +17,7 @@ export const tuning = {
   /** Give-way turners that can wait inside the junction without blocking their lane. */
   giveWayStorage: 0.8,
   /** How far ahead vehicles not yet seen are expected. */
-  horizonSec: 40,
+  horizonSec: 55,
   /** Expected vehicles are gathered into packets of at least this size. */
   packetVehicles: 0.25,
   /** A vehicle that has waited this long counts double. */
@@ -29,20 +29,20 @@ export const tuning = {
   /** People assumed to reach a crossing each second. */
   crossingFlow: 1 / 60,
   /** How long a lane that did not move on green is taken to stay blocked. */
-  blockedSec: 12,
+  blockedSec: 4,
   /** Changes of phase that are searched in full, before a simple rule plays out the rest. */
   searchDepth: 2,
   firstEnds: 6,
   laterEnds: 2,
-  feed: 1,
-  phaseDepth: 2,
+  feed: 1, packetSec: 3, rest: 0, discountSec: 1000, unseenCost: 0.5, turnSec: 0,
+  phaseDepth: 1,
   hasteCost: 0,
   changeCost: 0,
   boxSec: 1.5,
   ownSpeed: 1,
   backlogGapSec: 2.8,
   learn: 1,
-  mostBacklog: 8,
+  
   pressure: 1,
   movingLossSec: 1,
   room: 1,
