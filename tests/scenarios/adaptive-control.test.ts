@@ -1,5 +1,5 @@
 // Adaptive control in a closed loop: simulated traffic, its sensors, the control and a cabinet.
-import { isGreen, timingOf, validateTiming, type SensorReport } from '@traffic/core/plans';
+import { isGreen, timingOf, validateTiming, type ControllerState, type SensorReport, type Timing } from '@traffic/core/plans';
 import { AdaptiveControl, type JunctionPicture } from '@traffic/core/signals';
 import { Cabinet } from '@traffic/simulator/controller';
 import { Crossroads, crossroadsLayout } from '@traffic/simulator/crossroads';
@@ -13,25 +13,38 @@ const noDepartures: Wiring = ({ approach, vehicles }) => ({ approach, vehicles }
 const unwired: Wiring = () => [];
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-function run(wiring: Wiring, { seconds = 1200, flowsVph = [500, 250, 500, 250], weights = [1, 1, 1, 1], speedRatios = [] as number[] } = {}) {
+function run(
+  wiring: Wiring,
+  { seconds = 1200, flowsVph = [500, 250, 500, 250], weights = [1, 1, 1, 1], speedRatios = [] as number[], corridorAt = (_sec: number): Timing | undefined => undefined } = {},
+) {
   const street = new Crossroads(flowsVph, 7);
   const cabinet = new Cabinet(crossroadsLayout.plan);
   const control = new AdaptiveControl(crossroadsLayout);
   const pictures: JunctionPicture[] = [];
+  const states: ControllerState[] = [];
   let waitedSec = street.waiting.map(() => 0);
   let longestWaitSec = 0;
   for (let sec = 0; sec < seconds; sec++) {
     const { waiting } = street;
     const controller = cabinet.tick(1000 * sec, waiting);
-    waitedSec = waitedSec.map((waited, group) => (waiting[group] && !isGreen(controller.lamps[group]) ? waited + 1 : 0));
+    states.push(controller);
+ waitedSec = waitedSec.map((waited, group) =>
+      waiting[group] && !isGreen(controller.lamps[group]) ? waited + 1 : 0,
+    );
     longestWaitSec = Math.max(longestWaitSec, ...waitedSec);
     const reports = street.step(controller.lamps).flatMap((report) => wiring(report, sec));
     pictures.push(control.observe({ nowMs: 1000 * sec, controller, reports, speedRatios }));
-    const decision = control.decide(weights);
+    const decision = control.decide(weights, corridorAt(sec));
     if (decision) expect(cabinet.request({ ...decision, expiresAtMs: 1000 * (sec + 5) }, 1000 * sec)).toBeNull();
   }
   const delaysSec = street.delaySec.map((sec, approach) => sec / street.arrived[approach]!);
-  return { control, pictures, picture: pictures.at(-1)!, longestWaitSec, delaysSec, delaySec: sum(street.delaySec) / sum(street.arrived) };
+  return {
+    control, states, pictures,
+    picture: pictures.at(-1)!,
+    longestWaitSec,
+    delaysSec,
+    delaySec: sum(street.delaySec) / sum(street.arrived),
+  };
 }
 
 describe('delay', () => {
@@ -68,11 +81,16 @@ test('flows are measured for each approach', () => {
 });
 
 describe('a bad sensor', () => {
-  const from = (startSec: number, broken: Wiring, before = both): Wiring => (report, sec) =>
-    report.approach === 1 && sec >= startSec ? broken(report, sec) : before(report, sec);
+  const from =
+    (startSec: number, broken: Wiring, before = both): Wiring =>
+    (report, sec) =>
+      report.approach === 1 && sec >= startSec ? broken(report, sec) : before(report, sec);
   const frozen = [{ id: 1, lane: 0, distanceM: 80, speedKmh: 40 }];
-  const ghosts = (sec: number) => [0, 1, 2, 3, 4].map((n) => ({ id: 5 * sec + n, lane: 0, distanceM: 30 * n, speedKmh: 9 }));
-  const loopAt = (count: number, occupancy: number): Wiring => ({ approach }) => ({ approach, loops: [{ lane: 0, distanceM: 0, count, occupancy }] });
+  const ghosts = (sec: number) =>
+    [0, 1, 2, 3, 4].map((n) => ({ id: 5 * sec + n, lane: 0, distanceM: 30 * n, speedKmh: 9 }));
+  const loopAt =
+    (count: number, occupancy: number): Wiring =>
+    ({ approach }) => ({ approach, loops: [{ lane: 0, distanceM: 0, count, occupancy }] });
 
   test.each<[string, string, string, Wiring]>([
     ['tracked', 'silent', 'loops', from(60, loopsOnly)],
@@ -94,12 +112,15 @@ describe('a bad sensor', () => {
 
   test('that sends nonsense never causes a refused request or a long wait', () => {
     const reading = { lane: fc.nat(4), distanceM: fc.integer({ min: -50, max: 1000 }) };
-    const junk = fc.record({
-      vehicles: fc.array(fc.record({ ...reading, id: fc.nat(9), speedKmh: fc.nat(300) })),
-      departures: fc.array(fc.record({ id: fc.nat(9), group: fc.nat(12) })),
-      loops: fc.array(fc.record({ ...reading, count: fc.nat(1000), occupancy: fc.constantFrom(0, 0.5, 1) })),
-      inside: fc.array(fc.nat(12)),
-    }, { requiredKeys: [] });
+    const junk = fc.record(
+      {
+        vehicles: fc.array(fc.record({ ...reading, id: fc.nat(9), speedKmh: fc.nat(300) })),
+        departures: fc.array(fc.record({ id: fc.nat(9), group: fc.nat(12) })),
+        loops: fc.array(fc.record({ ...reading, count: fc.nat(1000), occupancy: fc.constantFrom(0, 0.5, 1) })),
+        inside: fc.array(fc.nat(12)),
+      },
+      { requiredKeys: [] },
+    );
     fc.assert(
       fc.property(fc.array(junk, { minLength: 1 }), (reports) => {
         const wiring: Wiring = ({ approach }, sec) => ({ approach, ...reports[(sec + approach) % reports.length] });
@@ -124,4 +145,13 @@ describe('without sensors', () => {
     const { control, picture } = run(unwired, { seconds: 5 });
     expect([picture.sensing, control.decide()]).toEqual(['none', null]);
   });
+});
+
+test('under a corridor’s timing, the wave’s green starts on time in every cycle and shifts gradually', () => {
+  const corridor = { greensSec: [24, 5, 20, 5], offsetSec: 10, wavePhase: 0 };
+  const { states, delaySec } = run(both, { seconds: 1400, corridorAt: (sec) => ({ ...corridor, offsetSec: sec < 700 ? 10 : 40 }) });
+  const waveIsGreen = (fromSec: number) => states.slice(fromSec, fromSec + 12).every(({ lamps }) => lamps[0] === 'protected');
+  expect([1, 2, 3, 4, 5, 6, 7, 8, 9].filter((cycle) => !waveIsGreen(10 + 70 * cycle))).toEqual([]);
+  expect([710, 794, 878, 950, 1020].filter((sec) => !waveIsGreen(sec))).toEqual([]);
+  expect(delaySec).toBeLessThan(run(unwired).delaySec);
 });

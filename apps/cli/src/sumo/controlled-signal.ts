@@ -15,6 +15,8 @@ export class ControlledSignal {
   priorityApproach: number | null = null;
   /** A timing to run, for as long as it is set. */
   timing: Timing | null = null;
+  /** Adaptive control keeps this timing's green wave, for as long as it is set. */
+  corridorTiming: Timing | null = null;
   /** By approach, under adaptive control: over 1 favours it, and under 1 meters it. */
   weights: number[] = [];
   private readonly cabinet: Cabinet;
@@ -51,6 +53,6 @@ export class ControlledSignal {
   private wanted() {
     if (this.priorityApproach !== null) return { kind: 'priority', approach: this.priorityApproach } as const;
     if (this.timing) return { kind: 'timing', timing: this.timing } as const;
-    return this.adaptive ? this.control.decide(this.weights) : null;
+    return this.adaptive ? this.control.decide(this.weights, this.corridorTiming ?? undefined) : null;
   }
 }

@@ -83,7 +83,7 @@ export const coordinateLongestChain: RunHook = ({ signals, simulation, report })
       load: chain[index]!.control.load(),
       weights: chain[index]!.weights,
     }));
-    result = coordinateCorridor(junctions, result);
-    result.timings.forEach((timing, index) => (chain[index]!.timing = timing));
+    result = coordinateCorridor(junctions, result, 1000 * simulation.timeSec);
+    result.timings.forEach((timing, index) => (chain[index]!.corridorTiming = timing));
   };
 };

@@ -1,7 +1,6 @@
 // How long a green lasts under a timing, including the gradual shift to a new offset.
-import { phaseStartsSecOf, type SignalPlan, type Timing } from '@traffic/core/plans';
+import { modulo, phaseStartsSecOf, type SignalPlan, type Timing } from '@traffic/core/plans';
 
-const modulo = (value: number, base: number) => ((value % base) + base) % base;
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 // With these shares of a cycle, the worst offset error is gone in two cycles where the plan's limits leave room.

@@ -13,7 +13,13 @@ const LEFT_SHARE = 0.15;
 const groupsOf = (road: number, turn: number) => [2 * road + turn, 2 * (road + 2) + turn];
 const times = { minGreenSec: 5, maxGreenSec: 60, yellowSec: 3, allRedSec: 1, pedestrianClearanceSec: 0 };
 const phases = [0, 1].flatMap((road) => [
-  { ...times, name: `Road ${road}`, greenSec: 30, protectedGroups: groupsOf(road, 0), permissiveGroups: groupsOf(road, 1) },
+  {
+    ...times,
+    name: `Road ${road}`,
+    greenSec: 30,
+    protectedGroups: groupsOf(road, 0),
+    permissiveGroups: groupsOf(road, 1),
+  },
   { ...times, name: `Road ${road} left`, greenSec: 7, protectedGroups: groupsOf(road, 1), permissiveGroups: [] },
 ]);
 const groups = APPROACHES.flatMap((approach) =>

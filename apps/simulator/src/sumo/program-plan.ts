@@ -1,5 +1,5 @@
 // Turns a SUMO signal program into a plan with the same greens and clearances.
-import { cycleSecOf, signalLimits as limits, validatePlan } from '@traffic/core/plans';
+import { cycleSecOf, modulo, signalLimits as limits, validatePlan } from '@traffic/core/plans';
 import type { Phase, SignalGroup, SignalPlan } from '@traffic/core/plans';
 import type { SumoProgram } from './model';
 
@@ -63,7 +63,7 @@ export function planOf({ steps, offsetSec }: SumoProgram, groups: SignalGroup[],
   shortenLongWaits(plan);
   const leadSec = steps.slice(0, kinds.indexOf('green')).reduce((total, step) => total + step.durationSec, 0);
   const cycleSec = cycleSecOf(plan) || 1;
-  return { ...plan, offsetSec: (((offsetSec + leadSec) % cycleSec) + cycleSec) % cycleSec };
+  return { ...plan, offsetSec: modulo(offsetSec + leadSec, cycleSec) };
 }
 
 /** A controller refuses a plan that makes anyone wait over two minutes, so such a program loses its longest greens. */

@@ -11,7 +11,8 @@ afterAll(() => rmSync(folder, { recursive: true }));
 
 const edge = (id: string, lengthM: number, kind = 'from="a" to="b"') =>
   `<edge id="${id}" ${kind}><lane id="${id}_0" length="${lengthM}" speed="13.9" shape="0,0 ${lengthM},0"/></edge>`;
-const link = (from: string, to: string, more = '') => `<connection from="${from}" to="${to}" fromLane="0" toLane="0" ${more}/>`;
+const link = (from: string, to: string, more = '') =>
+  `<connection from="${from}" to="${to}" fromLane="0" toLane="0" ${more}/>`;
 const program = (steps: string) =>
   `<tlLogic id="J" offset="0">${steps.replace(/(\w+):(\d+)/g, '<phase state="$1" duration="$2"/>')}</tlLogic>`;
 
@@ -19,10 +20,23 @@ const program = (steps: string) =>
 async function modelWith(steps: string, additional = '') {
   const edges = [edge('far', 400), edge('near', 12), edge('side', 80), edge('out', 90)];
   const onFoot = [edge(':w', 2, 'function="walkingarea"'), edge(':c', 8, 'function="crossing"')];
-  const links = [link('far', 'near'), ...[['near', 'out'], ['side', 'out'], [':w', ':c']].map(([from, to], n) => link(from!, to!, `tl="J" linkIndex="${n}"`))];
-  writeFileSync(join(folder, 'a.net.xml.gz'), gzipSync(`<net>${[...edges, ...onFoot, program(steps), ...links].join('')}</net>`));
+  const links = [
+    link('far', 'near'),
+    ...[
+      ['near', 'out'],
+      ['side', 'out'],
+      [':w', ':c'],
+    ].map(([from, to], n) => link(from!, to!, `tl="J" linkIndex="${n}"`)),
+  ];
+  writeFileSync(
+    join(folder, 'a.net.xml.gz'),
+    gzipSync(`<net>${[...edges, ...onFoot, program(steps), ...links].join('')}</net>`),
+  );
   writeFileSync(join(folder, 'more.xml'), `<additional>${additional}</additional>`);
-  writeFileSync(join(folder, 'a.sumocfg'), '<configuration><n v="a.net.xml.gz"/><additional-files value="more.xml"/></configuration>');
+  writeFileSync(
+    join(folder, 'a.sumocfg'),
+    '<configuration><n v="a.net.xml.gz"/><additional-files value="more.xml"/></configuration>',
+  );
   const model = await readModel(join(folder, 'a.sumocfg'));
   return { model, ...signalsOf(model) };
 }
@@ -35,7 +49,10 @@ test('a plan has the program’s own greens and clearances', async () => {
     { greenSec: 30, yellowSec: 5, allRedSec: 2, protectedGroups: [0] },
     { greenSec: 20, yellowSec: 3, allRedSec: 0, pedestrianClearanceSec: 9, protectedGroups: [1, 2] },
   ]);
-  expect(plan.conflicts).toEqual([[0, 1], [0, 2]]);
+  expect(plan.conflicts).toEqual([
+    [0, 1],
+    [0, 2],
+  ]);
   expect(cycleSecOf(plan)).toBe(66);
   expect(lettersOf(['red', 'yellow', 'yellow'])).toBe('ryr');
 });
@@ -52,7 +69,10 @@ test('short yellows and over-long waits are made safe', async () => {
 });
 
 test('a signal with one phase is left to SUMO, with the reason', async () => {
-  expect(await modelWith('GGG:60')).toMatchObject({ signals: [], leftAlone: [{ id: 'J', reason: expect.stringContaining('phases') }] });
+  expect(await modelWith('GGG:60')).toMatchObject({
+    signals: [],
+    leftAlone: [{ id: 'J', reason: expect.stringContaining('phases') }],
+  });
 });
 
 test.each([
@@ -92,6 +112,9 @@ test('noisy tracking misses a tenth of vehicles, is 3 m off and a second late', 
 test('each of the two loops counts a vehicle once, and shows nothing else', async () => {
   const reports = await driveThrough('loops');
   const counted = reports.flatMap(({ loops }) => loops!.filter(({ count }) => count > 0));
-  expect(counted).toMatchObject([{ distanceM: 50, count: 1 }, { distanceM: 0, count: 1 }]);
+  expect(counted).toMatchObject([
+    { distanceM: 50, count: 1 },
+    { distanceM: 0, count: 1 },
+  ]);
   expect(reports.some(({ vehicles }) => vehicles)).toBe(false);
 });

@@ -4,10 +4,19 @@ import { bytes, command, int, text, TraciError, TraciReader, traciValue, type Tr
 
 const options = { seed: 11, numRuns: 500 };
 const { value: anyValue } = fc.letrec<{ value: TraciValue }>((tie) => ({
-  value: fc.oneof({ maxDepth: 3 }, fc.double(), fc.string({ unit: 'grapheme' }), fc.array(tie('value'), { maxLength: 4 })),
+  value: fc.oneof(
+    { maxDepth: 3 },
+    fc.double(),
+    fc.string({ unit: 'grapheme' }),
+    fc.array(tie('value'), { maxLength: 4 }),
+  ),
 }));
 const encode = (value: TraciValue): Buffer =>
-  Array.isArray(value) ? traciValue.compound(...value.map(encode)) : typeof value === 'string' ? traciValue.text(value) : traciValue.double(value);
+  Array.isArray(value)
+    ? traciValue.compound(...value.map(encode))
+    : typeof value === 'string'
+      ? traciValue.text(value)
+      : traciValue.double(value);
 
 test('any value reads back as written, in a short command or a long one', () => {
   fc.assert(
@@ -31,13 +40,17 @@ test('random, cut or corrupted bytes either read or throw a TraciError', () => {
     return answer.subarray(0, 1 + (length % (2 * answer.length)));
   });
   fc.assert(
-    fc.property(fc.oneof(fc.uint8Array(), damaged), fc.constantFrom('value', 'variable', 'context', 'status'), (input, part) => {
-      try {
-        new TraciReader(Buffer.from(input))[part]();
-      } catch (error) {
-        expect(error).toBeInstanceOf(TraciError);
-      }
-    }),
+    fc.property(
+      fc.oneof(fc.uint8Array(), damaged),
+      fc.constantFrom('value', 'variable', 'context', 'status'),
+      (input, part) => {
+        try {
+          new TraciReader(Buffer.from(input))[part]();
+        } catch (error) {
+          expect(error).toBeInstanceOf(TraciError);
+        }
+      },
+    ),
     options,
   );
 });

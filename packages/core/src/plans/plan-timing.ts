@@ -22,6 +22,9 @@ export type Stage = Pick<
   'minGreenSec' | 'yellowSec' | 'allRedSec' | 'pedestrianClearanceSec' | 'protectedGroups' | 'permissiveGroups'
 >;
 
+/** A time within the cycle, never negative. */
+export const modulo = (sec: number, cycleSec: number): number => ((sec % cycleSec) + cycleSec) % cycleSec;
+
 export const isGreen = (lamp: Lamp | undefined): boolean => lamp === 'protected' || lamp === 'permissive';
 
 export const lampIn = (stage: Stage, group: number): Lamp =>

@@ -34,6 +34,8 @@ export interface SignalPlan {
 export interface Timing {
   greensSec: number[];
   offsetSec: number;
+  /** In a corridor's timing, the phase that carries the green wave. A controller has no use for it. */
+  wavePhase?: number;
 }
 
 export type Lamp = 'protected' | 'permissive' | 'yellow' | 'red';

@@ -1,5 +1,5 @@
 // Adaptive control of one junction: watch every second, then ask for the phase that keeps total delay lowest.
-import { isGreen, type ControllerState } from '../plans';
+import { isGreen, type ControllerState, type Timing } from '../plans';
 import type {
   Decision,
   JunctionLayout,
@@ -11,6 +11,7 @@ import type {
 } from './control-types';
 import { ExpectedTraffic } from './expected-traffic';
 import { flowRatiosOf } from './flow-ratios';
+import { GreenWindow } from './green-window';
 import { modelOf, type JunctionModel } from './junction-model';
 import { PhaseSearch, type ScheduledGreen } from './phase-search';
 import { inflowOf, spillbackOf, tellRoom, Outflow, type Feeder } from './platoons';
@@ -30,6 +31,8 @@ export class AdaptiveControl {
   private readonly approaches: SensedApproach[];
   private readonly expected: ExpectedTraffic[];
   private readonly outflow: Outflow;
+  private readonly window: GreenWindow;
+  private nowSec = 0;
   private feeders: Feeder[][];
   /** By lane: seconds since it last had a green. */
   private readonly redSec: number[];
@@ -38,6 +41,7 @@ export class AdaptiveControl {
 
   constructor(layout: JunctionLayout) {
     this.model = modelOf(layout);
+    this.window = new GreenWindow(this.model);
     this.approaches = layout.approaches.map((approach, index) => new SensedApproach(index, approach));
     this.expected = this.approaches.map(({ traffic }, index) => new ExpectedTraffic(traffic, index, this.model.lanes));
     this.outflow = new Outflow(layout.plan.groups.length);
@@ -55,9 +59,10 @@ export class AdaptiveControl {
   }
 
   /** Call it every second in every mode, so that queues and turning shares stay current. */
-  observe({ controller, reports, speedRatios }: Observation): JunctionPicture {
+  observe({ nowMs, controller, reports, speedRatios }: Observation): JunctionPicture {
     const { approaches } = this;
     this.controller = controller;
+    this.nowSec = Math.floor(nowMs / 1000);
     approaches.forEach((approach, index) => {
       approach.observe(reports, controller.lamps);
       approach.speedRatio = speedRatios?.[index] ?? null;
@@ -76,9 +81,13 @@ export class AdaptiveControl {
     };
   }
 
-  /** What to ask of the controller now. A weight over 1 favours that approach, and one under 1 meters it. */
-  decide(weights: number[] = []): Decision {
+  /**
+   * What to ask of the controller now. A weight over 1 favours that approach, and one under 1 meters it.
+   * With a corridor's timing, its green wave is kept; without live sensing, that timing itself is the answer.
+   */
+  decide(weights: number[] = [], corridor?: Timing): Decision {
     const { controller, model, sensing } = this;
+    if (corridor && !this.sensed) return { kind: 'timing', timing: corridor };
     if (!controller || sensing === 'none') return null;
     if (sensing === 'floating_car') return { kind: 'timing', timing: tuneSplits(model.plan, this.load(), weights) };
     const phase = controller.phase ?? 0;
@@ -102,16 +111,20 @@ export class AdaptiveControl {
     this.announce(schedule, playout);
     const [running, next] = schedule;
     const endsNow = running && next && running.endSec <= Math.max(0, minGreenSec - shownSec);
-    return { kind: 'phase', phase: endsNow ? next.phase : phase };
+    const wanted = endsNow ? next.phase : phase;
+    return { kind: 'phase', phase: corridor ? this.window.constrain(corridor, this.nowSec, phase, wanted) : wanted };
   }
 
   /** The last few minutes, for `tuneSplits` and `coordinateCorridor`. */
   load(): JunctionLoad {
-    const counted = this.sensing === 'tracked' || this.sensing === 'loops';
     return {
       approaches: this.approaches.map((approach) => approach.load()),
-      flowRatios: counted ? flowRatiosOf(this.model, this.laneFlows()) : null,
+      flowRatios: this.sensed ? flowRatiosOf(this.model, this.laneFlows()) : null,
     };
+  }
+
+  private get sensed(): boolean {
+    return this.sensing === 'tracked' || this.sensing === 'loops';
   }
 
   private bestSensing(): Sensing {

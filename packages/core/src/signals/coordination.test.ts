@@ -7,7 +7,10 @@ const planWith = (greenSec: number): SignalPlan => {
   const times = { greenSec, minGreenSec: 8, maxGreenSec: 70, yellowSec: 3, allRedSec: 2, pedestrianClearanceSec: 0 };
   return {
     groups: ['West', 'East', 'Side'].map((name, approach) => ({ name, kind: 'vehicle', approach })),
-    conflicts: [[0, 2], [1, 2]],
+    conflicts: [
+      [0, 2],
+      [1, 2],
+    ],
     phases: [
       { ...times, name: 'Main', protectedGroups: [0, 1], permissiveGroups: [] },
       { ...times, name: 'Side', protectedGroups: [2], permissiveGroups: [] },
@@ -19,7 +22,11 @@ const planWith = (greenSec: number): SignalPlan => {
 const flowing = (flowVph: number, occupancy = 0): ApproachLoad => ({ flowVph, occupancy, speedRatio: 0.8 });
 
 /** 250 m from the junction before, which takes 20 s. */
-const junction = (forward = flowing(900), backward = flowing(100), more: Partial<CorridorJunction> = {}): CorridorJunction => ({
+const junction = (
+  forward = flowing(900),
+  backward = flowing(100),
+  more: Partial<CorridorJunction> = {},
+): CorridorJunction => ({
   plan: planWith(35),
   load: { approaches: [forward, backward, flowing(200)], flowRatios: null },
   ...{ forwardApproach: 0, backwardApproach: 1, distanceM: 250, freeFlowKmh: 45 },
@@ -40,12 +47,15 @@ test('the green wave runs in the busier direction', () => {
 
 test('slower traffic gets a later green, and a standing queue an earlier one', () => {
   const usualSec = shiftSecOf([junction(), junction()]);
-  expect(shiftSecOf([junction(), junction(undefined, undefined, { forwardSpeedKmh: 33 })])).toBeGreaterThan(usualSec + 4);
+  expect(shiftSecOf([junction(), junction(undefined, undefined, { forwardSpeedKmh: 33 })])).toBeGreaterThan(
+    usualSec + 4,
+  );
   expect(shiftSecOf([junction(), junction(flowing(900, 0.5))])).toBeLessThan(usualSec - 4);
 });
 
 test('traffic is held back before a bottleneck, which gets more green', () => {
-  const mainGreens = ({ timings }: ReturnType<typeof coordinateCorridor>) => timings.map((timing) => timing!.greensSec[0]!);
+  const mainGreens = ({ timings }: ReturnType<typeof coordinateCorridor>) =>
+    timings.map((timing) => timing!.greensSec[0]!);
   const usual = coordinateCorridor([junction(), junction()]);
   const jammed = coordinateCorridor([junction(), junction(flowing(900, 0.8))]);
   expect([usual.metered, jammed.metered]).toEqual([[], [0]]);
@@ -55,14 +65,23 @@ test('traffic is held back before a bottleneck, which gets more green', () => {
 
 test('a small change in speed moves no offset', () => {
   const before = coordinateCorridor([junction(), junction()]);
-  expect(coordinateCorridor([junction(), junction(undefined, undefined, { forwardSpeedKmh: 42 })], before)).toEqual(before);
+  expect(coordinateCorridor([junction(), junction(undefined, undefined, { forwardSpeedKmh: 42 })], before)).toEqual(
+    before,
+  );
 });
 
 test('for any loads, every timing is safe and has the common cycle', () => {
   const share = fc.option(fc.double({ min: 0, max: 1, noNaN: true }));
   const load = fc.record({ speedRatio: share, occupancy: share, flowVph: fc.option(fc.nat(3000)) });
   const member = fc
-    .tuple(load, load, fc.integer({ min: 8, max: 60 }), fc.nat(1500), fc.option(fc.nat(90)), fc.option(fc.tuple(fc.nat(9), fc.nat(9))))
+    .tuple(
+      load,
+      load,
+      fc.integer({ min: 8, max: 60 }),
+      fc.nat(1500),
+      fc.option(fc.nat(90)),
+      fc.option(fc.tuple(fc.nat(9), fc.nat(9))),
+    )
     .map(([forward, backward, greenSec, distanceM, forwardSpeedKmh, tenths]) => {
       const built = junction(forward, backward, { plan: planWith(greenSec), distanceM, forwardSpeedKmh });
       return { ...built, load: { ...built.load, flowRatios: tenths?.map((tenth) => tenth / 10) ?? null } };

@@ -1,4 +1,5 @@
 // A common cycle and offsets for the junctions of a corridor, with traffic held back from its bottlenecks.
+import { greenGroupsOf, modulo } from '../plans';
 import type { ApproachLoad, CorridorJunction, CorridorTiming } from './control-types';
 import { greenProfile, platoonDelay } from './green-wave';
 import { greensFor, neededCycleSec } from './splits';
@@ -27,7 +28,11 @@ function loadOf(junction: CorridorJunction | undefined, direction: Direction): A
 const occupancyOf = (load?: ApproachLoad) => load?.occupancy ?? Math.max(0, 1 - (load?.speedRatio ?? 1) / 0.6);
 
 /** Call it every few minutes, passing the last result so that small changes in traffic move nothing. */
-export function coordinateCorridor(junctions: CorridorJunction[], previous?: CorridorTiming): CorridorTiming {
+export function coordinateCorridor(
+  junctions: CorridorJunction[],
+  previous?: CorridorTiming,
+  nowMs = 0,
+): CorridorTiming {
   const cycleSec = commonCycleSec(junctions, previous?.cycleSec);
   const favoured = busierDirection(junctions, previous?.favoured);
   const { weights, metered } = meter(junctions);
@@ -65,19 +70,39 @@ export function coordinateCorridor(junctions: CorridorJunction[], previous?: Cor
     );
   };
 
-  let offsetSec = kept[0]?.offsetSec ?? 0;
+  let offsetSec = 0;
   const timings = greens.map((greensSec, index) => {
     if (index > 0) {
       const delays = linkDelays(index);
       const least = Math.min(...delays);
       const [before, own] = [kept[index - 1], kept[index]];
-      const keptShiftSec = before && own ? (own.offsetSec - before.offsetSec + cycleSec) % cycleSec : null;
+      const keptShiftSec = before && own ? modulo(own.offsetSec - before.offsetSec, cycleSec) : null;
       const goodEnough = keptShiftSec !== null && delays[keptShiftSec]! * (1 - OFFSET_GAIN_SHARE) <= least;
       offsetSec = (offsetSec + (goodEnough ? keptShiftSec : delays.indexOf(least))) % cycleSec;
     }
-    return greensSec && { greensSec, offsetSec };
+    return greensSec && { greensSec, offsetSec, wavePhase: wavePhaseOf(junctions[index]!, favoured) };
   });
+  // The busiest junction carries on with the cycle that it is in, and the others shift around it.
+  const needsSec = junctions.map(({ plan, load }, index) => (timings[index] ? neededCycleSec(plan, load) : 0));
+  const anchor = needsSec.indexOf(Math.max(...needsSec));
+  const [running, next] = [previous?.timings[anchor], timings[anchor]];
+  if (previous && running && next) {
+    const nowSec = Math.floor(nowMs / 1000);
+    const shiftSec = nowSec - modulo(nowSec - running.offsetSec, previous.cycleSec) - next.offsetSec;
+    for (const timing of timings) if (timing) timing.offsetSec = modulo(timing.offsetSec + shiftSec, cycleSec);
+  }
   return { cycleSec, favoured, timings, metered };
+}
+
+/** The phase with most green for the corridor's approaches. */
+function wavePhaseOf(junction: CorridorJunction, favoured: Direction): number {
+  const { plan } = junction;
+  const weightOf = (group: number) => {
+    const direction = directions.find((one) => approachOf(junction, one) === (plan.groups[group]!.approach ?? -1));
+    return direction ? (direction === favoured ? FAVOURED_WEIGHT : 1) : 0;
+  };
+  const scores = plan.phases.map((phase) => greenGroupsOf(phase).reduce((total, group) => total + weightOf(group), 0));
+  return scores.indexOf(Math.max(...scores));
 }
 
 /** The busiest junction sets it. Where some plan cannot run that, the nearest cycle that suits most of them. */

@@ -93,7 +93,7 @@ export class ExpectedTraffic {
       const cruising = tuning.ownSpeed && speedMs > 0.7 * speedLimitMs;
       let arrivalSec = travelSec(distanceM, speedMs, cruising ? (speedMs * 3 + speedLimitMs) / 4 : speedLimitMs);
       if (speedMs > 6) arrivalSec += tuning.turnSec;
- if (head.exitBlocked) {
+      if (head.exitBlocked) {
         const toldSec = tuning.room ? (roomInSec[turning.groups[shares.indexOf(Math.max(...shares))]!] ?? null) : null;
         arrivalSec +=
           toldSec !== null && toldSec > 0
@@ -141,18 +141,19 @@ export class ExpectedTraffic {
       if (total === 0) return;
       for (let k = 0; k < mix.length; k++) mix[k]! /= total;
       let vehicles = 0;
-let moment = 0;
-let spanSec = 0;
+      let moment = 0;
+      let spanSec = 0;
       for (let sec = 0; sec < perSec.length; sec++) {
         const arriving = perSec[sec]! + (inflow ? inflow.bySec[sec]! * ofInflow : 0);
         vehicles += arriving;
         moment += arriving * (sec + 0.5);
         if (vehicles > 0) spanSec++;
- if (vehicles < (spanSec >= tuning.packetSec ? NEGLIGIBLE_VEHICLES : tuning.packetVehicles)) continue;
+        if (vehicles < (spanSec >= tuning.packetSec ? NEGLIGIBLE_VEHICLES : tuning.packetVehicles)) continue;
         byLane[stop.index]!.push({
           arrivalSec: moment / vehicles,
           vehicles,
-          cost: vehicles * weight * tuning.unseenCost, moving: true,
+          cost: vehicles * weight * tuning.unseenCost,
+          moving: true,
           mix,
         });
         vehicles = moment = spanSec = 0;

@@ -1,7 +1,6 @@
 // How much of the cycle each phase needs, from the flow in each lane.
 import type { JunctionModel } from './junction-model';
 
-
 /** A turn that gives way moves at about this share of a protected one's rate. */
 const GIVE_WAY_RATE = 0.5;
 /** Between queued vehicles, turning ones included. */

@@ -1,5 +1,5 @@
 // How a platoon released by one green fares at the next, second by second over a cycle.
-import { groupsOfApproach, lampIn, phaseStartsSecOf, type SignalPlan } from '../plans';
+import { groupsOfApproach, lampIn, modulo, phaseStartsSecOf, type SignalPlan } from '../plans';
 
 /** Corridor traffic is taken to use this share of its green, and this share of it to have come straight through. */
 const SATURATION = 0.7;
@@ -36,7 +36,7 @@ export function platoonDelay(release: number[], service: number[], lagSec: numbe
     upstream += THROUGH_SHARE / cycleSec;
     const leaving = Math.min(upstream, release[sec % cycleSec]! / (SATURATION * releaseSec));
     upstream -= leaving;
-    const serving = service[(((sec + lagSec) % cycleSec) + cycleSec) % cycleSec]! * capacity;
+    const serving = service[modulo(sec + lagSec, cycleSec)]! * capacity;
     queue = Math.max(0, queue + leaving + (1 - THROUGH_SHARE) / cycleSec - serving);
     if (sec >= 2 * cycleSec) delay += queue;
   }

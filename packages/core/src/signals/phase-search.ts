@@ -53,7 +53,8 @@ export class PhaseSearch {
     const latestSec = Math.max(earliestSec + 2, green.startSec + maxGreenSec);
     const clearedSec = Math.min(latestSec, Math.max(earliestSec, Math.ceil(this.playout.clearingSec(level, green))));
     // With nobody else in sight, a green rests until it is time to change for whoever comes first.
-    const neededSec = Math.floor(this.playout.rivalDueSec(level, green.phase)) - this.model.plan.phases[green.phase]!.yellowSec - 2;
+    const neededSec =
+      Math.floor(this.playout.rivalDueSec(level, green.phase)) - this.model.plan.phases[green.phase]!.yellowSec - 2;
     const restedSec = tuning.rest ? Math.max(clearedSec, Math.min(neededSec, clearedSec + 15, latestSec)) : clearedSec;
     if (level >= tuning.searchDepth) return this.end(level, restedSec, costBefore);
     // Staying comes before leaving, so that a tie changes nothing.

@@ -19,7 +19,9 @@ export function neededCycleSec(plan: SignalPlan, { flowRatios }: JunctionLoad): 
   if (!flowRatios) return cycleSecOf(plan);
   const lostSec = sum(clearancesSecOf(plan));
   const greensSecIn = (cycleSec: number) =>
-    plan.phases.map(({ minGreenSec }, phase) => Math.max(minGreenSec, START_LOSS_SEC + (cycleSec * flowRatios[phase]!) / PRACTICAL_SATURATION));
+    plan.phases.map(({ minGreenSec }, phase) =>
+      Math.max(minGreenSec, START_LOSS_SEC + (cycleSec * flowRatios[phase]!) / PRACTICAL_SATURATION),
+    );
   const longestSec = Math.max(LONGEST_CYCLE_SEC, cycleSecOf(plan));
   let cycleSec = lostSec;
   while (cycleSec < longestSec && lostSec + sum(greensSecIn(cycleSec)) > cycleSec) cycleSec++;
