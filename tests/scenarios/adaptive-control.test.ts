@@ -1,5 +1,12 @@
 // Adaptive control in a closed loop: simulated traffic, its sensors, the control and a cabinet.
-import { isGreen, timingOf, validateTiming, type ControllerState, type SensorReport, type Timing } from '@traffic/core/plans';
+import {
+  isGreen,
+  timingOf,
+  validateTiming,
+  type ControllerState,
+  type SensorReport,
+  type Timing,
+} from '@traffic/core/plans';
 import { AdaptiveControl, type JunctionPicture } from '@traffic/core/signals';
 import { Cabinet } from '@traffic/simulator/controller';
 import { Crossroads, crossroadsLayout } from '@traffic/simulator/crossroads';
@@ -15,7 +22,13 @@ const sum = (values: number[]) => values.reduce((total, value) => total + value,
 
 function run(
   wiring: Wiring,
-  { seconds = 1200, flowsVph = [500, 250, 500, 250], weights = [1, 1, 1, 1], speedRatios = [] as number[], corridorAt = (_sec: number): Timing | undefined => undefined } = {},
+  {
+    seconds = 1200,
+    flowsVph = [500, 250, 500, 250],
+    weights = [1, 1, 1, 1],
+    speedRatios = [] as number[],
+    corridorAt = (_sec: number): Timing | undefined => undefined,
+  } = {},
 ) {
   const street = new Crossroads(flowsVph, 7);
   const cabinet = new Cabinet(crossroadsLayout.plan);
@@ -28,7 +41,7 @@ function run(
     const { waiting } = street;
     const controller = cabinet.tick(1000 * sec, waiting);
     states.push(controller);
- waitedSec = waitedSec.map((waited, group) =>
+    waitedSec = waitedSec.map((waited, group) =>
       waiting[group] && !isGreen(controller.lamps[group]) ? waited + 1 : 0,
     );
     longestWaitSec = Math.max(longestWaitSec, ...waitedSec);
@@ -39,7 +52,9 @@ function run(
   }
   const delaysSec = street.delaySec.map((sec, approach) => sec / street.arrived[approach]!);
   return {
-    control, states, pictures,
+    control,
+    states,
+    pictures,
     picture: pictures.at(-1)!,
     longestWaitSec,
     delaysSec,
@@ -148,9 +163,13 @@ describe('without sensors', () => {
 });
 
 test('under a corridor’s timing, the wave’s green starts on time in every cycle and shifts gradually', () => {
-  const corridor = { greensSec: [24, 5, 20, 5], offsetSec: 10, wavePhase: 0 };
-  const { states, delaySec } = run(both, { seconds: 1400, corridorAt: (sec) => ({ ...corridor, offsetSec: sec < 700 ? 10 : 40 }) });
-  const waveIsGreen = (fromSec: number) => states.slice(fromSec, fromSec + 12).every(({ lamps }) => lamps[0] === 'protected');
+  const corridor = { greensSec: [24, 5, 20, 5], offsetSec: 10, wave: { phase: 0, weights: [1, 1, 1, 1] } };
+  const { states, delaySec } = run(both, {
+    seconds: 1400,
+    corridorAt: (sec) => ({ ...corridor, offsetSec: sec < 700 ? 10 : 40 }),
+  });
+  const waveIsGreen = (fromSec: number) =>
+    states.slice(fromSec, fromSec + 12).every(({ lamps }) => lamps[0] === 'protected');
   expect([1, 2, 3, 4, 5, 6, 7, 8, 9].filter((cycle) => !waveIsGreen(10 + 70 * cycle))).toEqual([]);
   expect([710, 794, 878, 950, 1020].filter((sec) => !waveIsGreen(sec))).toEqual([]);
   expect(delaySec).toBeLessThan(run(unwired).delaySec);

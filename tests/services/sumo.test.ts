@@ -21,13 +21,26 @@ function writeModel(name: string, count: number, endSec: number | null): string 
   const signals = ['A0', 'B0', 'C0'].slice(0, count).join(',');
   const grid = `--grid --grid.x-number ${count} --grid.y-number 1 --grid.length 250 --grid.attach-length 250`;
   const rest = `--default.lanenumber 2 --no-turnarounds --tls.set ${signals} --xml-validation never`;
-  execFileSync('netgenerate', [...`${grid} ${rest}`.split(' '), '-o', inFolder(`${name}.net.xml`)], { stdio: 'ignore' });
+  execFileSync('netgenerate', [...`${grid} ${rest}`.split(' '), '-o', inFolder(`${name}.net.xml`)], {
+    stdio: 'ignore',
+  });
   const last = signals.slice(-2);
-  const flows = [['left0A0', `${last}right0`, 0.2], [`right0${last}`, 'A0left0', 0.08], ['top0A0', 'A0bottom0', 0.06]].map(
-    ([from, to, probability], id) => `<flow id="${id}" from="${from}" to="${to}" end="400" probability="${probability}" departSpeed="max"/>`,
+  const flows = [
+    ['left0A0', `${last}right0`, 0.2],
+    [`right0${last}`, 'A0left0', 0.08],
+    ['top0A0', 'A0bottom0', 0.06],
+  ].map(
+    ([from, to, probability], id) =>
+      `<flow id="${id}" from="${from}" to="${to}" end="400" probability="${probability}" departSpeed="max"/>`,
   );
   writeFileSync(inFolder(`${name}.rou.xml`), `<routes>${flows.join('')}</routes>`);
-  const options = { 'net-file': `${name}.net.xml`, 'route-files': `${name}.rou.xml`, 'tripinfo-output': 'trips.xml', end: endSec ?? -1, 'xml-validation': 'never' };
+  const options = {
+    'net-file': `${name}.net.xml`,
+    'route-files': `${name}.rou.xml`,
+    'tripinfo-output': 'trips.xml',
+    end: endSec ?? -1,
+    'xml-validation': 'never',
+  };
   const lines = Object.entries(options).map(([option, value]) => `<${option} value="${value}"/>`);
   writeFileSync(inFolder(`${name}.sumocfg`), `<configuration>${lines.join('')}</configuration>`);
   return inFolder(`${name}.sumocfg`);
@@ -87,8 +100,14 @@ test('the server controls a SUMO junction over MQTT, with far less delay than it
   const lanes = signal.approaches.map(({ layout }) => layout.lanes);
   await city.supervisor(junctionEndpoints.savePlan, { params, body: { name: 'From SUMO', plan: signal.plan, lanes } });
   await city.supervisor(junctionEndpoints.confirmPlan, { params, body: {} });
-  const { credential } = await city.supervisor(deviceEndpoints.create, { body: { kind: 'controller', name: 'SUMO', junctionId } });
-  const controller = new SimulatedController({ brokerUrl: city.mqttUrl, credential: credential!, nowMs: city.clock.now });
+  const { credential } = await city.supervisor(deviceEndpoints.create, {
+    body: { kind: 'controller', name: 'SUMO', junctionId },
+  });
+  const controller = new SimulatedController({
+    brokerUrl: city.mqttUrl,
+    credential: credential!,
+    nowMs: city.clock.now,
+  });
   await controller.link.connect();
   onTestFinished(() => controller.link.disconnect());
   await expect.poll(() => controller.plan).toEqual(signal.plan);
@@ -106,6 +125,8 @@ test('the server controls a SUMO junction over MQTT, with far less delay than it
   });
 
   expect(controller.state).toMatchObject({ following: 'phase', fault: null });
-  expect(JSON.stringify(await read())).toContain('"sensing":"tracked"');
+  expect(await city.operator(junctionEndpoints.live, { params: { id: junctionId } })).toMatchObject({
+    sensing: 'tracked',
+  });
   expect(lastMeanDelaySec()).toBeLessThan(0.7 * fixedDelaySec);
 });

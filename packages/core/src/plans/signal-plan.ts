@@ -34,8 +34,8 @@ export interface SignalPlan {
 export interface Timing {
   greensSec: number[];
   offsetSec: number;
-  /** In a corridor's timing, the phase that carries the green wave. A controller has no use for it. */
-  wavePhase?: number;
+  /** In a corridor's timing, for adaptive control: the green wave's phase, and by approach the weights that meter it. */
+  wave?: { phase: number; weights: number[] };
 }
 
 export type Lamp = 'protected' | 'permissive' | 'yellow' | 'red';

@@ -1,7 +1,7 @@
 // The vehicles on one approach, followed from second to second, and what they teach about its flows.
 import { lanePathsOf } from '../plans';
 import type { ApproachLayout, Departure, Lamp, LanePath, SensorReport } from '../plans';
-import { DischargeRates } from './discharge-rates';
+
 import { RecentRate } from './recent-rate';
 import { explainStanding, STANDING_MS } from './standing-vehicles';
 import { tuning } from './tuning';
@@ -32,7 +32,7 @@ export interface Vehicle {
 }
 
 /** Where vehicles come into view on a lane. */
-export interface Entrance {
+interface Entrance {
   flow: RecentRate;
   distanceM: number;
   /** Vehicles thought to be queueing out of view. */
@@ -46,7 +46,7 @@ export class ApproachTraffic {
   /** Nearest the stop line first. */
   vehicles: Vehicle[] = [];
   readonly turning: TurningShares;
-  readonly discharge: DischargeRates;
+
   /** By lane. */
   readonly entrances: Entrance[];
   /** By turn. */
@@ -62,7 +62,7 @@ export class ApproachTraffic {
 
   constructor(readonly layout: ApproachLayout) {
     this.turning = new TurningShares(layout);
-    this.discharge = new DischargeRates(this.turning.groups.length);
+
     this.entrances = layout.lanes.map(() => ({
       flow: new RecentRate(),
       distanceM: 0,
@@ -82,9 +82,9 @@ export class ApproachTraffic {
   /** One second has passed; `reports` are the usable ones that came in it. */
   update(reports: SensorReport[], lamps: Lamp[]): void {
     this.departed = [];
-    this.discharge.tick();
+
     for (const vehicle of this.vehicles) vehicle.unseenSec++;
-    for (const report of reports) for (const departure of report.departures ?? []) this.depart(departure, lamps);
+    for (const report of reports) for (const departure of report.departures ?? []) this.depart(departure);
     const latest = reports.at(-1);
     if (latest) this.see(latest);
     this.inside = latest?.inside ?? [];
@@ -99,18 +99,16 @@ export class ApproachTraffic {
   /** For when the sensor is set aside or replaced by another. What has been learned stays. */
   forgetVehicles(): void {
     this.vehicles = [];
+    this.inside = [];
     this.byId.clear();
   }
 
-  private depart({ id, group }: Departure, lamps: Lamp[]): void {
+  private depart({ id, group }: Departure): void {
     const turn = this.turning.groups.indexOf(group);
     if (turn < 0) return;
     this.flows[turn]!.add();
     this.departed.push(group);
-    const vehicle = this.byId.get(id);
-    if (!vehicle) return;
-    for (const place of vehicle.places) this.turning.learn(place, group);
-    this.discharge.learn(vehicle.lane, turn, lamps[group], vehicle.waitedSec > 0);
+    for (const place of this.byId.get(id)?.places ?? []) this.turning.learn(place, group);
     this.byId.delete(id);
   }
 

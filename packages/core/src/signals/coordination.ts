@@ -2,7 +2,7 @@
 import { greenGroupsOf, modulo } from '../plans';
 import type { ApproachLoad, CorridorJunction, CorridorTiming } from './control-types';
 import { greenProfile, platoonDelay } from './green-wave';
-import { greensFor, neededCycleSec } from './splits';
+import { combinedWeights, greensFor, neededCycleSec } from './splits';
 
 type Direction = CorridorTiming['favoured'];
 const directions = ['forward', 'backward'] as const;
@@ -36,7 +36,9 @@ export function coordinateCorridor(
   const cycleSec = commonCycleSec(junctions, previous?.cycleSec);
   const favoured = busierDirection(junctions, previous?.favoured);
   const { weights, metered } = meter(junctions);
-  const greens = junctions.map(({ plan, load }, index) => greensFor(plan, load, cycleSec, weights[index]));
+  const greens = junctions.map(({ plan, load, weights: asked }, index) =>
+    greensFor(plan, load, cycleSec, combinedWeights(weights[index]!, asked)),
+  );
   const kept = previous?.cycleSec === cycleSec && previous.timings.length === junctions.length ? previous.timings : [];
 
   const profile = (index: number, direction: Direction) =>
@@ -80,7 +82,13 @@ export function coordinateCorridor(
       const goodEnough = keptShiftSec !== null && delays[keptShiftSec]! * (1 - OFFSET_GAIN_SHARE) <= least;
       offsetSec = (offsetSec + (goodEnough ? keptShiftSec : delays.indexOf(least))) % cycleSec;
     }
-    return greensSec && { greensSec, offsetSec, wavePhase: wavePhaseOf(junctions[index]!, favoured) };
+    return (
+      greensSec && {
+        greensSec,
+        offsetSec,
+        wave: { phase: wavePhaseOf(junctions[index]!, favoured), weights: weights[index]! },
+      }
+    );
   });
   // The busiest junction carries on with the cycle that it is in, and the others shift around it.
   const needsSec = junctions.map(({ plan, load }, index) => (timings[index] ? neededCycleSec(plan, load) : 0));
@@ -135,7 +143,7 @@ function busierDirection(junctions: CorridorJunction[], previous: Direction = 'f
 
 /** A full approach gets more green, and the junction before it, if it has room for a queue, gets less. */
 function meter(junctions: CorridorJunction[]) {
-  const weights = junctions.map(({ load, weights }) => load.approaches.map((_, approach) => weights?.[approach] ?? 1));
+  const weights = junctions.map(({ load }) => load.approaches.map(() => 1));
   const metered = new Set<number>();
   for (const direction of directions) {
     junctions.forEach((junction, index) => {

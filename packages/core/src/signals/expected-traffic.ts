@@ -9,18 +9,24 @@ import { placeOf } from './turning-shares';
 /** Platoons announced by the junctions upstream. */
 export interface Inflow {
   /** Vehicles by the second in which they would reach the stop line. */
-  bySec: Float64Array;
+  bySec: number[];
   /** Entrances beyond this distance are fed by them, to this share of their flow. */
   fromM: number;
   explainedShare: number;
 }
 
+/** Upstream vehicles that an approach's queue is holding up, and the stop-line lanes that are to blame. */
 export interface Spillback {
   vehicles: number;
   stops: number[];
 }
 
 const NEGLIGIBLE_VEHICLES = 0.04;
+/** A queue that reaches out of view comes into it at this headway. */
+const BACKLOG_GAP_SEC = 2.8;
+const MOST_BACKLOG = 30;
+
+const perSec = new Float64Array(tuning.horizonSec);
 
 /** Seconds to cover a distance, speeding up to the limit on the way. */
 export function travelSec(distanceM: number, speedMs: number, limitMs: number): number {
@@ -31,11 +37,19 @@ export function travelSec(distanceM: number, speedMs: number, limitMs: number): 
   return (reachedMs - speedMs) / accelerationMs2 + (distanceM - speedingUpM) / topMs;
 }
 
+/** The neighbour's word counts, unless the vehicle goes on standing although there is said to be room. */
+function blockedForSec(stalledSec: number, roomInSec: number | null): number {
+  if (roomInSec !== null && roomInSec > 0) return roomInSec;
+  return stalledSec > (roomInSec === null ? 3 : 8) ? tuning.blockedSec : 0;
+}
+
 export class ExpectedTraffic {
   /** The approach's stop-line lanes, with their place in the junction and their turns. */
   private readonly stops: { index: number; lane: number; turns: number[] }[];
   /** By layout lane, stop and the stop's turn: the part of that turn's vehicles that use this stop. */
   private readonly parts: number[][][];
+  /** By turn, how many lanes offer it. */
+  private readonly laneCounts: number[];
 
   constructor(
     private readonly traffic: ApproachTraffic,
@@ -47,6 +61,7 @@ export class ExpectedTraffic {
         ? [{ index, lane, turns: groups.map((group) => traffic.turning.groups.indexOf(group)) }]
         : [],
     );
+    this.laneCounts = traffic.flows.map((_, turn) => this.stops.filter(({ turns }) => turns.includes(turn)).length);
     this.parts = traffic.paths.map((path) =>
       this.stops.map((stop) =>
         stop.turns.map((turn) => {
@@ -59,14 +74,11 @@ export class ExpectedTraffic {
     );
   }
 
-  /** Vehicles a second in each of the approach's stop-line lanes, by the lane's groups. */
-  laneFlows(): { index: number; flows: number[] }[] {
-    return this.stops.map(({ index, turns }) => ({
-      index,
-      flows: turns.map(
-        (turn) => this.traffic.flows[turn]!.perSec / this.stops.filter((stop) => stop.turns.includes(turn)).length,
-      ),
-    }));
+  /** Fills in vehicles a second for each of the approach's stop-line lanes, by the lane's groups. */
+  setFlows(flows: number[][]): void {
+    for (const { index, turns } of this.stops) {
+      flows[index] = turns.map((turn) => this.traffic.flows[turn]!.perSec / this.laneCounts[turn]!);
+    }
   }
 
   /** Adds to each group the vehicles that stand behind one whose exit is full. */
@@ -90,20 +102,15 @@ export class ExpectedTraffic {
       // Whatever their own turn, those behind a stalled vehicle need the green that it needs.
       const head = vehicle.heldBy ?? vehicle;
       const shares = likelyTurnsOf(this.traffic, head);
-      const cruising = tuning.ownSpeed && speedMs > 0.7 * speedLimitMs;
-      let arrivalSec = travelSec(distanceM, speedMs, cruising ? (speedMs * 3 + speedLimitMs) / 4 : speedLimitMs);
-      if (speedMs > 6) arrivalSec += tuning.turnSec;
+      // A driver near the limit mostly keeps their own pace.
+      const paceMs = speedMs > 0.7 * speedLimitMs ? (3 * speedMs + speedLimitMs) / 4 : speedLimitMs;
+      let arrivalSec = travelSec(distanceM, speedMs, paceMs);
       if (head.exitBlocked) {
-        const toldSec = tuning.room ? (roomInSec[turning.groups[shares.indexOf(Math.max(...shares))]!] ?? null) : null;
-        arrivalSec +=
-          toldSec !== null && toldSec > 0
-            ? toldSec
-            : head.stalledSec > (toldSec === null ? 3 : 8)
-              ? tuning.blockedSec
-              : 0;
+        const group = turning.groups[shares.indexOf(Math.max(...shares))]!;
+        arrivalSec += blockedForSec(head.stalledSec, roomInSec[group] ?? null);
       }
       arrivalSec = lastArrivalSec[lane] = Math.max(arrivalSec, (lastArrivalSec[lane] ?? -1) + 0.5);
-      const holdsUp = toBlame.includes(vehicle) ? (tuning.pressure * spillback.vehicles) / toBlame.length : 0;
+      const holdsUp = toBlame.includes(vehicle) ? spillback.vehicles / toBlame.length : 0;
       const urgency = weight * (1 + (waitedSec / tuning.patienceSec) ** 2) + holdsUp;
       this.spread(byLane, head.lane, shares, 1, arrivalSec, urgency, speedMs > 0.4 * speedLimitMs);
     }
@@ -116,8 +123,8 @@ export class ExpectedTraffic {
       const shares = turning.shares[placeOf(lane, distanceM)]!;
       const fedShare = inflow && distanceM >= inflow.fromM ? inflow.explainedShare : 0;
       const fromSec = travelSec(distanceM, speedLimitMs / 2, speedLimitMs);
-      for (let left = backlog * (1 - fedShare), n = 0; left > NEGLIGIBLE_VEHICLES && n < 30; left--, n++) {
-        this.spread(byLane, lane, shares, Math.min(1, left), fromSec + n * tuning.backlogGapSec, weight, false);
+      for (let left = backlog * (1 - fedShare), n = 0; left > NEGLIGIBLE_VEHICLES && n < MOST_BACKLOG; left--, n++) {
+        this.spread(byLane, lane, shares, Math.min(1, left), fromSec + n * BACKLOG_GAP_SEC, weight, false);
       }
       return [{ lane, shares, fromSec, ownFlow: flow.perSec * (1 - fedShare), fedFlow: flow.perSec * fedShare }];
     });
@@ -125,8 +132,9 @@ export class ExpectedTraffic {
 
     this.stops.forEach((stop, n) => {
       const mix = stop.turns.map(() => 0);
-      const perSec = new Float64Array(tuning.horizonSec);
-      let [total, ofInflow] = [0, 0];
+      perSec.fill(0);
+      let total = 0;
+      let ofInflow = 0;
       for (const { lane, shares, fromSec, ownFlow, fedFlow: fed } of streams) {
         let share = 0;
         stop.turns.forEach((turn, k) => {
@@ -152,7 +160,7 @@ export class ExpectedTraffic {
         byLane[stop.index]!.push({
           arrivalSec: moment / vehicles,
           vehicles,
-          cost: vehicles * weight * tuning.unseenCost,
+          cost: vehicles * weight * tuning.unseenWeight,
           moving: true,
           mix,
         });

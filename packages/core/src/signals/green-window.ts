@@ -13,9 +13,10 @@ export class GreenWindow {
   constructor(private readonly model: JunctionModel) {}
 
   /** The `wanted` phase, unless showing it now would keep the corridor's phase from its window. */
-  constrain({ greensSec, offsetSec, wavePhase }: Timing, nowSec: number, current: number, wanted: number): number {
+  constrain({ greensSec, offsetSec, wave }: Timing, nowSec: number, current: number, wanted: number): number {
     const { plan, clearanceSec } = this.model;
-    if (wavePhase === undefined || !plan.phases[wavePhase] || greensSec.length !== plan.phases.length) return wanted;
+    const wavePhase = wave?.phase ?? -1;
+    if (!plan.phases[wavePhase] || greensSec.length !== plan.phases.length) return wanted;
     const startsSec = phaseStartsSecOf(plan, greensSec);
     const cycleSec = startsSec.at(-1)!;
     const dueAtSec = offsetSec + startsSec[wavePhase]!;

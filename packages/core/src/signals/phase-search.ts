@@ -8,6 +8,9 @@ export interface ScheduledGreen extends Green {
   endSec: number;
 }
 
+/** For each green that is searched, how many platoon ends are tried. */
+const PLATOON_ENDS = [6, 2];
+const SEARCHED_GREENS = PLATOON_ENDS.length;
 /** Greens after this are not played out; whoever still waits is charged a rough sum. */
 const LAST_START_SEC = 80;
 const LONGEST_EXTENSION_SEC = 30;
@@ -52,15 +55,11 @@ export class PhaseSearch {
     const earliestSec = Math.max(0, green.startSec + minGreenSec);
     const latestSec = Math.max(earliestSec + 2, green.startSec + maxGreenSec);
     const clearedSec = Math.min(latestSec, Math.max(earliestSec, Math.ceil(this.playout.clearingSec(level, green))));
-    // With nobody else in sight, a green rests until it is time to change for whoever comes first.
-    const neededSec =
-      Math.floor(this.playout.rivalDueSec(level, green.phase)) - this.model.plan.phases[green.phase]!.yellowSec - 2;
-    const restedSec = tuning.rest ? Math.max(clearedSec, Math.min(neededSec, clearedSec + 15, latestSec)) : clearedSec;
-    if (level >= tuning.searchDepth) return this.end(level, restedSec, costBefore);
+    if (level >= SEARCHED_GREENS) return this.end(level, clearedSec, costBefore);
     // Staying comes before leaving, so that a tie changes nothing.
     const ends =
       level === 0 ? [Math.max(clearedSec, earliestSec + 1), earliestSec, earliestSec + 2] : [clearedSec, earliestSec];
-    ends.push(restedSec);
+
     this.addPlatoonEnds(ends, level, earliestSec, latestSec);
     ends.forEach((endSec, n) => ends.indexOf(endSec) === n && this.end(level, endSec, costBefore));
   }
@@ -77,7 +76,7 @@ export class PhaseSearch {
       return this.keep(level, cost + playout.owed(level + 1, endSec + 10, 2 * tuning.headwaySec));
     }
     // The running phase goes on only when no other has anyone to serve.
-    const searching = level < tuning.phaseDepth;
+    const searching = level < SEARCHED_GREENS;
     let worthiest = green.phase;
     let mostWorth = 0;
     for (let phase = 0; phase < model.plan.phases.length; phase++) {
@@ -102,12 +101,7 @@ export class PhaseSearch {
     green.afterEndSec = before.endSec;
     green.startSec =
       before.endSec + this.model.clearanceSec[before.phase]![phase]! + (level === 0 ? this.obstructedSec[phase]! : 0);
-    this.explore(
-      level + 1,
-      cost +
-        (level === 0 ? tuning.hasteCost * Math.max(0, 1 - before.endSec) : 0) +
-        (phase === before.phase ? 0 : tuning.changeCost),
-    );
+    this.explore(level + 1, cost + (phase === before.phase ? 0 : tuning.changeCost));
   }
 
   private keep(level: number, cost: number): void {
@@ -125,7 +119,7 @@ export class PhaseSearch {
     };
     this.playout.serve(level, path[level]!, Math.min(latestSec, earliestSec + LONGEST_EXTENSION_SEC));
     this.playout.onDeparture = null;
-    const most = ends.length + (level === 0 ? tuning.firstEnds : tuning.laterEnds);
+    const most = ends.length + PLATOON_ENDS[level]!;
     for (let sec = 1; sec <= LONGEST_EXTENSION_SEC && ends.length < most; sec++) {
       const platoonEnds =
         departing[sec]! >= GAP_VEHICLES && Math.max(departing[sec + 1]!, departing[sec + 2]!) < GAP_VEHICLES;

@@ -39,6 +39,7 @@ export class Outflow {
       this.ring[this.slot(group, 0)]!++;
       this.flows[group]!.add();
     }
+    this.held.fill(0);
     this.nowSec++;
   }
 
@@ -72,13 +73,13 @@ export interface Feeder {
 
 /** The vehicles from upstream that the approach's own sensor cannot see yet. */
 export function inflowOf(feeders: Feeder[], { entrances, speedLimitMs }: ApproachTraffic): Inflow | null {
-  if (feeders.length === 0 || !tuning.feed) return null;
+  if (feeders.length === 0) return null;
   const fromM = Math.min(SENSING_RANGE_M, ...feeders.map(({ distanceM }) => distanceM)) - 20;
   const seenFlow = entrances.reduce((total, { distanceM, flow }) => total + (distanceM >= fromM ? flow.perSec : 0), 0);
   const sentFlow = feeders.reduce((total, { outflow, group }) => total + outflow.flows[group]!.perSec, 0);
   if (seenFlow === 0 || sentFlow === 0) return null;
   const arrivingShare = Math.min(1, seenFlow / sentFlow);
-  const bySec = new Float64Array(tuning.horizonSec);
+  const bySec = Array<number>(tuning.horizonSec).fill(0);
   for (const { outflow, group, distanceM } of feeders) {
     const tripSec = Math.round(travelSec(distanceM, speedLimitMs / 2, speedLimitMs));
     const hiddenSec = Math.round(Math.max(0, distanceM - SENSING_RANGE_M) / speedLimitMs);
@@ -96,7 +97,6 @@ function fillingVehicles({ distanceM }: Feeder, { vehicles }: ApproachTraffic) {
   return vehicles.filter((vehicle) => vehicle.speedMs < 2 && vehicle.distanceM > distanceM - FULL_WITHIN_M);
 }
 
-/** Upstream vehicles that this approach's queue is holding up, and the stop-line lanes that are to blame. */
 export function spillbackOf(feeders: Feeder[], traffic: ApproachTraffic): Spillback {
   const spillback: Spillback = { vehicles: 0, stops: [] };
   for (const feeder of feeders) {

@@ -4,6 +4,7 @@ import type { QueueModel } from './queue-model';
 import { tuning } from './tuning';
 
 export const MAX_LEVELS = 14;
+const PROBE = -1;
 
 /** One green in a schedule. Times are seconds from now. */
 export interface Green {
@@ -18,7 +19,7 @@ export class Playout {
   /** When set, it receives each packet's departure. */
   onDeparture: ((lane: number, packet: number, departureSec: number) => void) | null = null;
   private readonly laneCount: number;
-  private readonly packetCount: number;
+  private packetCount = 0;
   /** By level and lane: the next packet, the earliest that it may leave, and until when its give-way turns wait. */
   private readonly next: Int32Array;
   private readonly readySec: Float64Array;
@@ -30,13 +31,18 @@ export class Playout {
     private readonly queues: QueueModel,
   ) {
     this.laneCount = model.lanes.length;
-    this.packetCount = queues.packets.length;
+
     const size = (MAX_LEVELS + 1) * this.laneCount;
     this.next = new Int32Array(size);
     this.readySec = new Float64Array(size);
     this.opposedSec = new Float64Array(size);
     this.clearedSec = new Float64Array(this.laneCount);
-    for (let lane = 0; lane < this.laneCount; lane++) this.next[lane] = queues.first[lane]!;
+  }
+
+  /** Call it when the queue model has been loaded. */
+  restart(): void {
+    this.packetCount = this.queues.packets.length;
+    for (let lane = 0; lane < this.laneCount; lane++) this.next[lane] = this.queues.first[lane]!;
   }
 
   /** When a green's queues would have cleared. Call it before `serve`, as it also works out who gives way until when. */
@@ -47,7 +53,7 @@ export class Playout {
     let latestSec = green.startSec;
     for (const lane of served) {
       this.opposedSec[base + lane] = 0;
-      this.clearedSec[lane] = this.run(level, lane, green, NaN);
+      this.clearedSec[lane] = this.run(level, lane, green, PROBE);
       latestSec = Math.max(latestSec, this.clearedSec[lane]!);
     }
     for (const lane of served) {
@@ -55,7 +61,7 @@ export class Playout {
       for (const other of opposing[lane]!) opposedSec = Math.max(opposedSec, this.clearedSec[other]!);
       if (opposedSec === 0 || this.clearedSec[lane] === 0) continue;
       this.opposedSec[base + lane] = opposedSec + 1;
-      latestSec = Math.max(latestSec, this.run(level, lane, green, NaN));
+      latestSec = Math.max(latestSec, this.run(level, lane, green, PROBE));
     }
     return latestSec - tuning.usedYellowSec;
   }
@@ -90,21 +96,6 @@ export class Playout {
     return anyone ? total : -1;
   }
 
-  /** When someone will first need a green that this phase does not give. */
-  rivalDueSec(level: number, phase: number): number {
-    const { arrivalSec, vehicles, first, green } = this.queues;
-    const row = phase * this.packetCount;
-    let dueSec = Infinity;
-    for (let lane = 0; lane < this.laneCount; lane++) {
-      let rivals = 0;
-      for (let packet = this.next[level * this.laneCount + lane]!; packet < first[lane + 1]!; packet++) {
-        if (arrivalSec[packet]! >= dueSec) break;
-        if ((rivals += vehicles[packet]! * (1 - green[row + packet]!)) >= 0.5) dueSec = arrivalSec[packet]!;
-      }
-    }
-    return dueSec;
-  }
-
   /** How much waiting a phase would relieve for each second that it takes, counting arrivals up to `bySec`. */
   worth(level: number, phase: number, bySec: number, clearanceSec: number): number {
     const { arrivalSec, cost, vehicles, first, green, givingWay } = this.queues;
@@ -125,7 +116,7 @@ export class Playout {
     return relief / (clearanceSec + Math.max(this.model.plan.phases[phase]!.minGreenSec, most * tuning.headwaySec));
   }
 
-  /** With an end, it serves the lane and returns the cost. With NaN, it returns when its queue has cleared, or 0. */
+  /** With an end, it serves the lane and returns the cost. With PROBE, it returns when its queue has cleared, or 0. */
   private run(level: number, lane: number, { phase, after, afterEndSec, startSec }: Green, endSec: number): number {
     const { arrivalSec, cost, vehicles, moving, first, green, givingWay, takesSec } = this.queues;
     const at = level * this.laneCount + lane;
@@ -134,7 +125,7 @@ export class Playout {
     if (packet === last) return 0;
     const row = phase * this.packetCount;
     const before = after * this.packetCount;
-    const probing = endSec !== endSec;
+    const probing = endSec < 0;
     const opensSec = startSec + tuning.startLossSec;
     const opposedSec = this.opposedSec[at]!;
 

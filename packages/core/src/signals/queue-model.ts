@@ -1,5 +1,7 @@
 // The traffic that a junction has to serve: for each stop-line lane, packets of vehicles in order of arrival.
+import type { Lamp } from '../plans';
 import type { JunctionModel } from './junction-model';
+import { sum } from './sum';
 import { tuning } from './tuning';
 
 /** One vehicle, the chance of one, or a few that are expected but not yet seen. */
@@ -29,41 +31,51 @@ export class QueueModel {
   /** By lane, its first packet; one more entry ends the last lane. */
   first: number[] = [];
 
-  load({ lanes, lamps }: JunctionModel, byLane: Packet[][], headwaysSec: number[][][]): void {
+  /** `flows` are vehicles a second by lane, which those who give way have to cross. */
+  load({ lanes, lamps, opposing }: JunctionModel, byLane: Packet[][], flows: number[]): void {
     const count = byLane.reduce((total, packets) => total + packets.length, 0);
     this.reserve(count, lamps.length);
     this.packets = [];
     this.first = [];
     byLane.forEach((packets, lane) => {
       const { groups } = lanes[lane]!;
+      const giveWaySec = opposing.map(
+        (byLane) => tuning.giveWaySecPerFlow * sum(byLane[lane]!.map((other) => flows[other]!)),
+      );
       this.first.push(this.packets.length);
       for (const packet of packets.sort((a, b) => a.arrivalSec - b.arrivalSec)) {
         const index = this.packets.push(packet) - 1;
         this.arrivalSec[index] = packet.arrivalSec;
         this.vehicles[index] = packet.vehicles;
-        this.cost[index] = packet.cost / (1 + (packet.arrivalSec / tuning.discountSec) ** 2);
+        this.cost[index] = packet.cost;
         this.moving[index] = Number(packet.moving);
-        let mostGreen = 1e-9;
-        for (let phase = 0; phase < lamps.length; phase++) {
-          let green = 0;
-          let givingWay = 0;
-          let headwaySec = 0;
-          for (let turn = 0; turn < groups.length; turn++) {
-            const lamp = lamps[phase]![groups[turn]!];
-            headwaySec += packet.mix[turn]! * headwaysSec[phase]![lane]![turn]!;
-            if (lamp !== 'red') green += packet.mix[turn]!;
-            if (lamp === 'permissive') givingWay += packet.mix[turn]!;
+        const sameMix = index > this.first[lane]! && this.packets[index - 1]!.mix === packet.mix;
+        if (!sameMix) this.shareOut(packet.mix, groups, lamps, index, count);
+        for (let phase = 0, at = index; phase < lamps.length; phase++, at += count) {
+          if (sameMix) {
+            this.green[at] = this.green[at - 1]!;
+            this.givingWay[at] = this.givingWay[at - 1]!;
           }
-          this.green[phase * count + index] = green;
-          this.givingWay[phase * count + index] = givingWay;
-          this.takesSec[phase * count + index] = packet.vehicles * headwaySec;
-          mostGreen = Math.max(mostGreen, green);
+          this.takesSec[at] = packet.vehicles * (tuning.headwaySec + this.givingWay[at]! * giveWaySec[phase]!);
         }
-        // A packet whose turns share no phase must still be able to leave in its likeliest one.
-        for (let phase = 0; phase < lamps.length; phase++) this.green[phase * count + index]! /= mostGreen;
       }
     });
     this.first.push(count);
+  }
+
+  private shareOut(mix: number[], groups: number[], lamps: Lamp[][], index: number, count: number): void {
+    let mostGreen = 1e-9;
+    for (let phase = 0, at = index; phase < lamps.length; phase++, at += count) {
+      this.green[at] = this.givingWay[at] = 0;
+      for (let turn = 0; turn < groups.length; turn++) {
+        const lamp = lamps[phase]![groups[turn]!];
+        if (lamp !== 'red') this.green[at]! += mix[turn]!;
+        if (lamp === 'permissive') this.givingWay[at]! += mix[turn]!;
+      }
+      mostGreen = Math.max(mostGreen, this.green[at]!);
+    }
+    // A packet whose turns share no phase must still be able to leave in its likeliest one.
+    for (let phase = 0; phase < lamps.length; phase++) this.green[phase * count + index]! /= mostGreen;
   }
 
   private reserve(count: number, phases: number): void {

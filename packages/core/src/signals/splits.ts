@@ -2,10 +2,12 @@
 import { clearancesSecOf, cycleSecOf, greenGroupsOf, timingOf, validateTiming } from '../plans';
 import type { SignalPlan, Timing } from '../plans';
 import type { JunctionLoad } from './control-types';
+import { sum } from './sum';
 
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+export const combinedWeights = (weights: number[], more: number[] = []): number[] =>
+  weights.map((weight, approach) => weight * (more[approach] ?? 1));
 
-export const approachesOfPhase = (plan: SignalPlan, phase: number): number[] => [
+const approachesOfPhase = (plan: SignalPlan, phase: number): number[] => [
   ...new Set(greenGroupsOf(plan.phases[phase]!).flatMap((group) => plan.groups[group]!.approach ?? [])),
 ];
 

@@ -1,6 +1,7 @@
 // Works out why vehicles stand: behind another, for a turn that has red, or before a full exit.
 import type { Lamp } from '../plans';
 import type { ApproachTraffic, Vehicle } from './approach-traffic';
+import { sum } from './sum';
 import { placeOf } from './turning-shares';
 
 export const STANDING_MS = 1;
@@ -73,7 +74,7 @@ export function likelyTurnsOf(traffic: ApproachTraffic, vehicle: Vehicle): numbe
   const prior = priorSharesOf(traffic, vehicle);
   const { fit } = vehicle;
   if (!fit) return prior;
-  const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
   const shares = prior.map((share, turn) => share * fit[turn]!);
   const scale = Math.min(1, sum(prior)) / (sum(shares) || 1);
   return shares.map((share) => share * scale);

@@ -9,17 +9,26 @@ export const tuning = {
   accelerationMs2: 2,
   vehicleSpacingM: 7,
   /** What coming to a stop costs a moving vehicle, beyond the wait itself. */
-  stopCostSec: 3,
+  stopCostSec: 3.5,
+  /** In vehicle-seconds. A change of phase has to be worth this, since it ties the junction to a minimum green. */
+  changeCost: 3,
   /** A queue has cleared when the next vehicle is further behind than this. */
   gapSec: 2.5,
   /** Extra headway for a turn that gives way, per opposing vehicle a second. */
-  giveWaySecPerFlow: 4,
+  giveWaySecPerFlow: 5,
   /** Give-way turners that can wait inside the junction without blocking their lane. */
   giveWayStorage: 0.8,
+  /** How long each turner still inside the junction, after the first, holds up the next green. */
+  insideSec: 1.5,
+  /** How long a lane that did not move on green is taken to stay blocked, where no neighbour says. */
+  blockedSec: 4,
   /** How far ahead vehicles not yet seen are expected. */
-  horizonSec: 55,
-  /** Expected vehicles are gathered into packets of at least this size. */
-  packetVehicles: 0.25,
+  horizonSec: 60,
+  /** Their delay counts for less, since the schedule will be redone when they come into view. */
+  unseenWeight: 0.5,
+  /** They are gathered into packets of this many vehicles, or this many seconds of traffic. */
+  packetVehicles: 0.2,
+  packetSec: 3,
   /** A vehicle that has waited this long counts double. */
   patienceSec: 80,
   /** The memory of learned flows. */
@@ -28,27 +37,4 @@ export const tuning = {
   missedShare: 0.03,
   /** People assumed to reach a crossing each second. */
   crossingFlow: 1 / 60,
-  /** How long a lane that did not move on green is taken to stay blocked. */
-  blockedSec: 4,
-  /** Changes of phase that are searched in full, before a simple rule plays out the rest. */
-  searchDepth: 2,
-  firstEnds: 6,
-  laterEnds: 2,
-  feed: 1,
-  packetSec: 3,
-  rest: 0,
-  discountSec: 1000,
-  unseenCost: 0.5,
-  turnSec: 0,
-  phaseDepth: 1,
-  hasteCost: 0,
-  changeCost: 2,
-  boxSec: 1.5,
-  ownSpeed: 1,
-  backlogGapSec: 2.8,
-  learn: 1,
-
-  pressure: 1,
-  movingLossSec: 1,
-  room: 1,
 };
