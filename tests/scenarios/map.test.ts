@@ -72,7 +72,7 @@ test('roads are cached by edition, which changes with the network and differs be
 
 test('Macro colours only corridors and Micro only approaches, and neither hides a jam', async () => {
   const city = await standIn.addTenant();
-  const { junctions } = await importNetwork(city, signalGrid({ rows: 1, columns: 1, blockM: 1000 }));
+  const { junctions } = await importNetwork(city, signalGrid({ rows: 1, columns: 2, blockM: 1000 }));
   const { id } = await city.supervisor(corridorEndpoints.create, {
     body: { name: 'Sahil', junctionIds: junctions.slice(0, 2).map(({ id }) => id) },
   });
