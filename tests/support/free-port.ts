@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { until } from './until';
 
 export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -10,16 +10,8 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-export async function untilListening(port: number, patienceMs = 30_000): Promise<void> {
-  const deadlineMs = Date.now() + patienceMs;
-  for (;;) {
+export const untilListening = (port: number): Promise<void> =>
+  until(`port ${port}`, () => {
     const socket = connect(port, '127.0.0.1');
-    try {
-      await once(socket, 'connect');
-      return void socket.destroy();
-    } catch (error) {
-      if (Date.now() > deadlineMs) throw error;
-      await sleep(50);
-    }
-  }
-}
+    return once(socket, 'connect').finally(() => socket.destroy());
+  });

@@ -28,6 +28,8 @@ export interface TenantScope {
 export type Database = ReturnType<typeof databaseOn>;
 
 const DISK_FULL = '53100';
+// The embedded database turns read-only when the disk is nearly full.
+const READ_ONLY = '25006';
 const LEASE_LOST = 'TL001';
 
 export const queriesOn = (connection: SqlConnection): Queries =>
@@ -38,11 +40,11 @@ export const queriesOn = (connection: SqlConnection): Queries =>
     { casing: 'snake_case' },
   );
 
-function explain(error: unknown): unknown {
+function explain(error: unknown, { embedded }: Driver): unknown {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   if (cause instanceof Refusal) return cause;
   const code = (cause as { code?: unknown } | undefined)?.code;
-  if (code === DISK_FULL) return new Refusal('unavailable', messages.diskFull);
+  if (code === DISK_FULL || (code === READ_ONLY && embedded)) return new Refusal('unavailable', messages.diskFull);
   if (code === LEASE_LOST) return new Refusal('unavailable', messages.changingOwner);
   return error;
 }
@@ -58,7 +60,7 @@ export function databaseOn(driver: Driver) {
       } catch (error) {
         // On a lost connection this fails too, and the first error says more.
         await connection.run('ROLLBACK').catch(() => {});
-        throw explain(error);
+        throw explain(error, driver);
       }
     });
 

@@ -7,6 +7,7 @@ export interface SqlConnection {
 }
 
 export interface Driver {
+  embedded: boolean;
   /** Lends a connection to one caller at a time. */
   withConnection<Result>(work: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;

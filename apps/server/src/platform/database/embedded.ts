@@ -1,7 +1,6 @@
 // The embedded database: one connection, lent out in turn.
 import { Refusal } from '@traffic/core/text';
 import { Mutex, withTimeout } from 'async-mutex';
-import { join } from 'node:path';
 import type { Logger } from '../log';
 import { messages } from '../messages';
 import { spawnWorker } from '../workers';
@@ -21,7 +20,7 @@ export async function openEmbedded(dataDir: string | undefined, log: Logger): Pr
     await worker.stop();
     unlock?.();
   };
-  await worker.call.open(dataDir && join(dataDir, 'database')).catch(async (error: unknown) => {
+  await worker.call.open(dataDir).catch(async (error: unknown) => {
     await release();
     throw error;
   });
@@ -32,6 +31,7 @@ export async function openEmbedded(dataDir: string | undefined, log: Logger): Pr
   }, VACUUM_EVERY_MS);
 
   return {
+    embedded: true,
     withConnection: (work) => turn.runExclusive(() => work(worker.call)),
     async close() {
       clearInterval(vacuum);

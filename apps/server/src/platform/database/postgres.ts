@@ -35,6 +35,7 @@ export function openPostgres({ url, processId, size, queryPatienceMs, log }: Poo
   };
 
   return {
+    embedded: false,
     async withConnection(work) {
       const client = await pool.connect().catch((error: unknown) => Promise.reject(away(error)));
       let lost: Refusal | undefined;
