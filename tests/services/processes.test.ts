@@ -6,7 +6,7 @@ import { networkEndpoints } from '@traffic/contract/network';
 import { STREAM_UNAUTHENTICATED } from '@traffic/contract/stream';
 import { gzipSync } from 'node:zlib';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createTenantByCommand, runCommand, serve } from '../support/command';
+import { createTenantByCommand, runCommand, serve, tenantsOf } from '../support/command';
 import { liveCity } from '../support/live-city';
 import { startMosquitto } from '../support/mosquitto';
 import { startPostgres } from '../support/postgres';
@@ -15,8 +15,6 @@ import { until } from '../support/until';
 
 let postgres, mosquitto, env, servers, city;
 
-const tenantsOf = async ({ url }) =>
-  [...(await (await fetch(`${url}/metrics`)).text()).matchAll(/^traffic_devices\{tenant="(.+)"/gm)].map(([, id]) => id);
 const via = (server, caller) => callerFor({ serverUrl: server.url, token: caller.token });
 
 async function onceBalanced() {

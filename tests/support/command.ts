@@ -8,7 +8,7 @@ import { fileURLToPath } from 'node:url';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 // Straight to the sources, so that no web console has to be built first.
-const FROM_SOURCES = [process.execPath, join(ROOT, 'scripts/run.js'), 'apps/cli/src/main.ts'];
+export const FROM_SOURCES = [process.execPath, join(ROOT, 'scripts/run.js'), 'apps/cli/src/main.ts'];
 const SERVICE_SETTINGS = { DATABASE_URL: '', MQTT_URL: '', CLICKHOUSE_URL: '' };
 
 export function scratchFolder() {
@@ -56,6 +56,12 @@ export async function serve(args: string[], options?: CommandOptions) {
   const command = startCommand(['serve', ...(args.includes('--port') ? [] : ['--port', '0']), ...args], options);
   const [, url, mqttUrl] = await command.printed(/Console: (\S+)\nDevices: (\S+)/);
   return { ...command, url: url!, mqttUrl: mqttUrl! };
+}
+
+/** The ids of the tenants that are running in a server process. */
+export async function tenantsOf({ url }: { url: string }): Promise<string[]> {
+  const metrics = await (await fetch(`${url}/metrics`)).text();
+  return [...metrics.matchAll(/^traffic_devices\{tenant="(.+)"/gm)].map(([, id]) => id!);
 }
 
 /** `traffic tenant create`; returns the supervisor's invitation code. */

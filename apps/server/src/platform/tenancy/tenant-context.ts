@@ -131,7 +131,7 @@ export async function openTenantContext(services: ProcessServices, { tenant, epo
       const additions: Pick<Tx, 'tenantId' | 'afterCommit' | 'changed'> = {
         tenantId: tenant.id,
         afterCommit: (task) => followUps.push(task),
-        changed: (...topics) => followUps.push(() => topics.forEach((topic) => stream.changed(topic))),
+        changed: (...topics) => followUps.push(() => stream.changed(...topics)),
       };
       const result = await database.asTenant({ tenantId: tenant.id, epoch, ...options }, (queries) =>
         work(Object.assign(queries, additions)),

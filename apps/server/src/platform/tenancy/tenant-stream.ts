@@ -2,8 +2,9 @@
 import { channelKey, STREAM_UNAUTHENTICATED, type LiveChannel, type ServerMessage } from '@traffic/contract/stream';
 import type { WebSocket } from 'ws';
 
-// A burst of changes makes consoles read once, not once for each.
-const GATHER_MS = 30;
+// Consoles hear of changes one after another, so that a full control room does not read in the same instant, and a
+// burst of changes makes each read once. Alerts and live channels do not wait their turn.
+const TURN_MS = 25;
 const MAX_UNREAD_BYTES = 2 ** 20;
 const SERVICE_RESTART = 1012;
 
@@ -24,7 +25,8 @@ export function sendOrDrop(socket: WebSocket, text: string): void {
 
 export function tenantStream() {
   const listeners = new Set<StreamListener>();
-  const changedTopics = new Set<string>();
+  const untold = new Map<StreamListener, Set<string>>();
+  let telling = false;
 
   function send(wants: (listener: StreamListener) => boolean, compose: () => ServerMessage): void {
     let text: string | undefined;
@@ -33,20 +35,21 @@ export function tenantStream() {
     }
   }
 
-  function announceChanges(): void {
-    const topics = [...changedTopics];
-    changedTopics.clear();
-    send(
-      () => true,
-      () => ({ type: 'changed', topics }),
-    );
+  function tellNextInLine(): void {
+    const [next] = untold;
+    if (!next) return void (telling = false);
+    const [listener, topics] = next;
+    untold.delete(listener);
+    sendOrDrop(listener.socket, JSON.stringify({ type: 'changed', topics: [...topics] } satisfies ServerMessage));
+    setTimeout(tellNextInLine, TURN_MS).unref();
   }
 
   return {
     /** Tells consoles to read these endpoint topics again. Inside a transaction, use `tx.changed`. */
-    changed(...topics: [string, ...string[]]): void {
-      if (changedTopics.size === 0) setTimeout(announceChanges, GATHER_MS).unref();
-      for (const topic of topics) changedTopics.add(topic);
+    changed(...topics: string[]): void {
+      for (const listener of listeners) untold.set(listener, new Set([...(untold.get(listener) ?? []), ...topics]));
+      if (!telling) setTimeout(tellNextInLine, TURN_MS).unref();
+      telling = true;
     },
     /** `read` is called only when somebody is watching. Use '' as the id of a channel for the whole city. */
     push<Data>(channel: LiveChannel<Data>, id: string, read: () => Data): void {
@@ -70,7 +73,10 @@ export function tenantStream() {
     },
     add(listener: StreamListener): void {
       listeners.add(listener);
-      listener.socket.on('close', () => listeners.delete(listener));
+      listener.socket.on('close', () => {
+        listeners.delete(listener);
+        untold.delete(listener);
+      });
     },
     size: () => listeners.size,
     close(): void {
