@@ -1,9 +1,18 @@
 // The road that an incident or works cover.
-import { continuationOf, pointsOf, segmentsAfter, segmentsBefore } from '../graph';
+import { continuationOf, pointsOf, segmentsAfter, segmentsBefore, walk } from '../graph';
 import type { LonLat, RoadGraph, WalkDirection } from '../graph';
 
 export const lengthOfM = (graph: RoadGraph, segments: readonly number[]): number =>
   segments.reduce((sum, segment) => sum + graph.lengthM[segment]!, 0);
+
+/** From the head to the furthest tail, since a queue branches into side roads. Stray segments are simply added. */
+export function queueLengthM(graph: RoadGraph, segments: readonly number[]): number {
+  const rest = new Set(segments.slice(1));
+  const steps = walk(graph, segments[0]!, 'upstream', Infinity, (segment) => rest.has(segment));
+  const furthestM = steps.reduce((most, { segment, gapM }) => Math.max(most, gapM + graph.lengthM[segment]!), 0);
+  for (const { segment } of steps) rest.delete(segment);
+  return Math.round(furthestM + lengthOfM(graph, [segments[0]!, ...rest]));
+}
 
 /**
  * The way that most traffic takes to or from a segment, starting with that segment. It keeps to `preferred` segments

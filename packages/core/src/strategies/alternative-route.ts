@@ -12,7 +12,7 @@ const SIGN_TEXT_LENGTH = 72;
 const DETOUR_SHIFT_SEC = 6;
 /** Of the traffic bound for the incident, the share that sees a sign in time, by where the signs stand. */
 const PASSING_A_SIGN = { mainWay: 0.6, sideRoads: 0.3 };
-const MOST_SIGNS = 6;
+const MOST_SIGNS = 8;
 const MOST_JUNCTIONS = 4;
 
 /** The named road that carries most of the detour; empty when none has a name. */
@@ -39,7 +39,9 @@ export const planAlternativeRoute: Planner = (situation, { signText, greenShiftS
   const { graph, incident, signLanguage } = situation;
   const search = findDetours(situation);
   if (search.signCount === 0) return { unavailable: messages.noMessageSign };
-  const detours = search.detours.toSorted((a, b) => Number(b.onMainWay) - Number(a.onMainWay)).slice(0, MOST_SIGNS);
+  // The main way first, then busier roads; within each, nearest first.
+  const rank = ({ onMainWay, sign }: FoundDetour) => (onMainWay ? -1 : graph.roadClass[sign.segment]!);
+  const detours = search.detours.toSorted((a, b) => rank(a) - rank(b)).slice(0, MOST_SIGNS);
   const [principal] = detours;
   if (!principal) return { unavailable: messages.noDetour };
 

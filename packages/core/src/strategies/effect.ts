@@ -102,8 +102,7 @@ export function judgeEffect(model: QueueModel, savedVehMin: number, lead?: Phras
   const verdict = negligible ? 'neutral' : savedVehMin > 0 ? 'helps' : 'harms';
   // Two figures are already more than the model knows.
   const delaySavedVehMin = Math.round(Number(savedVehMin.toPrecision(2))) || 0;
-  const percent = Math.min(95, Math.round((20 * savedVehMin) / Math.max(1, withoutVehMin)) * 5);
-  const sentence = messages.effect[verdict](Math.abs(delaySavedVehMin), percent);
+  const sentence = messages.effect[verdict](Math.abs(delaySavedVehMin));
   const summary = lead ? { en: `${lead.en} ${sentence.en}`, tr: `${lead.tr} ${sentence.tr}` } : sentence;
   return { verdict, delaySavedVehMin, summary };
 }

@@ -100,8 +100,8 @@ export const messages = {
     tr: `${capital(direction.tr)} yeşili ${beforeSec} sn yerine ${afterSec} sn${wave ? `, devre ${wave.cycleSec} sn, ofset ${wave.offsetSec} sn` : ''}`,
   }),
   weightChange: (direction: Phrase, percent: number): Phrase => ({
-    en: `${capital(direction.en)} weight 100 % to ${percent} %; stays adaptive`,
-    tr: `${capital(direction.tr)} ağırlığı %100 yerine %${percent}; uyarlamalı kalır`,
+    en: `${capital(direction.en)} weight in adaptive control 100% to ${percent}%`,
+    tr: `${capital(direction.tr)} için uyarlamalı kontrol ağırlığı %100 yerine %${percent}`,
   }),
 
   meetQueueSlower: (limitKmh: number, postedKmh: number): Phrase => ({
@@ -109,9 +109,9 @@ export const messages = {
     tr: `Sürücüler kuyruğa ${postedKmh} yerine ${limitKmh} km/sa hızla yaklaşır.`,
   }),
   effect: {
-    helps: (vehicleMin: number, percent: number): Phrase => ({
-      en: `About ${percent} % less delay than doing nothing (${vehicleMin} vehicle-minutes).`,
-      tr: `Müdahale etmemeye göre yaklaşık %${percent} daha az gecikme (${vehicleMin} araç-dakika).`,
+    helps: (vehicleMin: number): Phrase => ({
+      en: `About ${vehicleMin} vehicle-minutes less delay than doing nothing.`,
+      tr: `Müdahale etmemeye göre yaklaşık ${vehicleMin} araç-dakika daha az gecikme.`,
     }),
     neutral: (): Phrase => ({
       en: 'Total delay stays about the same as doing nothing.',

@@ -40,11 +40,11 @@ export const messages = {
     tr: `${incidentTypeNames[type].tr}, şiddet ${severity}`,
   }),
   worsenedTitle: (type: IncidentType, severity: number): Phrase => ({
-    en: `${incidentTypeNames[type].en} is now severity ${severity}`,
+    en: `${incidentTypeNames[type].en}: severity now ${severity}`,
     tr: `${incidentTypeNames[type].tr}: şiddet ${severity} oldu`,
   }),
   clearedTitle: (type: IncidentType): Phrase => ({
-    en: `${incidentTypeNames[type].en} looks cleared`,
+    en: `${incidentTypeNames[type].en}: looks cleared`,
     tr: `${incidentTypeNames[type].tr}: yol açılmış görünüyor`,
   }),
   atPlace: (what: Phrase, place: Phrase): Phrase => ({

@@ -1,6 +1,6 @@
 // What operators do with an incident.
 import type { correctionSchema } from '@traffic/contract/incidents';
-import { lengthOfM, mainWay } from '@traffic/core/incidents';
+import { queueLengthM, mainWay } from '@traffic/core/incidents';
 import type { Phrase } from '@traffic/core/text';
 import type { z } from 'zod';
 import type { Actor } from '../../../platform';
@@ -22,7 +22,7 @@ export function openHandling(
     const { graph } = network;
     const { segments: before } = edit.incident;
     const head = segmentId === undefined ? before[0]! : segmentInUse(network, segmentId, 'segmentId');
-    const beforeM = Math.round(lengthOfM(graph, before));
+    const beforeM = queueLengthM(graph, before);
     if (head === before[0] && (queueM ?? beforeM) === beforeM) return [];
 
     const segments = mainWay(graph, head, 'upstream', queueM ?? beforeM, new Set(before));
@@ -30,7 +30,7 @@ export function openHandling(
     intake.follow(edit);
     return [
       ...(head === before[0] ? [] : [messages.newPlace(placeLabelOf(graph, segments))]),
-      ...(queueM === undefined ? [] : [messages.newQueue(Math.round(lengthOfM(graph, segments)))]),
+      ...(queueM === undefined ? [] : [messages.newQueue(queueLengthM(graph, segments))]),
     ];
   }
 

@@ -1,6 +1,6 @@
 // Incidents as the console and analytics read them.
 import type { Incident, IncidentDetail, incidentEndpoints } from '@traffic/contract/incidents';
-import { lengthOfM, linesOf, suggestedStrategy } from '@traffic/core/incidents';
+import { queueLengthM, linesOf, suggestedStrategy } from '@traffic/core/incidents';
 import { and, desc, eq, gte, isNotNull, isNull, lt, or } from 'drizzle-orm';
 import type { z } from 'zod';
 import { beforeCursor, toPage, type TenantContext } from '../../../platform';
@@ -31,7 +31,7 @@ export function openReading(context: TenantContext, ledger: Ledger, network: Net
   const viewOf = (incident: IncidentRecord): Incident => ({
     ...incident,
     ...placeOf(network, incident.segments),
-    queueM: Math.round(lengthOfM(network.graph, incident.segments)),
+    queueM: queueLengthM(network.graph, incident.segments),
     suggestedStrategy: suggestionFor(incident),
   });
 

@@ -1,6 +1,6 @@
 // What is on offer for an incident, and what operators decide about it.
 import type { StrategyBoard, StrategyParams } from '@traffic/contract/strategies';
-import { fallbackOrder, lengthOfM, mainWay, strategyStateAfter, strategyTypes } from '@traffic/core/incidents';
+import { fallbackOrder, queueLengthM, mainWay, strategyStateAfter, strategyTypes } from '@traffic/core/incidents';
 import type { StrategyType } from '@traffic/core/incidents';
 import { Refusal } from '@traffic/core/text';
 import { isoOf, type Actor, type TenantContext } from '../../../platform';
@@ -53,7 +53,7 @@ export function openDecisions(context: TenantContext, { store, proposals, runnin
 
   function recordOf(incident: IncidentRecord, actor: Actor, { proposal }: Offer, step: 'apply' | 'reject') {
     const { type, params, fingerprint, sentence, detour } = proposal;
-    const stretchM = lengthOfM(network.graph, incident.segments) + MEASURED_BEYOND_TAIL_M;
+    const stretchM = queueLengthM(network.graph, incident.segments) + MEASURED_BEYOND_TAIL_M;
     return {
       ...{ type, params, fingerprint, sentence, detour },
       ...{ devices: [], limitZones: [], measurements: [], lostDeviceIds: [] },

@@ -1,5 +1,5 @@
 // While a strategy is active: what it achieves, devices that drop out, and a reminder each hour.
-import { lengthOfM } from '@traffic/core/incidents';
+import { queueLengthM } from '@traffic/core/incidents';
 import { isoOf, type TenantContext } from '../../../platform';
 import { bySystem, type IncidentEdit, type IncidentRecord } from '../../incidents';
 import type { Lower } from '../domain/lower';
@@ -19,7 +19,7 @@ export function measure({ network, traffic }: Lower, incident: IncidentRecord, s
   const { travelSec, measuredShare } = traffic.travelTime(stretch);
   return {
     at: isoOf(atMs),
-    queueM: incident.looksCleared ? 0 : Math.round(lengthOfM(network.graph, incident.segments)),
+    queueM: incident.looksCleared ? 0 : queueLengthM(network.graph, incident.segments),
     travelSec: measuredShare > 0 ? Math.round(travelSec) : null,
   };
 }
