@@ -5,9 +5,9 @@ import type { MinuteReadings } from '@traffic/core/readings';
 import { MINUTES_PER_DAY, wallMinuteOf } from '@traffic/core/time';
 import { bustleOf } from './bustle';
 import { fitDemand, shareOfPeak, type Demand, type Trip } from './demand';
-import { obstruct, type Mishap } from './mishaps';
+import { narrow, shutBy, type Mishap } from './mishaps';
 import { Probes } from './probes';
-import { Car, Roads } from './roads';
+import { Car, Roads, stopLines } from './roads';
 import { NOWHERE, Router, type Way } from './routing';
 
 export interface TrafficOptions {
@@ -29,6 +29,8 @@ export class TrafficModel {
   /** What the signs show, by the segment that they stand on. */
   readonly signedLimitsKmh = new Map<number, number>();
   readonly detourSigns = new Set<number>();
+  private mishaps: readonly Mishap[] = [];
+  private second = 0;
   private blocked: number[] = [];
   private shareOfPeak = 0;
   private readonly bustle: Float32Array;
@@ -58,10 +60,11 @@ export class TrafficModel {
   beginMinute(minute: number, mishaps: readonly Mishap[]): void {
     this.shareOfPeak = shareOfPeak((wallMinuteOf(minute, this.options.timezone) % MINUTES_PER_DAY) / 60);
     this.bustle.forEach((loss, segment) => this.roads.reopen(segment, 1 - loss * this.shareOfPeak));
-    for (const mishap of mishaps) obstruct(this.roads, mishap);
+    for (const mishap of mishaps) narrow(this.roads, mishap);
     const blocked = mishaps.flatMap(({ segments }) => segments);
     if (String(blocked) !== String(this.blocked)) this.detours.clear();
     this.blocked = blocked;
+    this.mishaps = mishaps;
   }
 
   /** Moves everything by one second. */
@@ -70,12 +73,18 @@ export class TrafficModel {
     for (; this.carsOwed >= 1; this.carsOwed--) {
       const { origin, end, destination } = this.drawTrip();
       const haste = Math.min(1.15, this.random.normal(0.98, 0.06));
-      const isProbe = this.random.chance(this.options.probeShare ?? 0.3);
+      const isProbe = this.random.chance(this.options.probeShare ?? 0.25);
       const warned = this.blocked.length > 0 && this.random.chance(NAVIGATION_APP_SHARE);
       const way = warned ? this.detourTo(destination) : this.demand.ways.get(destination)!;
       this.roads.add(new Car(++this.carCount, way, destination, end, haste, isProbe), origin);
     }
+    const { stopLine } = this.roads;
+    const shut = this.mishaps.flatMap((mishap) => shutBy(mishap, this.second) ?? []);
+    const lamps = shut.map((segment) => stopLine[segment]!);
+    for (const segment of shut) stopLine[segment] = stopLines.closed;
     this.roads.step();
+    shut.forEach((segment, index) => (stopLine[segment] = lamps[index]!));
+    this.second++;
     this.probes.watch(this.roads.cars);
   }
 

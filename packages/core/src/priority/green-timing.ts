@@ -10,8 +10,8 @@ export interface ApproachConditions {
 }
 
 const SECONDS_PER_QUEUED_VEHICLE = 2.5;
-/** The green must show before the driver starts to brake. */
-const BRAKING_SEC = 6;
+/** The green must show, and the cars ahead be up to speed, before the driver would start to brake. */
+const BRAKING_SEC = 10;
 const ASSUMED_QUEUE_PER_LANE = 6;
 /** A call is put off only when the next fix can be counted on to come in time. */
 const FREQUENT_FIXES_SEC = 3;

@@ -35,7 +35,7 @@ export const CALL_RANGE_M = 300;
 /** Junctions behind the next one are prepared from further away, since their queues reach back toward it. */
 const PREPARE_RANGE_M = 450;
 /** A signal this soon after a turn could not turn green in time if it waited for the turn to be seen. */
-const ASIDE_RANGE_M = 120;
+const ASIDE_RANGE_M = 200;
 /** Where the only way on turns back, as at the edge of the map, the vehicle is more likely to leave or stop. */
 const U_TURN_DEG = 150;
 const U_TURN_WITHIN_M = 40;
