@@ -40,7 +40,7 @@ describe('traffic demo', SLOW, () => {
     const demo = await startDemo('town');
     const [operator] = await Promise.all(['operator', 'supervisor', 'planner'].map(demo.signIn));
     const patiently = { timeout: 180_000, interval: 500 };
-    const incidents = async (call = operator) => (await call(incidentEndpoints.list)).items;
+    const incidents = (call = operator) => call(incidentEndpoints.list);
     await expect.poll(incidents, patiently).toMatchObject([{ type: 'accident', status: 'detected' }]);
     const [{ id }] = await incidents();
     expect(await operator(corridorEndpoints.list)).toHaveLength(2);
@@ -58,8 +58,12 @@ describe('traffic demo', SLOW, () => {
   });
 
   test('names what is wrong with a network file, runs one with no signals, and keeps to it', async () => {
-    const refusal = (file: string) => runCommand(['demo', '--port', '0', '--data', join(folder.path, 'own'), '--network', file]);
-    expect(await refusal('nowhere.geojson')).toMatchObject({ code: 1, stderr: expect.stringContaining('no such file') });
+    const refusal = (file: string) =>
+      runCommand(['demo', '--port', '0', '--data', join(folder.path, 'own'), '--network', file]);
+    expect(await refusal('nowhere.geojson')).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('no such file'),
+    });
     const broken = await refusal(fileWith('broken.geojson', '{"type":"FeatureCollection","features":['));
     expect(broken).toMatchObject({ code: 1, stderr: expect.not.stringContaining('Unexpected fault') });
 

@@ -21,7 +21,7 @@ const rota = [
 /** The road between a segment and the next side street, counted up to a block. */
 function blockAheadM(graph: RoadGraph, segment: number): number {
   let lengthM = 0;
-  for (let next = segmentsAfter(graph, segment); next.length === 1 && lengthM < BLOCK_M; ) {
+  for (let next = segmentsAfter(graph, segment); next.length === 1 && lengthM < BLOCK_M;) {
     if (segmentsBefore(graph, next[0]!).length > 1) break;
     lengthM += graph.lengthM[next[0]!]!;
     next = segmentsAfter(graph, next[0]!);
@@ -39,7 +39,7 @@ function placesOf({ graph, junctions }: RoadNetwork, corridors: CorridorLayout[]
   const beforeSignals = junctions.flatMap(({ approaches }, junction) =>
     approaches.flatMap(({ segments: [stopLine] }) => {
       const link = stopLine === undefined ? [] : linkBefore(graph, stopLine);
-      const weight = insideCorridor(junction, link) ? 3 : 1;
+      const weight = insideCorridor(junction, link) ? 100 : 1;
       const places = link.slice(CLEAR_OF_SIGNAL_SEGMENTS, -CLEAR_OF_SIGNAL_SEGMENTS).map((segment) => ({
         segment,
         merit: weight * peakFlow[segment]! * graph.lengthM[segment]! * blockAheadM(graph, segment),
@@ -73,7 +73,7 @@ export function mishapDiary(
       // Neighbours in the list are often the two sides of one road, so it is walked in strides.
       const place = places[(5 * entry) % places.length]!;
       const attended = sinceFirstMin >= entry * EVERY_MIN + POLICE_ARRIVE_MIN;
- return [{ cause, attended, segments: [place, ...followRoad(network.graph, place, 'upstream', lengthM)] }];
+      return [{ cause, attended, segments: [place, ...followRoad(network.graph, place, 'upstream', lengthM)] }];
     });
   };
 }
