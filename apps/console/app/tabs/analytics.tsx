@@ -4,7 +4,7 @@ import { ReportCharts } from '@/components/analytics/report-charts';
 import { ReportSummary } from '@/components/analytics/report-summary';
 import { RoadPicker } from '@/components/analytics/road-picker';
 import { StrategyEffects } from '@/components/analytics/strategy-effects';
-import { Button, Loaded, Page } from '@/components/shared';
+import { Loaded, Page } from '@/components/shared';
 import { useAnalytics } from '@/hooks/use-analytics';
 
 interface AnalyticsProps {
@@ -13,27 +13,20 @@ interface AnalyticsProps {
 }
 
 function Analytics(opened: AnalyticsProps) {
-  const { t } = useTranslation('analytics');
+  const { t } = useTranslation();
   const { corridors, choice, choose, hasRoad, today, range, setRange, rangeFault, report, exporting, exportCsv } =
     useAnalytics(opened);
   return (
-    <Page title={t('screens.Analytics', { ns: 'common' })}>
+    <Page title={t('screens.Analytics')}>
       <RoadPicker corridors={corridors} choice={choice} onChange={choose} />
       {hasRoad && <RangePicker today={today} range={range} fault={rangeFault} onChange={setRange} />}
       {hasRoad && !rangeFault && (
         <Loaded read={report}>
           {(loaded) => (
             <>
-              <ReportSummary report={loaded} />
+              <ReportSummary report={loaded} exporting={exporting} onExport={exportCsv} />
               <ReportCharts report={loaded} />
               <StrategyEffects effects={loaded.strategies} />
-              <Button
-                variant="outline"
-                icon="download-outline"
-                label={t('exportCsv')}
-                action={exporting}
-                onPress={exportCsv}
-              />
             </>
           )}
         </Loaded>

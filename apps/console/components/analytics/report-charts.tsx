@@ -3,7 +3,7 @@ import type { AnalyticsReport } from '@traffic/contract/analytics';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Empty, LineChart, Row, Segmented, type ChartSeries } from '@/components/shared';
+import { Card, Chips, Empty, LineChart, Row, type ChartSeries } from '@/components/shared';
 import { space } from '@/constants/theme';
 import { useFormat, useLanguage } from '@/hooks/use-format';
 import { useAnalyticsStyles } from './styles/analytics.styles';
@@ -60,7 +60,7 @@ export function ReportCharts({ report }: { report: AnalyticsReport }) {
 
   return (
     <>
-      <Segmented
+      <Chips
         label={t('grouping')}
         options={groupings.map((value) => ({ value, label: t(`groupings.${value}`) }))}
         value={grouping}

@@ -1,10 +1,17 @@
 import type { AnalyticsReport } from '@traffic/contract/analytics';
 import { useTranslation } from 'react-i18next';
-import { Divider, Facts, RecordCard } from '@/components/shared';
+import { Button, Divider, Facts, RecordCard, Row, Text } from '@/components/shared';
+import type { ActionState } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { useTravelTimeText } from '@/hooks/use-travel-time-text';
 
-export function ReportSummary({ report }: { report: AnalyticsReport }) {
+interface ReportSummaryProps {
+  report: AnalyticsReport;
+  exporting: ActionState;
+  onExport(): unknown;
+}
+
+export function ReportSummary({ report, exporting, onExport }: ReportSummaryProps) {
   const { t } = useTranslation('analytics');
   const format = useFormat();
   const travelTimeText = useTravelTimeText();
@@ -12,7 +19,6 @@ export function ReportSummary({ report }: { report: AnalyticsReport }) {
   const measured = overall && [
     { label: t('speed'), value: format.speed(overall.speedKmh) },
     { label: t('travelTime'), value: travelTimeText(overall.travelSec) },
-    { label: t('measured'), value: format.percent(overall.measuredShare) },
   ];
   return (
     <RecordCard
@@ -22,6 +28,10 @@ export function ReportSummary({ report }: { report: AnalyticsReport }) {
     >
       <Divider />
       <Facts facts={[...(measured ?? []), { label: t('incidents'), value: format.number(incidentCount) }]} />
+      <Row spread>
+        <Text variant="secondary">{overall && t('measured', { share: format.percent(overall.measuredShare) })}</Text>
+        <Button variant="link" icon="download-outline" label={t('exportCsv')} action={exporting} onPress={onExport} />
+      </Row>
     </RecordCard>
   );
 }

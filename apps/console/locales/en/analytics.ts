@@ -21,7 +21,7 @@ export const analytics = {
   speed: 'Average speed',
   travelTime: 'Travel time',
   incidents: 'Incidents',
-  measured: 'Road measured',
+  measured: '{{share}} of the road measured',
   freeFlow: 'Free flow',
   aboutRoad: '{{length}} · {{time}} at free flow',
   minutesAndSeconds: '{{minutes}} min {{seconds}} s',

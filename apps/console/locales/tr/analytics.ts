@@ -24,7 +24,7 @@ export const analytics: Translation<typeof english> = {
   speed: 'Ortalama hız',
   travelTime: 'Seyahat süresi',
   incidents: 'Olaylar',
-  measured: 'Ölçülen yol',
+  measured: 'Ölçülen yol: {{share}}',
   freeFlow: 'Serbest akış',
   aboutRoad: '{{length}} · serbest akışta {{time}}',
   minutesAndSeconds: '{{minutes}} dk {{seconds}} sn',

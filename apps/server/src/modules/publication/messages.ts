@@ -37,5 +37,5 @@ export const pageText = {
 
 export const auditSummaries = {
   published: { en: 'Published the traffic estimate', tr: 'Trafik tahminini yayımladı' },
-  withheld: { en: 'Withheld the traffic estimate', tr: 'Trafik tahminini yayımlamadı' },
+  withheld: { en: 'Withheld the traffic estimate', tr: 'Trafik tahminini bekletti' },
 };

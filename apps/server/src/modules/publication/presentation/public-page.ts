@@ -7,15 +7,18 @@ import { messages, pageText } from '../messages';
 
 const STYLE = `
   :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif }
-  body { margin: 0 }
+  body { margin: 0; background: Canvas }
+  a { color: inherit }
+  h1 { font-size: 1.6rem }
+  h2 { font-size: 1.15rem }
   header { background: #0a3f39; color: #fff }
   h1, main { max-width: 44rem; margin: 0 auto; padding: 1.5rem 1.25rem }
   main { padding-top: 0.5rem }
   section { border: 1px solid #5e948d; border-radius: 1rem; padding: 0 1rem 1rem; margin: 1rem 0 }
-  dl { display: flex; flex-wrap: wrap; gap: 0.5rem 2rem }
+  dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr)); gap: 0.5rem }
   dt, thead { font-size: 0.8rem }
   dd { margin: 0; font-weight: 700 }
-  table { width: 100%; border-collapse: collapse }
+  table { width: 100%; font-size: 0.9rem; border-collapse: collapse }
   th, td { padding: 0.4rem 0 0.4rem 0.5rem; text-align: right; border-top: 1px solid #5e948d55 }
   td { white-space: nowrap }
   th:first-child { padding-left: 0; text-align: left; overflow-wrap: anywhere }
