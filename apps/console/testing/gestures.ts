@@ -1,8 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Of two with one name, the later: a sheet's button rather than the one that opened it. */
-export const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+export async function press(name: string | RegExp, role = 'button') {
+  const control = (await screen.findAllByRole(role, { name })).at(-1);
+  await act(async () => void fireEvent.press(control));
+}
 
-export const fill = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export async function fill(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(field, text));
+}

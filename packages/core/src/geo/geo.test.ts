@@ -9,7 +9,6 @@ import {
   nearestOnLine,
   offsetBy,
   pointAlong,
-  sliceLine,
   travelDirection,
   turnDeg,
   type LonLat,
@@ -39,8 +38,8 @@ test('a point is matched to the nearest leg of a line', () => {
   expect(match.bearingDeg).toBeCloseTo(0);
 });
 
-test('a slice keeps its corners, and distances past an end stop there', () => {
-  expect(sliceLine(corner, 80, 130)).toHaveLength(3);
+test('a piece keeps its corners, and distances past an end stop there', () => {
+  expect(cutLine(corner, [80, 130])[1]).toHaveLength(3);
   expect(pointAlong(corner, -5)).toEqual(origin);
   expect(pointAlong(corner, 900)).toEqual(corner[2]);
 });

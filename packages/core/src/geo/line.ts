@@ -32,9 +32,6 @@ export function cutLine(line: readonly LonLat[], cutsM: readonly number[]): LonL
   return pieces;
 }
 
-export const sliceLine = (line: readonly LonLat[], fromM: number, toM: number): LonLat[] =>
-  cutLine(line, [fromM, toM])[1]!;
-
 /** A distance beyond either end gives that end. */
 export const pointAlong = (line: readonly LonLat[], alongM: number): LonLat => cutLine(line, [alongM])[1]![0]!;
 
