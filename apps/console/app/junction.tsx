@@ -52,7 +52,7 @@ export function JunctionScreen({ id }: { id: string }) {
             <PlanCard key={`plan ${id}`} junction={junction} live={live} />
             <ModeCard key={`mode ${id}`} junction={junction} />
             <PriorityCard junctionId={id} />
-            <ApproachesCard approaches={junction.approaches} live={live} />
+            <ApproachesCard junction={junction} live={live} />
             <RecentChanges junctionId={id} />
             <EquipmentCard junctionId={id} />
           </>

@@ -4,7 +4,7 @@ import type { PriorityCall } from '@traffic/contract/priority';
 import type { Lamp } from '@traffic/core/plans';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { fonts, type Palette } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-theme';
@@ -23,7 +23,7 @@ export const lampColour = ({ lamp: colours }: Palette, lamp: Lamp | null | undef
 /** Beside the lane that leads in, toward its far end. */
 function ArmLabel({ arm, text, colour, strong }: { arm: Arm; text: string; colour: string; strong?: boolean }) {
   const half = (text.length * LETTER_WIDTH) / 2;
-  const [beside, side] = [pointOn(arm, laneWidth + 4, arm.length * 0.72), pointOn(arm, 1, 0)];
+  const [beside, side] = [pointOn(arm, arm.halfWidth + 4, arm.length * 0.72), pointOn(arm, 1, 0)];
   const within = (value: number, limit: number) => Math.max(-limit, Math.min(limit, value));
   return (
     <SvgText
@@ -48,26 +48,22 @@ interface DiagramProps extends Pick<JunctionDetail, 'approaches' | 'exitBearings
 export function JunctionDiagram({ approaches, exitBearingsDeg, live, calls = [] }: DiagramProps) {
   const { t } = useTranslation('junctions');
   const [palette, format, styles] = [usePalette(), useFormat(), useJunctionStyles()];
-  const layout = layOutJunction(
+  const { arms, stopLine } = layOutJunction(
     approaches.map(({ bearingDeg }) => bearingDeg),
     exitBearingsDeg,
   );
-  const { stopLine } = layout;
   const turned = ({ bearingDeg }: Arm) => `rotate(${bearingDeg})`;
   const callOn = (approach: number) => calls.find((call) => call.approach === approach);
 
-  function trafficOn(arm: Arm & { twoWay: boolean }, approach: number) {
+  function trafficOn(arm: Arm, approach: number) {
     const { lamp, queue } = live?.approaches[approach] ?? {};
     const call = callOn(approach);
     const [firstCar, lastCar] = [stopLine + 9, arm.length - 16];
     const room = Math.floor((lastCar - firstCar + CAR.gap) / (CAR.length + CAR.gap));
     const along = call ? Math.min(1, Math.max(0, call.distanceM) / EMERGENCY.shownFromM) : 0;
     return (
-      <G key={approach} transform={turned(arm)}>
-        {arm.twoWay && (
-          <Line y1={stopLine} y2={arm.length - 4} stroke={palette.quiet} strokeDasharray="5 5" opacity={0.6} />
-        )}
-        <Rect x={2} y={stopLine} width={laneWidth - 3} height={6} rx={3} fill={lampColour(palette, lamp)} />
+      <G key={approach} transform={`${turned(arm)} translate(${arm.halfWidth - laneWidth} 0)`}>
+        <Rect x={2} y={stopLine} width={laneWidth - 4} height={6} rx={3} fill={lampColour(palette, lamp)} />
         {Array.from({ length: Math.max(0, Math.min(queue ?? 0, room)) }, (_, place) => (
           <Rect
             key={place}
@@ -97,7 +93,7 @@ export function JunctionDiagram({ approaches, exitBearingsDeg, live, calls = [] 
 
   function labelsOf(arm: Arm, approach: number) {
     const [call, queue] = [callOn(approach), live?.approaches[approach]?.queue];
-    const end = pointOn(arm, laneWidth / 2, arm.length - 8);
+    const end = pointOn(arm, arm.halfWidth - laneWidth / 2, arm.length - 8);
     return (
       <G key={approach}>
         <SvgText
@@ -124,26 +120,27 @@ export function JunctionDiagram({ approaches, exitBearingsDeg, live, calls = [] 
     );
   }
 
-  const carriageway = (x: number) => (arm: Arm, index: number) => (
-    <Rect
-      key={index}
-      transform={turned(arm)}
-      x={x}
-      width={laneWidth + 3}
-      height={arm.length}
-      rx={3}
-      fill={palette.asphalt}
-    />
-  );
+  const roadOf = (arm: Arm, index: number) => {
+    const { halfWidth, length, leadsIn, leadsOut } = arm;
+    return (
+      <G key={index} transform={turned(arm)}>
+        <Rect x={-halfWidth} width={2 * halfWidth} height={length} rx={3} fill={palette.asphalt} />
+        <G stroke={palette.quiet} opacity={0.6} fill="none">
+          {leadsIn && leadsOut && <Line y1={stopLine} y2={length - 4} strokeDasharray="5 5" />}
+          {leadsOut && <Path d={`M${laneWidth / 2 - halfWidth - 4} ${length - 13}l4 4l4 -4`} strokeWidth={1.5} />}
+        </G>
+      </G>
+    );
+  };
+  const inbound = arms.slice(0, approaches.length);
 
   return (
     <View role="img" accessible aria-label={t('diagram')} style={styles.diagram}>
       <Svg width="100%" height="100%" viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
-        <Circle r={laneWidth} fill={palette.asphalt} />
-        {layout.approaches.map(carriageway(-3))}
-        {layout.exits.map(carriageway(-laneWidth))}
-        {layout.approaches.map(trafficOn)}
-        {layout.approaches.map(labelsOf)}
+        <Circle r={Math.max(...arms.map(({ halfWidth }) => halfWidth))} fill={palette.asphalt} />
+        {arms.map(roadOf)}
+        {inbound.map(trafficOn)}
+        {inbound.map(labelsOf)}
       </Svg>
     </View>
   );

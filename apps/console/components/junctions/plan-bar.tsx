@@ -27,13 +27,13 @@ export function PlanBar({ plan, greensSec, live }: PlanBarProps) {
         const greenSec = greensSec[phase]!;
         const isGreen = live?.stage === 'green' && live.phase === phase;
         const isClearing = live?.stage === 'clearance' && live.phase === (phase + 1) % plan.phases.length;
-        const letters = Math.floor((LETTERS_ACROSS * greenSec) / cycleSec) - 3;
+        const letters = Math.floor((LETTERS_ACROSS * greenSec) / cycleSec) - 4;
         const shortName = name.length <= letters ? name : letters >= 6 ? `${name.slice(0, letters - 1).trim()}…` : '';
         return (
           <Fragment key={phase}>
             <View style={[styles.green, isGreen && styles.greenNow, { flexGrow: greenSec }]}>
               <Text variant="badge" tone={isGreen ? 'onTone' : 'text'} centered numberOfLines={1}>
-                {`${shortName} ${greenSec}`.trim()}
+                {shortName ? `${shortName} · ${greenSec}` : greenSec}
               </Text>
             </View>
             <View style={[styles.clearance, isClearing && styles.clearanceNow, { flexGrow: clearancesSec[phase] }]} />

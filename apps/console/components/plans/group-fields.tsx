@@ -18,7 +18,7 @@ export function GroupFields({ form, approaches }: { form: PlanForm; approaches: 
       value: value as number | null,
       label: `${value + 1} · ${format.phrase(approachLabel(approach))}`,
     })),
-    { value: null, label: t('editor.crossing') },
+    { value: null, label: t('crossing') },
   ];
   return (
     <Card

@@ -17,6 +17,7 @@ export const junctions = {
   diagram: 'The junction from above, with its lamps and queues. Its approaches are listed below.',
   phaseGreen: '{{name}}: {{seconds}} s of green',
   approaches: 'Approaches',
+  crossing: 'Pedestrian crossing',
   states: {
     normal: 'Normal',
     coordinated: 'Coordinated',
@@ -211,7 +212,6 @@ export const junctions = {
     addGroup: 'Add a group',
     groupName: 'Group',
     controls: 'Controls',
-    crossing: 'A pedestrian crossing',
     conflictsOf: '{{name}} conflicts with',
     save: 'Save the plan',
     confirm: {

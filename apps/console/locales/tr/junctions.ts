@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 export const junctions: Translation<typeof english> = {
   count_one: '{{count}} kavşak',
   count_other: '{{count}} kavşak',
-  needAttention_one: '{{count}} tanesi ilgi bekliyor',
-  needAttention_other: '{{count}} tanesi ilgi bekliyor',
+  needAttention_one: '{{count}} tanesi dikkat gerektiriyor',
+  needAttention_other: '{{count}} tanesi dikkat gerektiriyor',
   search: 'Kavşak ara',
   filterLabel: 'Durum',
   none: 'Henüz kavşak yok',
@@ -20,6 +20,7 @@ export const junctions: Translation<typeof english> = {
   diagram: 'Kavşağın üstten görünümü, ışıkları ve kuyrukları. Yaklaşım kolları aşağıda listelenir.',
   phaseGreen: '{{name}}: {{seconds}} sn yeşil',
   approaches: 'Yaklaşım kolları',
+  crossing: 'Yaya geçidi',
   states: {
     normal: 'Normal',
     coordinated: 'Koordineli',
@@ -214,7 +215,6 @@ export const junctions: Translation<typeof english> = {
     addGroup: 'Grup ekle',
     groupName: 'Grup',
     controls: 'Yönettiği yer',
-    crossing: 'Yaya geçidi',
     conflictsOf: '{{name}} ile çakışanlar',
     save: 'Planı kaydet',
     confirm: {

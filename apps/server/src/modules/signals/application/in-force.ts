@@ -16,7 +16,7 @@ function conditionOf({ faults, localControl, revertPending, link }: ReturnType<D
 }
 
 export function listInForce(board: JunctionBoard, devices: Devices, nowMs: number): InForce[] {
-  const holds = board.all().flatMap((junction): InForce[] => {
+  const holds = board.controlled().flatMap((junction): InForce[] => {
     const [hold, { id, name }] = [holdInForce(junction, nowMs), junction.site];
     if (!hold) return [];
     const [since, endsAt] = [isoOf(hold.placedAtMs), isoOf(hold.expiresAtMs)];

@@ -116,7 +116,8 @@ export async function startJunctionBoard(
   );
 
   await forget([...stored.keys()].filter((junctionId) => !network.junction(junctionId)));
-  await inSlices(network.junctions(), ({ id }) => get(id));
+  const setUpAll = () => inSlices(network.junctions(), ({ id }) => get(id));
+  await setUpAll();
 
   return {
     events,
@@ -125,7 +126,7 @@ export async function startJunctionBoard(
     announce,
     pushLive,
     reconsider,
-    all: () => network.junctions().map(({ id }) => get(id)!),
+    all: () => setUpAll().then(() => network.junctions().map(({ id }) => get(id)!)),
     /** Those that have a controller. */
     controlled: () => [...running.values()].filter(({ controller }) => controller),
     isStored: (junctionId: string) => stored.has(junctionId),

@@ -48,7 +48,7 @@ export async function startSignals(context: TenantContext, lower: Lower) {
     ...startPriorityClaims(context, board, devices),
     ...startOperatorChanges(context, board, audit),
     events: board.events,
-    summaries: () => board.all().map((junction) => summaryOf(junction, clock.now())),
+    summaries: async () => (await board.all()).map((junction) => summaryOf(junction, clock.now())),
     summaryOf: (junctionId: string) => summaryOf(board.find(junctionId), clock.now()),
     detailOf: (junctionId: string) => detailOf(board.find(junctionId), clock.now()),
     liveOf: (junctionId: string) => liveOf(board.find(junctionId), clock.now()),
