@@ -31,6 +31,17 @@ const DOCK_ON_TOP_FROM = 700;
 
 const openSegment = ({ segment }: MapTap) => segment && go('Segment', { id: segment.id });
 
+/** Where both have a marker in one place the live one stays, since it can be tapped, and takes the record's icon if it has none. */
+function withRecordMarkers(live: MapMarker[], ofRecord: MapMarker[]): MapMarker[] {
+  const byPlace = new Map(ofRecord.map((marker) => [marker.position.join(), marker]));
+  const livePlaces = new Set(live.map(({ position }) => position.join()));
+  const merged = live.map((marker) => {
+    const twin = byPlace.get(marker.position.join());
+    return twin && !marker.icon ? { ...marker, icon: twin.icon, text: twin.text, tone: twin.tone } : marker;
+  });
+  return [...ofRecord.filter(({ position }) => !livePlaces.has(position.join())), ...merged];
+}
+
 export function LiveMap() {
   const { t } = useTranslation(['map', 'common']);
   const styles = useMapStyles();
@@ -68,10 +79,7 @@ export function LiveMap() {
     if (place) camera.show(place.bounds);
   }
 
-  // A record's own marker gives way to the live one in the same place, which can be tapped.
-  const standsAlone = ({ position }: MapMarker) =>
-    !live.markers.some((marker) => marker.position.join() === position.join());
-  const markers: MapMarker[] = [...(lent?.markers ?? []).filter(standsAlone), ...live.markers];
+  const markers = withRecordMarkers(live.markers, lent?.markers ?? []);
   if (found)
     markers.push({
       id: 'found',

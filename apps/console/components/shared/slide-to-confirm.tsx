@@ -45,7 +45,7 @@ export function SlideToConfirm({ label, buttonLabel, action, onConfirm }: SlideT
   return (
     <Pressable
       role="button"
-      aria-label={buttonLabel}
+      aria-label={`${buttonLabel}. ${label}`}
       aria-busy={action.pending}
       disabled={action.disabled}
       accessibilityActions={[{ name: 'activate' }]}

@@ -34,7 +34,7 @@ function SectionTabs({ inRail }: { inRail: boolean }) {
   return shown.map((section) => {
     const selected = section === current;
     const name = t(`screens.${section}`);
-    const count = section === 'Alerts' ? unread : 0;
+    const count = section === 'Alerts' ? Math.min(unread, MOST_COUNTED) : 0;
     const tone = inRail ? (selected ? 'onHeader' : 'onHeaderQuiet') : selected ? 'accent' : 'quiet';
     return (
       <Touchable
@@ -45,19 +45,17 @@ function SectionTabs({ inRail }: { inRail: boolean }) {
         onPress={() => go(section)}
         style={inRail ? [styles.railTab, selected && styles.railTabSelected] : styles.tab}
       >
-        <View>
-          <Icon name={sectionIcons[section]} size={24} tone={tone} />
-          {count > 0 && (
-            <View style={styles.count}>
-              <Text variant="badge" tone="onTone" numberOfLines={1} maxFontSizeMultiplier={1}>
-                {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
-              </Text>
-            </View>
-          )}
-        </View>
+        <Icon name={sectionIcons[section]} size={24} tone={tone} />
         <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.tabLabel}>
           {name}
         </Text>
+        {count > 0 && (
+          <View style={styles.count}>
+            <Text variant="badge" tone="onTone" numberOfLines={1} maxFontSizeMultiplier={1}>
+              {count}
+            </Text>
+          </View>
+        )}
       </Touchable>
     );
   });

@@ -23,8 +23,8 @@ export const useShellStyles = themedStyles((palette) => ({
   railTabSelected: { backgroundColor: withOpacity(palette.onHeader, 0.13) },
   count: {
     position: 'absolute',
-    top: -5,
-    left: 13,
+    top: 5,
+    left: '52%',
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: 5,
