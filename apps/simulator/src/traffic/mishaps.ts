@@ -11,7 +11,7 @@ export interface Mishap {
 /** Traffic squeezes past at this speed, in the lanes that are left. */
 const passingMps = { abandoned: 2, roadworks: 1.2 };
 /** The police wave a few cars past at a time. */
-const WAVED_PAST = { everySec: 60, forSec: 12 };
+const WAVED_PAST = { everySec: 60, forSec: 6 };
 
 export function narrow(roads: Roads, { cause, segments }: Mishap): void {
   if (cause === 'accident') return;

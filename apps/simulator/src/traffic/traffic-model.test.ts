@@ -35,7 +35,7 @@ test('the peak is busier and slower than the night', () => {
 
 test('an accident builds a queue behind it and starves the road past it, and both end when it is cleared', () => {
   const model = modelOf(boulevard);
-  const accident: Mishap[] = [{ cause: 'accident', segments: [20], attended: true }];
+  const accident: Mishap[] = [{ cause: 'accident', segments: [20] }];
   run(model, 5);
   const before = run(model, 5);
   run(model, 7, accident);
