@@ -2,6 +2,7 @@ import { worksEndpoints, type PlannedWorks } from '@traffic/contract/incidents';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WorksCard } from '@/components/incidents/works-card';
+import { WorksMap } from '@/components/incidents/works-map';
 import { WorksSheet } from '@/components/incidents/works-sheet';
 import { Button, List, Page } from '@/components/shared';
 import { useRead } from '@/hooks/use-read';
@@ -14,6 +15,7 @@ export function PlannedWorksScreen() {
     <Page fill title={t('works.title')} eyebrow={t('works.eyebrow')}>
       <List
         read={read}
+        header={read.data?.length ? <WorksMap works={read.data} /> : undefined}
         items={read.data}
         keyOf={({ id }) => id}
         renderItem={(works) => <WorksCard works={works} onEdit={() => setEditing({ works })} />}

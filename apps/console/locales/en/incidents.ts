@@ -165,6 +165,7 @@ export const incidents = {
     ended: 'Strategy ended',
   },
   works: {
+    map: 'Map of the planned works',
     title: 'Planned works',
     eyebrow: 'They raise no alarm',
     none: 'No planned works',

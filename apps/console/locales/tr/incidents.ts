@@ -168,6 +168,7 @@ export const incidents: Translation<typeof english> = {
     ended: 'Strateji sonlandırıldı',
   },
   works: {
+    map: 'Planlı çalışmaların haritası',
     title: 'Planlı çalışmalar',
     eyebrow: 'Alarm üretmezler',
     none: 'Planlı çalışma yok',

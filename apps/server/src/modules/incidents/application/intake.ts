@@ -81,12 +81,15 @@ export function openIntake(
     return { ...times, ...given, id, detectionId: id, source, status: 'detected', overruledSeverity: severity };
   }
 
+  const track = ({ detectionId, segments, onsetEstimateAt }: IncidentRecord) =>
+    analysis.follow(detectionId, segments, Date.parse(onsetEstimateAt));
   /** Has detection track the incident's queue from where it now lies. */
-  function follow({ tx, incident }: IncidentEdit): void {
-    tx.afterCommit(() =>
-      analysis.follow(incident.detectionId, incident.segments, Date.parse(incident.onsetEstimateAt)),
-    );
-  }
+  const follow = ({ tx, incident }: IncidentEdit) => tx.afterCommit(() => track(incident));
+
+  // The server may have stopped between storing a report and telling detection of it.
+  const tracked = new Set(analysis.queues().map(({ id }) => id));
+  for (const incident of openOnes())
+    if (!tracked.has(incident.detectionId)) context.inBackground(() => track(incident));
 
   async function takeQueue(queue: TrackedQueue): Promise<void> {
     const choose = async (tx: Tx) =>
