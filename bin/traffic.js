@@ -1,12 +1,10 @@
 #!/usr/bin/env node
-// An installed package runs its bundle. A checkout sets itself up and runs its sources.
+// Runs the bundle. In a checkout it first installs and builds whatever is missing or out of date.
 import { existsSync } from 'node:fs';
 
-if (existsSync(new URL('../scripts/checkout.js', import.meta.url))) {
-  const servesConsole = ['demo', 'serve'].includes(process.argv[2]) && !process.argv.includes('--help');
-  if (servesConsole) (await import('../scripts/build-console.js')).buildConsole();
-  await (await import('../scripts/checkout.js')).loadTypeScript();
-  await import('../apps/cli/src/main.ts');
-} else {
-  await import('../dist/main.js');
+const builder = new URL('../scripts/build-command.js', import.meta.url);
+if (existsSync(builder)) {
+  const withConsole = ['demo', 'serve'].includes(process.argv[2]) && !process.argv.includes('--help');
+  await (await import(builder.href)).buildCommand({ withConsole });
 }
+await import('../dist/main.js');

@@ -1,13 +1,10 @@
 // npm runs this before packing, when installing from a git address, and after every install in a checkout.
-import { resolve } from 'node:path';
-import { buildConsole } from './build-console.js';
-import { root, runTool } from './checkout.js';
+import { resolve, sep } from 'node:path';
+import { buildCommand } from './build-command.js';
+import { root } from './checkout.js';
 
 const { npm_command: command, INIT_CWD: startedIn = root } = process.env;
-const isCheckoutInstall = command !== 'pack' && `${resolve(startedIn)}/`.startsWith(`${resolve(root)}/`);
+const isCheckoutInstall = command !== 'pack' && (resolve(startedIn) + sep).startsWith(resolve(root) + sep);
 
-// A checkout runs its sources, so only a package needs the bundle.
-if (!isCheckoutInstall) {
-  buildConsole();
-  runTool(['tsdown', '--log-level', 'warn']);
-}
+// A checkout builds when it is first run, so that an install stays quick.
+if (!isCheckoutInstall) await buildCommand({ withConsole: true });

@@ -1,8 +1,9 @@
 // Runs a TypeScript file of this repository: node scripts/run.js FILE [ARGUMENTS]
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { loadTypeScript, root } from './checkout.js';
+import { installPackages, root } from './checkout.js';
 
-await loadTypeScript();
+installPackages();
+(await import('tsx/esm/api')).register();
 const [file] = process.argv.splice(2, 1);
 await import(pathToFileURL(join(root, file)).href);

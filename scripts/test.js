@@ -1,7 +1,8 @@
 // Runs the named test suites, after any set-up that they need: node scripts/test.js unit native acceptance services
 import { installBrowser } from './browser.js';
-import { buildConsole, consoleFolder, expoEnv } from './build-console.js';
-import { installPackages, runTool } from './checkout.js';
+import { buildCommand } from './build-command.js';
+import { consoleFolder, expoEnv } from './build-console.js';
+import { runTool } from './checkout.js';
 
 const suites = {
   unit: (filters) => runTool(['vitest', 'run', '--project', 'unit', ...filters], { stdout: 1 }),
@@ -9,7 +10,6 @@ const suites = {
   native: (filters) => runTool(['jest', ...filters], { cwd: consoleFolder, env: expoEnv, stdout: 1 }),
   acceptance(filters) {
     installBrowser();
-    buildConsole();
     runTool(['playwright', 'test', ...filters], { stdout: 1 });
   },
 };
@@ -17,5 +17,5 @@ const suites = {
 const words = process.argv.slice(2);
 const isSuite = (word) => Object.hasOwn(suites, word);
 
-installPackages();
+await buildCommand({ withConsole: true });
 for (const name of words.filter(isSuite)) suites[name](words.filter((word) => !isSuite(word)));

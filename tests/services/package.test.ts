@@ -36,7 +36,8 @@ test('the tarball gives a working demo, web console included', { timeout: 900_00
   onTestFinished(() => demo.stop('SIGKILL'));
   const [, serverUrl, email, password] = await demo.printed(/(http:\S+)[\s\S]*?(operator@\S+) +(\S+)\n/);
   const page = await (await fetch(`${serverUrl}/incidents`, { headers: { accept: 'text/html' } })).text();
-  expect((await fetch(new URL(/<script src="(.+?)"/.exec(page)[1], serverUrl))).status).toBe(200);
+  const script = await (await fetch(new URL(/<script src="(.+?)"/.exec(page)[1], serverUrl))).text();
+  expect((await fetch(new URL(/"(\/assets\/[^"]+\.ttf)"/.exec(script)[1], serverUrl))).status).toBe(200);
   expect((await fetch(`${serverUrl}/api/v1/docs/static/swagger-ui-bundle.js`)).status).toBe(200);
 
   const { token } = await callerFor({ serverUrl })(sessionEndpoints.signIn, { body: { email, password } });

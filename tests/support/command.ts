@@ -7,8 +7,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-// Straight to the sources, so that no web console has to be built first.
-export const FROM_SOURCES = [process.execPath, join(ROOT, 'scripts/run.js'), 'apps/cli/src/main.ts'];
+export const TRAFFIC = [process.execPath, join(ROOT, 'bin/traffic.js')];
 const SERVICE_SETTINGS = { DATABASE_URL: '', MQTT_URL: '', CLICKHOUSE_URL: '' };
 
 export function scratchFolder() {
@@ -22,7 +21,7 @@ interface CommandOptions {
   program?: string[];
 }
 
-export function startCommand(args: string[], { env, cwd, program = FROM_SOURCES }: CommandOptions = {}) {
+export function startCommand(args: string[], { env, cwd, program = TRAFFIC }: CommandOptions = {}) {
   const child = spawn(program[0]!, [...program.slice(1), ...args], {
     cwd,
     env: { ...process.env, ...SERVICE_SETTINGS, ...env },

@@ -3,9 +3,8 @@ import { InvalidArgumentError, Option } from 'commander';
 import { fileURLToPath } from 'node:url';
 import type { z } from 'zod';
 
-// A release keeps the web console beside its bundle.
-const CONSOLE_FOLDER = import.meta.url.endsWith('.ts') ? '../../../console/dist' : './console';
-export const consoleDir = fileURLToPath(new URL(CONSOLE_FOLDER, import.meta.url));
+/** The build puts the web console beside the bundle. */
+export const consoleDir = fileURLToPath(new URL('./console', import.meta.url));
 
 /** Checks an option's value with a schema of the contract. */
 export const parsedBy =

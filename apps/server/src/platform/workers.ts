@@ -70,7 +70,7 @@ function failingWith<Api>(worker: Worker, remote: Remote<Api>): Remote<Api> {
 
 /**
  * Starts `<name>.worker.ts`, which lies beside the calling file: `spawnWorker<Api>(import.meta.url, 'feed')`.
- * A release puts every worker beside the bundle, so names must be unique across the repository.
+ * The build puts every worker beside the bundle, so names must be unique across the repository.
  */
 export function spawnWorker<Api>(callerUrl: string, name: string): RunningWorker<Api> {
   const fromSource = callerUrl.endsWith('.ts');

@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { cannotStart } from '../messages';
 import type { Queries } from './database';
 
-// A release keeps the folder beside its bundle.
+// The build puts the folder beside the bundle; tests run from the sources.
 const FOLDER = import.meta.url.endsWith('.ts') ? '../../../migrations' : './migrations';
 const MIGRATION_LOCK = 7_426_001;
 

@@ -6,7 +6,7 @@ import type { Cities } from './cities';
 import * as store from './leases';
 import type { Ownership } from './ownership';
 
-const ROUND_MS = 1_000;
+const ROUND_MS = 500;
 // This process stops sending a little before any other may start.
 const TRUST_MS = store.LEASE_MS - 500;
 
