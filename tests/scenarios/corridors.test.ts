@@ -3,7 +3,7 @@ import { junctionEndpoints } from '@traffic/contract/junctions';
 import { junctionSiteEndpoints } from '@traffic/contract/network';
 import { samplePoint, signalGrid } from '@traffic/core/sample-networks';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { makeJunctionWork, stopDevices } from '../support/field';
+import { addSensor, makeJunctionWork, stopDevices } from '../support/field';
 import { importNetwork } from '../support/network';
 import { feedSpeeds } from '../support/readings';
 import { startStandIn, type StandIn } from '../support/stand-in';
@@ -68,13 +68,32 @@ test('switching on brings its controllers to one cycle and the offsets shown; a 
   );
 });
 
+test('a junction with cameras stays adaptive around the wave, unless it is set to the fixed plan', async () => {
+  const { city, junctionIds, turn, equip, states } = await avenue();
+  const [first, second] = await equip();
+  (await addSensor(city, junctionIds[0]!)).reports = [0, 1, 2, 3].map((approach) => ({ approach, vehicles: [] }));
+  await turn(true);
+  await city.clock.advance(6000);
+  expect([first!.state!.following, second!.state!.following]).toEqual(['phase', 'timing']);
+  expect(await states()).toEqual(['coordinated', 'coordinated', 'coordinated']);
+
+  await city.operator(junctionEndpoints.setMode, {
+    params: { id: junctionIds[0]! },
+    body: { mode: 'fixed', reason: 'Camera work' },
+  });
+  await city.clock.advance(2000);
+  expect(first!.state!.following).toBe('timing');
+});
+
 test('traffic is held back before a road that is full', async () => {
   const { city, params, turn, equip } = await avenue();
   await equip();
   await turn(true);
   const jammed = (await city.inside()).city.corridors.get(params.id)!.segments.slice(8);
-  await feedSpeeds(city, (segment) => (jammed.includes(segment) ? 4 : 48), 3);
-  await city.clock.advance(140_000);
+  for (let minute = 0; minute < 3; minute++) {
+    await feedSpeeds(city, (segment) => (jammed.includes(segment) ? 4 : 48));
+    await city.clock.advance(50_000);
+  }
   const { stops } = await city.operator(api.get, { params });
   expect(stops.map(({ metered }) => metered)).toEqual([false, true, false]);
   expect(stops[1]!.outboundGreens[0]!.durationSec).toBeLessThan(stops[2]!.outboundGreens[0]!.durationSec);

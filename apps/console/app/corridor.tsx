@@ -29,7 +29,7 @@ export function CorridorScreen({ id }: { id: string }) {
               focus={corridor.path}
               segmentIds={corridor.segmentIds}
               markers={corridor.stops.map((stop, index) => ({
-                id: `stop ${stop.id}`,
+                id: stop.id,
                 position: stop.location,
                 label: stop.name,
                 text: String(index + 1),

@@ -53,7 +53,7 @@ interface InForceNowProps {
 
 /** Every hold, strategy and fault, under its heading. It does not scroll by itself. */
 export function InForceNow({ bare, onLeave }: InForceNowProps) {
-  const { t } = useTranslation(['junctions', 'common']);
+  const { t } = useTranslation(['junctions', 'incidents', 'common']);
   const format = useFormat();
   const [shown, setShown] = useState(SHOWN_AT_A_TIME);
   const [conditions, strategies] = [useRead(junctionEndpoints.inForce), useRead(strategyEndpoints.inForce)];
@@ -77,7 +77,7 @@ export function InForceNow({ bare, onLeave }: InForceNowProps) {
                   key={id}
                   icon="options-outline"
                   tone="info"
-                  title={t(`inForce.strategies.${type}`)}
+                  title={t(`incidents:strategy.names.${type}`)}
                   subtitle={[
                     format.phrase(road),
                     startedAt && t('inForce.since', { time: format.time(startedAt) }),

@@ -10,13 +10,13 @@ import { SplitsSheet } from './splits-sheet';
 export function PlanCard({ junction, live }: { junction: JunctionDetail; live?: JunctionLive }) {
   const { t } = useTranslation(['junctions', 'common']);
   const [adjusting, setAdjusting] = useState(false);
-  const { timing, cycleSec, mode, obstacle, controller } = junction;
+  const { timing, cycleSec, mode, baseMode, obstacle, controller } = junction;
   const { name, plan, status } = planInUse(junction);
   const mayAdjust = useMayCall(junctionEndpoints.setTiming) && status === 'confirmed';
   const { guidance } = live ?? junction.live;
-  const guidedBy = mode === 'fixed' || obstacle ? 'none' : guidance;
+  const guidedBy = baseMode === 'fixed' || obstacle ? 'none' : guidance;
   const followsDemand =
-    mode === 'adaptive' &&
+    (mode === 'adaptive' || mode === 'coordinated') &&
     controller?.capabilities.adaptive === 'phases' &&
     (guidedBy === 'tracked' || guidedBy === 'loops');
   const seconds = (value: number) => t('common:units.seconds', { value });

@@ -111,7 +111,7 @@ export const junctions = {
     adaptive: 'Green goes where the traffic is, by the best sensing that this junction has.',
     fixed: 'The plan runs as it is, whatever the traffic.',
     manual: 'Returns to {{next}} when the time is up.',
-    coordinated: 'Its corridor sets the cycle and the offset. The mode chosen here applies when coordination is off.',
+    coordinated: 'Its corridor sets the cycle and the offset. Under Adaptive, sensors share out the rest of the green.',
     priority: 'Overridden by emergency priority. Returns to {{next}} when the vehicle has passed.',
     fault: 'It takes no commands. Returns to {{next}} when the fault clears.',
     strategy: 'A strategy is shaping the greens',
@@ -180,12 +180,6 @@ export const junctions = {
       no_contact: 'No contact',
       local_control: 'Local control',
       revert_pending: 'Revert pending',
-    },
-    strategies: {
-      vsl: 'Variable speed limit',
-      alt_route: 'Alternative route',
-      bottleneck: 'Bottleneck management',
-      corridor: 'Corridor management',
     },
   },
   editor: {

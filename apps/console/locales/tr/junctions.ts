@@ -114,7 +114,7 @@ export const junctions: Translation<typeof english> = {
     adaptive: 'Yeşil, kavşaktaki en iyi algılamaya göre trafiğin olduğu yöne verilir.',
     fixed: 'Plan, trafikten bağımsız olarak aynen uygulanır.',
     manual: 'Süre dolunca {{next}} döner.',
-    coordinated: 'Devreyi ve ofseti koridor belirler. Burada seçilen mod, koordinasyon kapalıyken geçerlidir.',
+    coordinated: 'Devreyi ve ofseti koridor belirler. Uyarlamalı modda kalan yeşili sensörler paylaştırır.',
     priority: 'Acil durum önceliği devrede. Araç geçince {{next}} döner.',
     fault: 'Komut almıyor. Arıza giderilince {{next}} döner.',
     strategy: 'Yeşil sürelerini bir strateji düzenliyor',
@@ -183,12 +183,6 @@ export const junctions: Translation<typeof english> = {
       no_contact: 'Bağlantı yok',
       local_control: 'Yerel kumanda',
       revert_pending: 'Geri alma bekliyor',
-    },
-    strategies: {
-      vsl: 'Değişken hız sınırı',
-      alt_route: 'Alternatif güzergâh',
-      bottleneck: 'Darboğaz yönetimi',
-      corridor: 'Koridor yönetimi',
     },
   },
   editor: {

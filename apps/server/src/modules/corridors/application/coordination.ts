@@ -53,7 +53,7 @@ export function coordinationOf({ clock }: TenantContext, { network, traffic, sig
     latest.get(id)?.corridor.version === version ? latest.get(id)!.timing : undefined;
 
   function workOut(corridor: Corridor): CorridorTiming {
-    const timing = coordinateCorridor(junctionsOf(corridor), previousOf(corridor));
+    const timing = coordinateCorridor(junctionsOf(corridor), previousOf(corridor), clock.now());
     latest.set(corridor.id, { timing, corridor, atMs: clock.now() });
     return timing;
   }
@@ -76,7 +76,7 @@ export function coordinationOf({ clock }: TenantContext, { network, traffic, sig
       return isCurrent ? known.timing : workOut(corridor);
     },
 
-    /** What a strategy would run, with its own approach weights by junction. Nothing is placed. */
+    /** What a strategy would run, with its own approach weights by junction. It does not vary with the clock. */
     timingsFor(corridor: Corridor, weights: ReadonlyMap<string, number[]>): Map<string, Timing> {
       const { timings } = coordinateCorridor(junctionsOf(corridor, weights), previousOf(corridor));
       return new Map(timings.flatMap((timing, index) => (timing ? [[corridor.junctionIds[index]!, timing]] : [])));

@@ -108,7 +108,6 @@ export function detailOf(junction: RunningJunction, nowMs: number): JunctionDeta
 
 export function viewOf(junction: RunningJunction, nowMs: number): JunctionView {
   const { site, plan, controller, obstacle, watch } = junction;
-  const unclaimed = junction.winner(nowMs, { faulted: false, priority: null, hold: null, strategies: [] });
   return {
     id: site.id,
     mode: modeOf(junction.winner(nowMs)),
@@ -117,7 +116,7 @@ export function viewOf(junction: RunningJunction, nowMs: number): JunctionView {
     plan,
     timing: junction.ownTiming,
     takesTiming: controller?.capabilities.timing ?? false,
-    sensed: junction.hasLiveSensing && modeOf(unclaimed) === 'adaptive',
+    sensed: junction.steersBySensors,
     lamps: watch.lampsAt(nowMs),
     queues: watch.picture.queues,
   };

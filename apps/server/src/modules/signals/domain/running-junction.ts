@@ -70,6 +70,11 @@ export class RunningJunction {
     return this.controller?.capabilities.adaptive === 'phases' && (sensing === 'tracked' || sensing === 'loops');
   }
 
+  /** Choosing the fixed plan sets the sensors aside, under a corridor or a strategy too. */
+  get steersBySensors(): boolean {
+    return this.hasLiveSensing && this.settings.baseMode === 'adaptive';
+  }
+
   /** The greens and offset that it runs when no strategy claims it. */
   get ownTiming(): Timing {
     return this.corridor && this.corridorFits ? this.corridor.timing : timingOf(this.plan);
@@ -142,16 +147,20 @@ export class RunningJunction {
     const weights = winner.kind === 'strategy' ? winner.claim.approachWeights : undefined;
     const adaptive =
       winner.kind === 'strategy' ? winner.over === 'adaptive' : winner.kind === 'base' && winner.mode === 'adaptive';
-    if (adaptive && this.hasLiveSensing) return this.watch.control.decide(weights);
+    if (adaptive ? this.hasLiveSensing : this.steersBySensors) {
+      // In a corridor, the sensors share out the green around its wave.
+      return this.watch.control.decide(weights, this.corridorFits ? this.corridor!.timing : undefined);
+    }
     if (!capabilities.timing) return null;
 
     if (!this.timed || nowMs >= this.timed.untilMs) {
-      const timing = this.timingFor(winner, adaptive && capabilities.adaptive !== 'none');
+      const { greensSec, offsetSec } = this.timingFor(winner, adaptive && capabilities.adaptive !== 'none');
+      const timing = { greensSec, offsetSec };
       // A controller that takes only timings cannot store the plan, so it is sent even the plan's own.
       const storesPlan = capabilities.adaptive === 'phases';
       const isOwnPlan =
         storesPlan && winner.kind === 'base' && isDeepStrictEqual(timing, timingOf(planInUse(this.settings).plan));
-      const untilMs = nowMs + 1000 * cycleSecOf(this.plan, timing.greensSec);
+      const untilMs = nowMs + 1000 * cycleSecOf(this.plan, greensSec);
       this.timed = { request: isOwnPlan ? null : { kind: 'timing', timing }, untilMs };
     }
     return this.timed.request;
