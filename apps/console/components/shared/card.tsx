@@ -98,7 +98,8 @@ export function RecordCard({ facts, link, selected, onPress, children, ...row }:
   if (!onPress) return <View style={style}>{content}</View>;
   const label = [row.title, row.subtitle, row.badge?.label, facts, link].filter(Boolean).join(', ');
   return (
-    <Touchable label={label} onPress={() => onPress()} style={style}>
+    // The label knows nothing of the children's text, so a card that has some is named by its content.
+    <Touchable label={label} aria-label={children ? undefined : label} onPress={() => onPress()} style={style}>
       {content}
     </Touchable>
   );
