@@ -12,6 +12,7 @@ export const vehicles = {
   activeHint: 'Switch it off while the vehicle is out of service',
   inactive: 'Deactivated',
   reporting: 'Reporting',
+  dropping: 'Bad positions',
   silent: 'Not reporting',
   lastFix: 'Last position {{ago}}',
   noFix: 'No position yet',

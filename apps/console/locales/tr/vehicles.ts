@@ -15,6 +15,7 @@ export const vehicles: Translation<typeof english> = {
   activeHint: 'Araç hizmet dışındayken kapatın',
   inactive: 'Devre dışı',
   reporting: 'Konum geliyor',
+  dropping: 'Konum hatalı',
   silent: 'Konum gelmiyor',
   lastFix: 'Son konum {{ago}}',
   noFix: 'Henüz konum gelmedi',
