@@ -125,8 +125,6 @@ test('the server controls a SUMO junction over MQTT, with far less delay than it
   });
 
   expect(controller.state).toMatchObject({ following: 'phase', fault: null });
-  expect(await city.operator(junctionEndpoints.live, { params: { id: junctionId } })).toMatchObject({
-    sensing: 'tracked',
-  });
+  expect((await city.operator(junctionEndpoints.live, { params: { id: junctionId } })).guidance).toBe('tracked');
   expect(lastMeanDelaySec()).toBeLessThan(0.7 * fixedDelaySec);
 });

@@ -156,7 +156,9 @@ export class ExpectedTraffic {
         vehicles += arriving;
         moment += arriving * (sec + 0.5);
         if (vehicles > 0) spanSec++;
-        if (vehicles < (spanSec >= tuning.packetSec ? NEGLIGIBLE_VEHICLES : tuning.packetVehicles)) continue;
+        const coarseness = sec < tuning.fineSec ? 1 : 2;
+        const enough = spanSec >= coarseness * tuning.packetSec ? NEGLIGIBLE_VEHICLES : coarseness * tuning.packetVehicles;
+        if (vehicles < enough) continue;
         byLane[stop.index]!.push({
           arrivalSec: moment / vehicles,
           vehicles,

@@ -129,7 +129,8 @@ export class Playout {
     const opensSec = startSec + tuning.startLossSec;
     const opposedSec = this.opposedSec[at]!;
 
-    let readySec = Math.max(this.readySec[at]!, this.model.runsOn[after]![phase]![lane] ? afterEndSec : opensSec);
+    const runsOn = this.model.runsOn[after]![phase]![lane];
+ let readySec = Math.max(this.readySec[at]!, runsOn ? afterEndSec : opensSec);
     let result = 0;
     let passing = 1;
     let passingBefore = 1;
@@ -153,7 +154,10 @@ export class Playout {
       } else {
         if (leavesSec > endSec) break;
         const delaySec = leavesSec - dueSec;
-        result += cost[packet]! * (delaySec + (moving[packet] ? Math.min(delaySec, tuning.stopCostSec) : 0));
+        // A driver who sees red ahead brakes, even if it then turns green just in time.
+        const brakingSec = runsOn ? 0 : (opensSec + tuning.brakingLeadSec - dueSec) / 2;
+        const stopSec = moving[packet] ? Math.min(Math.max(delaySec, brakingSec), tuning.stopCostSec) : 0;
+        result += cost[packet]! * (delaySec + stopSec);
         this.onDeparture?.(lane, packet, leavesSec);
       }
       readySec = leavesSec + takesSec[row + packet]!;

@@ -10,6 +10,8 @@ export const tuning = {
   vehicleSpacingM: 7,
   /** What coming to a stop costs a moving vehicle, beyond the wait itself. */
   stopCostSec: 3.5,
+  /** How long before reaching a red a driver starts to brake. */
+  brakingLeadSec: 2.5,
   /** In vehicle-seconds. A change of phase has to be worth this, since it ties the junction to a minimum green. */
   changeCost: 3,
   /** A queue has cleared when the next vehicle is further behind than this. */
@@ -29,6 +31,8 @@ export const tuning = {
   /** They are gathered into packets of this many vehicles, or this many seconds of traffic. */
   packetVehicles: 0.2,
   packetSec: 3,
+  /** Further ahead than this, packets are twice that size. */
+  fineSec: 28,
   /** A vehicle that has waited this long counts double. */
   patienceSec: 80,
   /** The memory of learned flows. */
