@@ -1,6 +1,6 @@
 // Bundles the `traffic` command and each of its workers, flat in dist/, unless their sources are unchanged.
-import { closeSync, cpSync, mkdirSync, openSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { closeSync, cpSync, mkdirSync, openSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { buildConsole, consoleFolder } from './build-console.js';
 import { filesIn, installPackages, root, whenChanged } from './checkout.js';
 
@@ -8,20 +8,22 @@ const dist = join(root, 'dist');
 
 async function bundle(sources) {
   console.error('Building the command…');
-  const { build } = await import('tsdown');
-  const workers = sources.filter((file) => file.endsWith('.worker.ts')).map((file) => [basename(file, '.ts'), file]);
+  const { build } = await import('esbuild');
+  const workers = sources.filter((file) => file.endsWith('.worker.ts'));
+  // Files of the build before are left, since a running server may still load one.
   await build({
-    config: false,
-    cwd: root,
-    entry: { main: 'apps/cli/src/main.ts', ...Object.fromEntries(workers) },
+    entryPoints: [join(root, 'apps/cli/src/main.ts'), ...workers],
+    entryNames: '[name]',
+    outdir: dist,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
     platform: 'node',
     target: 'node20',
-    fixedExtension: false,
-    dts: false,
-    // A running server may still load a chunk of the build before.
-    clean: false,
-    // All but the root package's dependencies, which carry native code or files of their own.
-    deps: { onlyBundle: false },
+    // These carry native code or files of their own, and are installed with the package.
+    external: Object.keys(JSON.parse(readFileSync(join(root, 'package.json'))).dependencies),
+    // CommonJS libraries load Node's own modules with `require`.
+    banner: { js: `const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);` },
     logLevel: 'error',
   });
   cpSync(join(root, 'apps/server/migrations'), join(dist, 'migrations'), { recursive: true });
