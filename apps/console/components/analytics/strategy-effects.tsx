@@ -38,7 +38,7 @@ export function StrategyEffects({ effects }: { effects: StrategyEffect[] }) {
         <RecordCard
           key={id}
           icon="git-branch-outline"
-          title={t(`strategyTypes.${type}`)}
+          title={t(`strategy.names.${type}`, { ns: 'incidents' })}
           subtitle={format.dateTime(startedAt)}
           trailing={
             <Button variant="link" label={t('openIncident')} onPress={() => go('Incident', { id: incidentId })} />

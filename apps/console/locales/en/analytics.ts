@@ -35,12 +35,6 @@ export const analytics = {
   strategies: 'Applied strategies',
   noStrategies: 'No strategy was applied here in this range.',
   strategiesHint: 'Queues also clear by themselves, so compare each figure with the usual for that hour.',
-  strategyTypes: {
-    vsl: 'Variable speed limit',
-    alt_route: 'Alternative route',
-    bottleneck: 'Bottleneck management',
-    corridor: 'Corridor management',
-  },
   before: '{{minutes}} min before',
   after: '{{minutes}} min after',
   usual: 'Usual: {{figures}}',

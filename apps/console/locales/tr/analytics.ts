@@ -38,12 +38,6 @@ export const analytics: Translation<typeof english> = {
   strategies: 'Uygulanan stratejiler',
   noStrategies: 'Bu aralıkta burada strateji uygulanmadı.',
   strategiesHint: 'Kuyruklar kendiliğinden de dağılır; her değeri o saatin olağan değeriyle karşılaştırın.',
-  strategyTypes: {
-    vsl: 'Değişken hız sınırı',
-    alt_route: 'Alternatif güzergâh',
-    bottleneck: 'Darboğaz yönetimi',
-    corridor: 'Koridor yönetimi',
-  },
   before: 'Önceki {{minutes}} dk',
   after: 'Sonraki {{minutes}} dk',
   usual: 'Olağan: {{figures}}',

@@ -30,10 +30,3 @@ export const csvPeriods = {
   before: { en: `${BEFORE_STRATEGY_MIN} min before`, tr: `Önceki ${BEFORE_STRATEGY_MIN} dk` },
   after: { en: `${AFTER_STRATEGY_MIN} min after`, tr: `Sonraki ${AFTER_STRATEGY_MIN} dk` },
 };
-
-export const strategyNames = {
-  vsl: { en: 'Variable speed limit', tr: 'Değişken hız sınırı' },
-  alt_route: { en: 'Alternative route', tr: 'Alternatif güzergâh' },
-  bottleneck: { en: 'Bottleneck management', tr: 'Darboğaz yönetimi' },
-  corridor: { en: 'Corridor management', tr: 'Koridor yönetimi' },
-};

@@ -1,9 +1,10 @@
 // The report as one table that Excel opens by double-click. Turkish Excel expects semicolons and decimal commas.
 import type { AnalyticsReport, TravelFigures } from '@traffic/contract/analytics';
+import { strategyNames } from '@traffic/core/incidents';
 import type { Language } from '@traffic/core/text';
 import { minuteAt, minuteToIso, wallMinuteOf } from '@traffic/core/time';
 import { stringify } from 'csv-stringify/sync';
-import { csvHeadings, csvPeriods, strategyNames } from '../messages';
+import { csvHeadings, csvPeriods } from '../messages';
 
 const dialects = {
   en: { delimiter: ',', decimalMark: '.', date: (iso: string) => iso },

@@ -2,7 +2,8 @@
 import { Refusal } from '@traffic/core/text';
 import { messages } from '../../messages';
 
-const ANSWER_WITHIN_MS = 20_000;
+// Shorter than the console's patience, so that a hung ClickHouse is named rather than taken for a lost server.
+const ANSWER_WITHIN_MS = 15_000;
 
 export interface ClickHouseAddress {
   /** The server that takes the queries, then the cluster's other servers. */
