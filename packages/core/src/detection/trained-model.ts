@@ -1,5 +1,5 @@
 // Written by `npm run train`.
-import stored from './detector.model.json';
+import stored from './detector.model.json' with { type: 'json' };
 import type { DetectorModel } from './model';
 
 export const trainedModel: DetectorModel = stored;
