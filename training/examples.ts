@@ -25,12 +25,12 @@ const DRAINING_MIN = 12;
 /** Road works are long, so each gives several examples a minute where an accident gives one. */
 const causeWeights = { accident: 1, abandoned: 1, roadworks: 0.4 };
 /** An alarm in an incident's wake is only a duplicate, and the tracker stops most of those. */
-const WAKE_WEIGHT = 0.4;
+const WAKE_WEIGHT = 0.08;
 
 /** Mild slowdowns are most of the candidates and teach little, so fewer are kept and each stands for more. */
 const chanceByScore = (score: number) => Math.min(1, 0.05 * score ** 2.2);
 const chanceByPilot = (pilot: BoostedTrees, features: Float32Array) =>
-  Math.min(1, 0.02 + 12 * probabilityOf(logOddsOf(pilot, features)));
+  Math.min(1, 0.02 + 12 * probabilityOf(logOddsOf(pilot, features, -6.5)));
 
 /** With a `pilot` model, the examples without an incident are mostly those that it finds hard. */
 export function* examplesOf(

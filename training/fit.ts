@@ -6,7 +6,7 @@ import { boost, type BoostingSettings } from './boosting/boost';
 import type { Example } from './examples';
 
 const pilotSettings = { trees: 40, leaves: 16, learningRate: 0.25, featureShare: 0.4, ridge: 20 };
-const incidentSettings = { trees: 400, leaves: 31, learningRate: 0.06, featureShare: 0.25, ridge: 40 };
+const incidentSettings = { trees: 500, leaves: 14, learningRate: 0.09, featureShare: 0.25, ridge: 12 };
 const causeSettings = { trees: 50, leaves: 12, learningRate: 0.15, featureShare: 0.25, ridge: 20 };
 
 const isIncident = ({ cause }: Example) => cause !== undefined;

@@ -12,9 +12,9 @@ import { inventProvider } from './probes';
 import { simulatedCity } from './simulation/city';
 
 const HELD_OUT_EVERY = 5;
-const THRESHOLDS = [2, 2.5, 3, 3.5, 4, 4.5, 5];
+const THRESHOLDS = [1.5, 1.75, 2, 2.25, 2.5, 2.75, 3, 3.5];
 /** The lowest threshold that keeps the held-out cities under this is chosen. */
-const MAX_FALSE_PER_100_KM_DAY = 2;
+const MAX_FALSE_PER_100_KM_DAY = 3;
 
 const atLeast = (least: number) => (text: string) => {
   if (!/^\d+$/.test(text) || Number(text) < least) throw new InvalidArgumentError(`Give a whole number from ${least}.`);

@@ -7,7 +7,7 @@ export const MISSING = -99;
 /** A reading at this share of the expected speed shows that the road is open. */
 const FLOWING_SHARE = 0.8;
 
-const sums = ['readings', 'probes', 'expectedProbes', 'speed', 'expectedSpeed', 'surprise', 'crawling'] as const;
+const sums = ['readings', 'probes', 'speed', 'expectedSpeed', 'surprise', 'crawling'] as const;
 
 /** Running totals by age: entry n covers the newest n minutes. One instance is measured again and again. */
 export class Band {
@@ -17,6 +17,8 @@ export class Band {
   >;
   private readonly columns = Object.values(this.totals);
   private segmentCount = 0;
+  private usualProbes = 0;
+  private supplyTotals: Float64Array = new Float64Array();
   /** Minutes since a probe last came, and since one last came at about the expected speed. */
   silentMin = 0;
   slowMin = 0;
@@ -26,16 +28,18 @@ export class Band {
   usualCrawlShare = 0;
 
   measure(scene: Scene, segments: readonly number[]): this {
-    const { readings, probes, expectedProbes, speed, expectedSpeed, surprise, crawling } = this.totals;
+    const { readings, probes, speed, expectedSpeed, surprise, crawling } = this.totals;
     for (const column of this.columns) column.fill(0);
     this.segmentCount = segments.length;
     this.silentMin = this.slowMin = RECENT_MIN;
     this.worstSurprise = this.usualCrawlShare = MISSING;
-    let usualProbes = 0;
+    this.usualProbes = 0;
+    this.supplyTotals = scene.supplyTotals;
+    if (segments.length === 0) return this;
     for (const segment of segments) {
       const expectedKmh = scene.expectedKmh(segment);
       const spreadKmh = scene.spreadKmh(segment, expectedKmh);
-      usualProbes += scene.usual.probesPerMin(segment);
+      this.usualProbes += scene.usual.probesPerMin(segment);
       this.usualCrawlShare = Math.max(this.usualCrawlShare, scene.usual.allDay.crawlShare[segment]!);
       let lately = 0;
       let latelyCount = 0;
@@ -59,9 +63,6 @@ export class Band {
       }
       if (latelyCount > 0) this.worstSurprise = Math.max(this.worstSurprise, lately / Math.sqrt(latelyCount));
     }
-    scene.frames.forEach(({ minute }, index) => {
-      expectedProbes[scene.minute - minute + 1] = usualProbes * scene.supply[index]!;
-    });
     for (const column of this.columns) for (let age = 1; age <= RECENT_MIN; age++) column[age]! += column[age - 1]!;
     return this;
   }
@@ -96,7 +97,8 @@ export class Band {
   }
 
   expectedProbes(minutes: number, skipMin = 0): number {
-    return this.perSegment(this.totals.expectedProbes, minutes, skipMin);
+    if (this.segmentCount === 0) return MISSING;
+    return this.usualProbes * this.perSegment(this.supplyTotals, minutes, skipMin);
   }
 
   probeRatio(minutes: number, skipMin = 0): number {

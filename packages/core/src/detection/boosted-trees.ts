@@ -12,15 +12,17 @@ export interface BoostedTrees {
   trees: Tree[];
 }
 
-export function leafValueOf(tree: Tree, features: ArrayLike<number>): number {
+function leafValueOf(tree: Tree, features: ArrayLike<number>): number {
   let node = 0;
   while (tree[node] !== LEAF) node = features[tree[node]!]! <= tree[node + 1]! ? node + 3 : tree[node + 2]!;
   return tree[node + 1]!;
 }
 
-export function logOddsOf({ bias, trees }: BoostedTrees, features: ArrayLike<number>): number {
+/** Nearly every candidate is plainly nothing, so the sum stops early once it has sunk under `hopeless`. */
+export function logOddsOf({ bias, trees }: BoostedTrees, features: ArrayLike<number>, hopeless = -Infinity): number {
   let logOdds = bias;
-  for (const tree of trees) logOdds += leafValueOf(tree, features);
+  for (let index = 0; index < trees.length && logOdds > hopeless; index++)
+    logOdds += leafValueOf(trees[index]!, features);
   return logOdds;
 }
 

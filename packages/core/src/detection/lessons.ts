@@ -19,11 +19,11 @@ export const LESSON_LIFE_MIN = 4 * HALF_LIFE_MIN;
 const FALSE_ALARM_STEP = 2;
 const MAX_CAUTION = 5;
 const CONFIRMED_STEP = -0.5;
-const MAX_EAGERNESS = -1;
+export const MAX_EAGERNESS = -1;
 /** Traffic slower than a false alarm's by this share of its usual speed is a worse event. */
 const WORSE_BY = 0.2;
 
-type Pattern = Pick<Lesson, 'severity' | 'speedRatio'>;
+export type Pattern = Pick<Lesson, 'severity' | 'speedRatio'>;
 
 export const isWorse = (event: Pattern, than: Pattern): boolean =>
   event.severity > than.severity || event.speedRatio < than.speedRatio - WORSE_BY;

@@ -1,6 +1,6 @@
 // Everything that one minute is judged on: the recent readings, and what to expect of each segment today.
 import type { RoadGraph } from '../graph';
-import type { MinuteFrame, TrafficMemory, UsualView } from '../usual';
+import { RECENT_MIN, type MinuteFrame, type TrafficMemory, type UsualView } from '../usual';
 
 /** City-wide figures are taken from at most this many segments, spread evenly. */
 const SAMPLED_SEGMENTS = 5000;
@@ -18,8 +18,8 @@ export class Scene {
   /** Newest first. A minute in which the feed was silent has no frame. */
   readonly frames: MinuteFrame[];
   readonly usual: UsualView;
-  /** For each frame, the city's probes over their usual number. */
-  readonly supply: number[];
+  /** The city's probes over their usual number. Entry n sums the newest n minutes, of which a silent one adds nothing. */
+  readonly supplyTotals: Float64Array;
   /** The whole city's speed over its usual: rain, fog or a holiday. */
   readonly pace: number;
 
@@ -32,7 +32,7 @@ export class Scene {
     this.frames = memory.framesUpTo(minute);
     this.usual = memory.usual.at(minute);
     const stride = Math.ceil(this.graph.segmentCount / SAMPLED_SEGMENTS);
-    this.supply = this.measureSupply(stride);
+    this.supplyTotals = this.measureSupply(stride);
     this.pace = this.measurePace(stride);
   }
 
@@ -60,15 +60,18 @@ export class Scene {
     return expectedKmh > 0 ? measuredKmh / expectedKmh : undefined;
   }
 
-  private measureSupply(stride: number): number[] {
+  private measureSupply(stride: number): Float64Array {
     let usualProbes = 0;
     for (let segment = 0; segment < this.graph.segmentCount; segment += stride)
       usualProbes += this.usual.probesPerMin(segment);
-    return this.frames.map(({ probes }) => {
+    const totals = new Float64Array(RECENT_MIN + 1);
+    for (const { minute, probes } of this.frames) {
       let seen = 0;
       for (let segment = 0; segment < probes.length; segment += stride) seen += probes[segment]!;
-      return (seen + PRIOR_WEIGHT) / (usualProbes + PRIOR_WEIGHT);
-    });
+      totals[this.minute - minute + 1] = (seen + PRIOR_WEIGHT) / (usualProbes + PRIOR_WEIGHT);
+    }
+    for (let age = 1; age <= RECENT_MIN; age++) totals[age]! += totals[age - 1]!;
+    return totals;
   }
 
   /** Queues are left out, since rain slows the traffic that moves. */

@@ -9,15 +9,19 @@ import { estimateType, type DetectorModel } from './model';
 import type { TrackedQueue, Verdict } from './queue-types';
 import type { Scene } from './scene';
 
-/** Traffic must stay recovered for this long to look cleared. */
+/** To look cleared, traffic must stay recovered for three minutes and four probes, or else for longer. */
 const RECOVERED_MIN = 3;
+const RECOVERED_PROBES = 4;
+const RECOVERED_UNSEEN_MIN = 12;
 const RECOVERED_RATIO = 0.7;
 /** A reported incident has had a queue once its traffic was this slow. */
 const QUEUED_RATIO = 0.5;
 /** A cleared queue is still draining, and may come back, for this long. */
-const DRAINING_MIN = 20;
+const DRAINING_MIN = 30;
 /** If it is still slow this long after an operator closed it, it is news again. */
-const CLOSED_MIN = 90;
+const CLOSED_MIN = 60;
+/** Once a closed queue has flowed for this long, a new one there is another incident. */
+const CLOSED_DRAINING_MIN = 10;
 
 /** Plain data, so that it can be stored. */
 export interface Track {
@@ -82,9 +86,18 @@ function watchRecovery(track: Track, minute: number, speedRatio: number | undefi
   else if (!track.queue.looksCleared) track.recoveredSinceMinute = undefined;
 }
 
+function hasStayedRecovered({ queue, recoveredSinceMinute = Infinity }: Track, { minute, frames }: Scene): boolean {
+  const since = frames.filter((frame) => frame.minute >= recoveredSinceMinute);
+  const probes = since.reduce((sum, frame) => sum + frame.probes[queue.segments[0]!]!, 0);
+  return (
+    minute - recoveredSinceMinute >= RECOVERED_MIN &&
+    (probes >= RECOVERED_PROBES || since.length >= RECOVERED_UNSEEN_MIN)
+  );
+}
+
 export function advanceTrack(track: Track, scene: Scene, extent: Extent): void {
   watchRecovery(track, scene.minute, extent.speedRatio);
-  const looksCleared = scene.minute - (track.recoveredSinceMinute ?? Infinity) >= RECOVERED_MIN;
+  const looksCleared = track.queue.looksCleared || hasStayedRecovered(track, scene);
   const worsens = !track.closed && !looksCleared;
   track.queue = {
     ...track.queue,
@@ -107,6 +120,6 @@ export function relapse(track: Track): void {
 }
 
 export function isOver({ queue, closed, recoveredSinceMinute = Infinity }: Track, minute: number): boolean {
-  const drained = queue.looksCleared && minute - recoveredSinceMinute >= DRAINING_MIN;
+  const drained = queue.looksCleared && minute - recoveredSinceMinute >= (closed ? CLOSED_DRAINING_MIN : DRAINING_MIN);
   return closed ? drained || minute - closed.minute >= CLOSED_MIN : drained && queue.raisedByDetection;
 }

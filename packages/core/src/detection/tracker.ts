@@ -1,10 +1,12 @@
 // Turns the model's scores into incidents: one for each queue, at its head, for as long as it lasts.
+import { distanceM } from '../geo';
+import { followRoad, startOf } from '../graph';
 import { MINUTE_MS } from '../time';
 import { logOddsOf } from './boosted-trees';
 import { beginEvidence, extendEvidence } from './evidence';
 import { extentOf, severityOf } from './extent';
 import { featuresOf, Surveyor, type Site } from './features';
-import { isWorse, Lessons, type Lesson } from './lessons';
+import { isWorse, Lessons, MAX_EAGERNESS, type Lesson, type Pattern } from './lessons';
 import { estimateType, type DetectorModel } from './model';
 import type { Verdict } from './queue-types';
 import type { Scene } from './scene';
@@ -17,7 +19,13 @@ const RETYPE_MIN = 10;
 const UNUSUAL_MIN = 240;
 /** More than this in one minute is a fault of the feed, and would bury the operators. The likeliest go first. */
 const MAX_RAISED_A_MINUTE = 100;
-const EAGEREST_LOG_ODDS = 1;
+const HOPELESS_LOG_ODDS = -5;
+/** Diverted traffic and spillback make queues of their own around an incident, so more evidence is asked for there. */
+const DISTURBING_RATIO = 0.3;
+/** A queue that comes back this near to a cleared one's head is the same one. */
+const HEAD_M = 250;
+const NEIGHBOURHOOD_M = 700;
+const NEIGHBOURHOOD_LOG_ODDS = 1.5;
 
 export interface Suspect {
   segment: number;
@@ -37,9 +45,9 @@ export class Tracker {
     return screen(scene)
       .map(({ segment }) => ({
         segment,
-        logOdds: logOddsOf(this.model.incident, featuresOf(this.siteAt(scene, segment), features)),
+        logOdds: logOddsOf(this.model.incident, featuresOf(this.siteAt(scene, segment), features), HOPELESS_LOG_ODDS),
       }))
-      .filter(({ logOdds }) => logOdds >= this.model.threshold - EAGEREST_LOG_ODDS)
+      .filter(({ logOdds }) => logOdds >= this.model.threshold + MAX_EAGERNESS)
       .sort((a, b) => b.logOdds - a.logOdds || a.segment - b.segment);
   }
 
@@ -62,12 +70,13 @@ export class Tracker {
       if (raised === MAX_RAISED_A_MINUTE) break;
       const patternOf = () => this.patternAt(scene, segment);
       const caution = this.lessons.cautionAt(scene.graph, segment, scene.minute, patternOf);
-      if (logOdds < this.model.threshold + caution || underWorks.has(segment)) continue;
-      const owner = wakes.get(segment)?.find((track) => !track.closed || !isWorseThanClosed(patternOf(), track));
-      if (owner) {
-        if (owner.queue.looksCleared && isAtHead(scene, segment, owner)) relapse(owner);
+      const margin = logOdds - this.model.threshold - caution;
+      const owners = wakes.get(segment)?.filter((track) => accountsFor(track, patternOf)) ?? [];
+      const returning = owners.find((track) => track.queue.looksCleared && isAtHead(scene, segment, track));
+      if (returning && !returning.closed) relapse(returning);
+      if (margin < 0 || underWorks.has(segment) || returning || owners.some(({ queue }) => !queue.looksCleared))
         continue;
-      }
+      if (margin < NEIGHBOURHOOD_LOG_ODDS && (owners.length > 0 || this.isNearQueue(scene, segment))) continue;
       const track = raisedTrack(this.siteAt(scene, segment), logOdds, this.model);
       this.tracks.set(track.queue.id, track);
       claimWake(this.update(track, scene));
@@ -119,6 +128,15 @@ export class Tracker {
     return track;
   }
 
+  private isNearQueue({ graph }: Scene, segment: number): boolean {
+    const place = startOf(graph, segment);
+    const isNear = (other: number) => distanceM(place, startOf(graph, other)) < NEIGHBOURHOOD_M;
+    return [...this.tracks.values()].some(({ queue, closed, speedRatio }) => {
+      const disturbs = speedRatio < DISTURBING_RATIO && closed?.verdict !== 'false_alarm';
+      return disturbs && !queue.looksCleared && (isNear(queue.segments[0]!) || isNear(queue.segments.at(-1)!));
+    });
+  }
+
   private patternAt(scene: Scene, segment: number) {
     const extent = extentOf(scene, segment);
     return { severity: severityOf(scene, extent), speedRatio: extent.speedRatio ?? 1 };
@@ -130,8 +148,11 @@ export class Tracker {
   }
 }
 
-const isWorseThanClosed = (pattern: Parameters<typeof isWorse>[0], { queue, speedRatio }: Track) =>
-  isWorse(pattern, { severity: queue.severity, speedRatio });
+/** A false alarm never hides a worse event. */
+const accountsFor = ({ queue, speedRatio, closed }: Track, patternOf: () => Pattern) =>
+  closed?.verdict !== 'false_alarm' || !isWorse(patternOf(), { severity: queue.severity, speedRatio });
 
-const isAtHead = (scene: Scene, segment: number, { queue }: Track) =>
-  queue.segments.includes(segment) || extentOf(scene, segment).segments.includes(queue.segments[0]!);
+const isAtHead = ({ graph }: Scene, segment: number, { queue: { segments } }: Track) =>
+  (['upstream', 'downstream'] as const).some((way) =>
+    [segment, ...followRoad(graph, segment, way, HEAD_M)].includes(segments[0]!),
+  );
