@@ -84,7 +84,7 @@ export function runTrials(
   const lengthKm = city.map.lengthsM.reduce((sum, lengthM) => sum + lengthM) / 1000;
   const trackers = trials.map(({ threshold }) => new Tracker({ ...model, threshold }));
   let last: Moment | undefined;
-  for (const moment of play(city, provider, true, random)) {
+  for (const moment of play(city, provider, { warm: true, squeezed: false }, random)) {
     const suspects = trackers[0]!.findSuspects(moment.scene);
     trackers.forEach((tracker, index) => {
       if (moment.dayNumber !== last?.dayNumber) {

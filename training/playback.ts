@@ -6,7 +6,8 @@ import { TrafficMemory } from '@traffic/core/usual';
 import { drawFeed, type Provider } from './probes';
 import type { SimulatedCity } from './simulation/city';
 import { roadMapOf, type RoadMap } from './simulation/road-map';
-import { trueIncidentsOf, type TrueIncident } from './truth';
+import { inventSqueezes } from './squeezes';
+import { locate, trueIncidentsOf, type TrueIncident } from './truth';
 
 export interface LabelledCity {
   city: SimulatedCity;
@@ -34,11 +35,22 @@ const FIRST_MINUTE = Date.UTC(2024, 0, 1, 7) / 60_000;
 const FILLING_MIN = 8;
 const WARM_UP_DAYS = [0, 1, 0, 1];
 
-/**
- * A warm city first hears its quiet days twice over, through other probes, and then yields every minute of the rest.
- * A cold one yields every day, in a shuffled order, from its first minute.
- */
-export function* play({ city, map, incidentsByDay }: LabelledCity, provider: Provider, warm: boolean, random: Random) {
+interface Playing {
+  /**
+   * A warm city first hears its quiet days twice over, through other probes, and then yields every minute of the
+   * rest. A cold one yields every day, in a shuffled order, from its first minute.
+   */
+  warm: boolean;
+  /** Adds incidents that traffic inches past. */
+  squeezed: boolean;
+}
+
+export function* play(
+  { city, map, incidentsByDay }: LabelledCity,
+  provider: Provider,
+  { warm, squeezed }: Playing,
+  random: Random,
+) {
   const shuffled = city.days
     .map((_, day) => ({ day, place: random.next() }))
     .sort((a, b) => a.place - b.place)
@@ -54,15 +66,17 @@ export function* play({ city, map, incidentsByDay }: LabelledCity, provider: Pro
 
   for (const [dayNumber, day] of order.entries()) {
     const firstMinute = FIRST_MINUTE + (dayNumber + 2 * Math.floor(dayNumber / 5)) * MINUTES_PER_DAY;
-    const incidents = incidentsByDay[day]!;
+    const scored = !warm || dayNumber >= WARM_UP_DAYS.length;
+    const squeezes = squeezed && scored ? inventSqueezes(city, map, city.days[day]!, random) : [];
+    const incidents = [...incidentsByDay[day]!, ...squeezes.map((squeeze) => locate(map, squeeze, squeeze.type))];
     for (const { startMin, endMin, zone } of incidents.filter(({ disturbs }) => disturbs)) {
       accidents.push({ fromMinute: firstMinute + startMin, toMinute: firstMinute + endMin + 10, zone });
     }
-    for (const readings of drawFeed(city, map, city.days[day]!, provider, firstMinute, random)) {
+    for (const readings of drawFeed(city, map, city.days[day]!, squeezes, provider, firstMinute, random)) {
       const nowMin = readings.minute - firstMinute + 1;
       if (nowMin <= FILLING_MIN) continue;
       memory.add(readings);
-      if (warm && dayNumber < WARM_UP_DAYS.length) continue;
+      if (!scored) continue;
       yield { scene: new Scene(memory, readings.minute), nowMin, dayNumber, incidents } satisfies Moment;
     }
   }

@@ -3,7 +3,8 @@ import type { Random } from '@traffic/core/random';
 import type { MinuteReadings } from '@traffic/core/readings';
 import type { City } from './simulation/city';
 import { DAY_SEC, FIX_SEC, type Day } from './simulation/day';
-import type { RoadMap } from './simulation/road-map';
+import { PIECE_M, type RoadMap } from './simulation/road-map';
+import { throughSqueeze, type Sighting, type Squeeze } from './squeezes';
 
 export const DAY_MIN = DAY_SEC / 60;
 const FIXES_A_MINUTE = 60 / FIX_SEC;
@@ -23,14 +24,14 @@ export interface Provider {
   outageChance: number;
 }
 
-/** `richness`, from 0 to 1, sets the share of vehicles that report: from 4 to 25 per cent. */
+/** `richness`, from 0 to 1, sets the share of vehicles that report: from 4 to 32 per cent. */
 export const inventProvider = (richness: number, random: Random): Provider => ({
-  probeShare: 0.04 * (0.25 / 0.04) ** richness,
+  probeShare: 0.04 * (0.32 / 0.04) ** richness,
   noiseShare: random.between(0.03, 0.12),
   noiseKmh: random.between(0.3, 2.5),
   tracesPath: random.chance(0.85),
   parkingChance: random.between(0.005, 0.06),
-  mismatchChance: random.chance(0.3) ? random.between(0, 0.004) : 0,
+  mismatchChance: random.chance(0.3) ? random.between(0, 0.002) : 0,
   sendsCounts: random.chance(0.85),
   everyMin: random.chance(0.04) ? 5 : 1,
   outageChance: 0.2,
@@ -106,52 +107,83 @@ function legsBetween(city: City, map: RoadMap, [from, fromM]: [number, number], 
   return [[from, fromM, map.lengthsM[from]!], ...middle, [to, 0, toM]];
 }
 
-export function drawFeed(city: City, map: RoadMap, day: Day, provider: Provider, firstMinute: number, random: Random) {
-  const { fixes } = day;
-  const { segmentCount } = map.graph;
-  const ledger = new Ledger(segmentCount);
-  const noisy = (speedKmh: number) =>
-    provider.noiseKmh === 0
-      ? speedKmh
-      : Math.max(0, speedKmh * random.normal(1, provider.noiseShare) + random.normal(0, provider.noiseKmh));
+/** What a provider makes of one probe's fixes, before noise. */
+function sightingsOf(city: City, map: RoadMap, { fixes }: Day, trip: number[], tracesPath: boolean): Sighting[] {
   const placeOf = (fix: number): [number, number] => [
     fixes.street[fix]!,
     map.alongStreetM(fixes.street[fix]!, fixes.positionM[fix]!),
   ];
-
-  function addPath(probe: number, step: number, from: number, to: number) {
-    const legs = legsBetween(city, map, placeOf(from), placeOf(to));
-    const seconds = (fixes.step[to]! - fixes.step[from]!) * FIX_SEC;
+  const sightings: Sighting[] = [];
+  trip.forEach((fix, index) => {
+    const before = trip[index - 1];
+    const step = fixes.step[fix]!;
+    const legs = tracesPath && before !== undefined ? legsBetween(city, map, placeOf(before), placeOf(fix)) : [];
     const distanceM = legs.reduce((sum, [, fromM, toM]) => sum + toM - fromM, 0);
+    if (before === undefined || distanceM < 1) {
+      sightings.push({
+        step,
+        segment: map.segmentAt(...placeOf(fix)),
+        speedKmh: fixes.speedKmh[fix]!,
+        seconds: FIX_SEC,
+      });
+      return;
+    }
+    const seconds = (step - fixes.step[before]!) * FIX_SEC;
     // Without junction lanes SUMO's vehicles jump across junctions, so the reported speeds bound the estimate.
-    const speedKmh = noisy(
-      Math.min((3.6 * distanceM) / seconds, Math.max(fixes.speedKmh[from]!, fixes.speedKmh[to]!) + 10),
+    const speedKmh = Math.min(
+      (3.6 * distanceM) / seconds,
+      Math.max(fixes.speedKmh[before]!, fixes.speedKmh[fix]!) + 10,
     );
-    if (distanceM < 1) return ledger.add(probe, step, map.segmentAt(...placeOf(to)), speedKmh, seconds);
     for (const [street, fromM, toM] of legs) {
       for (let atM = fromM; atM < toM;) {
-        const pieceEndM = Math.min(toM, (Math.floor(atM / 50) + 1) * 50);
-        ledger.add(probe, step, map.segmentAt(street, atM), speedKmh, (seconds * (pieceEndM - atM)) / distanceM);
+        const pieceEndM = Math.min(toM, (Math.floor(atM / PIECE_M) + 1) * PIECE_M);
+        sightings.push({
+          step,
+          segment: map.segmentAt(street, atM),
+          speedKmh,
+          seconds: (seconds * (pieceEndM - atM)) / distanceM,
+        });
         atM = pieceEndM;
       }
     }
-  }
+  });
+  return sightings;
+}
 
-  tripsOf(day, provider.probeShare, random).forEach((trip, probe) => {
-    const parksAt = random.chance(provider.parkingChance) ? random.below(trip.length) : -1;
-    const parkedSteps = Math.round(
-      FIXES_A_MINUTE * (random.chance(0.85) ? random.between(1, 11) : random.between(11, 40)),
-    );
-    for (const [index, fix] of trip.entries()) {
-      const [step, segment] = [fixes.step[fix]!, map.segmentAt(...placeOf(fix))];
-      if (random.chance(provider.mismatchChance))
-        ledger.add(probe, step, random.below(segmentCount), fixes.speedKmh[fix]!, FIX_SEC);
-      else if (!provider.tracesPath) ledger.add(probe, step, segment, noisy(fixes.speedKmh[fix]!), FIX_SEC);
-      else if (index > 0) addPath(probe, step, trip[index - 1]!, fix);
-      if (index !== parksAt) continue;
-      for (let waited = 1; waited <= parkedSteps; waited++)
-        ledger.add(probe, step + waited, segment, noisy(0), FIX_SEC);
-      break;
+/** Ends a trip somewhere along it with a wait at the kerb, mostly a short one. */
+function parked(trip: Sighting[], random: Random): Sighting[] {
+  const driven = trip.slice(0, 1 + random.below(trip.length));
+  const waitMin = random.chance(0.85) ? random.between(1, 11) : random.between(11, 40);
+  const waits = Array.from({ length: waitMin * FIXES_A_MINUTE }, (_, waited) => waited + 1);
+  const stop = driven.at(-1);
+  return stop
+    ? driven.concat(waits.map((waited) => ({ ...stop, step: stop.step + waited, speedKmh: 0, seconds: FIX_SEC })))
+    : [];
+}
+
+export function drawFeed(
+  city: City,
+  map: RoadMap,
+  day: Day,
+  squeezes: Squeeze[],
+  provider: Provider,
+  firstMinute: number,
+  random: Random,
+) {
+  const { graph } = map;
+  const ledger = new Ledger(graph.segmentCount);
+  tripsOf(day, provider.probeShare, random).forEach((fixes, probe) => {
+    let trip = sightingsOf(city, map, day, fixes, provider.tracesPath);
+    for (const squeeze of squeezes) trip = throughSqueeze(trip, squeeze, graph, random);
+    if (random.chance(provider.parkingChance)) trip = parked(trip, random);
+    let report = { step: -1, gain: 1, errorKmh: 0, mismatched: false };
+    for (const { step, segment, speedKmh, seconds } of trip) {
+      if (step !== report.step && provider.noiseKmh > 0) {
+        const noise = { gain: random.normal(1, provider.noiseShare), errorKmh: random.normal(0, provider.noiseKmh) };
+        report = { step, ...noise, mismatched: random.chance(provider.mismatchChance) };
+      }
+      const matched = report.mismatched ? random.below(graph.segmentCount) : segment;
+      ledger.add(probe, step, matched, Math.max(0, report.gain * speedKmh + report.errorKmh), seconds);
     }
   });
 

@@ -49,7 +49,12 @@ function drawExamples(cities: LabelledCity[]): Example[] {
   let pilot: BoostedTrees | undefined;
   for (let round = 0; round < options.feeds; round++) {
     const drawn = cities.flatMap((city, index) => {
-      const moments = play(city, providerFor((round + index) % options.feeds), random.chance(0.7), random);
+      const moments = play(
+        city,
+        providerFor((round + index) % options.feeds),
+        { warm: random.chance(0.65), squeezed: true },
+        random,
+      );
       return [...examplesOf(moments, pilot, random)];
     });
     pilot ??= fitPilot(drawn, random);

@@ -1,11 +1,12 @@
 // What really happened on each simulated day, judged from every vehicle. Only labels and scores may use it.
 import { walkWithoutUTurns, type ModelledCause } from '@traffic/core/detection';
+import type { RoadGraph, WalkDirection } from '@traffic/core/graph';
 import { seededRandom } from '@traffic/core/random';
 import type { MinuteReadings } from '@traffic/core/readings';
 import { DAY_MIN, drawFeed, perfectProvider } from './probes';
 import type { SimulatedCity } from './simulation/city';
 import type { Obstacle } from './simulation/obstacles';
-import type { RoadMap } from './simulation/road-map';
+import { segmentsUnder, type RoadMap } from './simulation/road-map';
 
 /** Minutes count from the start of the day. */
 export interface TrueIncident {
@@ -44,10 +45,28 @@ function speedsBySegment({ segments, speedKmh }: MinuteReadings, segmentCount: n
   return speeds;
 }
 
+const segmentsWithin = (graph: RoadGraph, from: number, direction: WalkDirection, withinM: number) =>
+  walkWithoutUTurns(graph, from, direction, withinM).map(({ segment }) => segment);
+
+/** An obstacle's place and time, taking it to disturb all the road behind it. */
+export function locate(map: RoadMap, obstacle: Obstacle, type: ModelledCause): TrueIncident {
+  const blocked = segmentsUnder(map, obstacle);
+  const behind = (withinM: number) => segmentsWithin(map.graph, blocked[0]!, 'upstream', withinM);
+  return {
+    type,
+    startMin: obstacle.startSec / 60,
+    endMin: obstacle.endSec / 60,
+    disturbs: true,
+    head: new Set([...blocked, ...behind(160)]),
+    zone: new Set([...blocked, ...behind(500), ...segmentsWithin(map.graph, blocked.at(-1)!, 'downstream', 150)]),
+    wake: new Set(behind(750)),
+  };
+}
+
 export function trueIncidentsOf(city: SimulatedCity, map: RoadMap): TrueIncident[][] {
   const { graph } = map;
   const speeds = city.days.map((day) =>
-    drawFeed(city, map, day, perfectProvider, 0, seededRandom(0)).map((each) =>
+    drawFeed(city, map, day, [], perfectProvider, 0, seededRandom(0)).map((each) =>
       speedsBySegment(each, graph.segmentCount),
     ),
   );
@@ -66,22 +85,13 @@ export function trueIncidentsOf(city: SimulatedCity, map: RoadMap): TrueIncident
       const usualKmh = known[known.length >> 1] ?? 0;
       return meanKmh(speeds[dayIndex]!, segments, fromMin, minutes) < Math.min(usualKmh / 2, usualKmh - 8);
     };
-    const { street, positionM, lengthM } = obstacle;
-    const first = map.segmentAt(street, map.alongStreetM(street, positionM - 1));
-    const last = map.segmentAt(street, map.alongStreetM(street, positionM + lengthM));
-    const blocked = Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
-    const behind = (withinM: number) =>
-      walkWithoutUTurns(graph, first, 'upstream', withinM).map(({ segment }) => segment);
-    const zone = new Set([
-      ...blocked,
-      ...behind(500),
-      ...walkWithoutUTurns(graph, last, 'downstream', 150).map(({ segment }) => segment),
-    ]);
-    const [startMin, endMin] = [obstacle.startSec / 60, obstacle.endSec / 60];
+    const place = locate(map, obstacle, type);
+    const { startMin, endMin, zone } = place;
+    const first = segmentsUnder(map, obstacle)[0]!;
     const minutesFromStart = (count: number, step = 1) =>
       Array.from({ length: count }, (_, index) => Math.floor(startMin) + step * index);
 
-    const approach = [first, ...behind(100)];
+    const approach = [first, ...segmentsWithin(graph, first, 'upstream', 100)];
     const periods = minutesFromStart(Math.ceil((Math.min(DAY_MIN, endMin + 10) - startMin) / 5), 5);
     const wake = new Set<number>();
     for (let segment = 0; segment < graph.segmentCount; segment++) {
@@ -89,12 +99,8 @@ export function trueIncidentsOf(city: SimulatedCity, map: RoadMap): TrueIncident
       if (periods.some((minute) => isSlow([segment], minute, 5))) wake.add(segment);
     }
     return {
-      type,
-      startMin,
-      endMin,
+      ...place,
       disturbs: minutesFromStart(10).some((minute) => [0, 1, 2].every((later) => isSlow(approach, minute + later, 1))),
-      head: new Set([...blocked, ...behind(160)]),
-      zone,
       wake,
     };
   }

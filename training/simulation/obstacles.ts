@@ -49,7 +49,14 @@ function inventObstacle(city: City, type: Obstacle['type'], daySec: number, rand
   };
 }
 
-export function inventObstacles(city: City, incidents: number, daySec: number, random: Random): Obstacle[] {
+/** Incidents keep clear of each other, and of those in `others`. */
+export function inventObstacles(
+  city: City,
+  incidents: number,
+  daySec: number,
+  random: Random,
+  others: Obstacle[] = [],
+): Obstacle[] {
   const placeOf = ({ street }: Obstacle) => city.layout.crossings[city.layout.streets[street]!.to]!;
   const clash = (a: Obstacle, b: Obstacle) =>
     a.startSec < b.endSec + RECOVERY_SEC &&
@@ -65,7 +72,9 @@ export function inventObstacles(city: City, incidents: number, daySec: number, r
   for (const type of types) {
     for (let attempt = 0; attempt < 400; attempt++) {
       const obstacle = inventObstacle(city, type, daySec, random);
-      if (!obstacle || (type !== 'short-stop' && obstacles.some((other) => clash(obstacle, other)))) continue;
+      const rivals =
+        type === 'short-stop' ? [] : [...obstacles, ...others.filter((other) => other.type !== 'short-stop')];
+      if (!obstacle || rivals.some((other) => clash(obstacle, other))) continue;
       obstacles.push(obstacle);
       break;
     }

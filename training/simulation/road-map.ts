@@ -1,8 +1,9 @@
 // A simulated city's streets as the platform would import them: cut into 50 m segments.
 import { buildGraph, segmentFlags, type LonLat, type RoadGraph, type SegmentDraft } from '@traffic/core/graph';
 import type { City } from './city';
+import type { Obstacle } from './obstacles';
 
-const PIECE_M = 50;
+export const PIECE_M = 50;
 const METRES_PER_DEGREE = 111_195;
 const kindFlags = {
   'one-way': 0,
@@ -54,4 +55,11 @@ export function roadMapOf({ layout: { crossings, streets }, network }: City): Ro
       return Math.max(0, Math.min(lengthsM[street]!, lanePositionM + spareM / 2));
     },
   };
+}
+
+/** In driving order. */
+export function segmentsUnder(map: RoadMap, { street, positionM, lengthM }: Obstacle): number[] {
+  const first = map.segmentAt(street, map.alongStreetM(street, positionM - 1));
+  const last = map.segmentAt(street, map.alongStreetM(street, positionM + lengthM));
+  return Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
 }

@@ -11,9 +11,9 @@ const LAST_READING_MIN = 5;
 /** The weights for a city with no history: what is unusual now fades over the hour. */
 export function priorWeights(horizonMin: number): number[] {
   const lasting = Math.exp(-horizonMin / 45);
-  return [0, 0.1 * lasting, 0.45 * lasting, 0.2, 0, 0, 0.1 * lasting, 0.1];
+  return [0, 0.1 * lasting, 0.45 * lasting, 0.2, 0, 0, 0.1 * lasting, 0.1, 0, 0];
 }
-export const priorFirmness = [10, 500, 500, 500, 500, 500, 500, 500];
+export const priorFirmness = [10, ...Array<number>(9).fill(500)];
 
 /** Filled in again for each segment, since a million objects a minute would cost more than the arithmetic. */
 export class Situation {
@@ -41,6 +41,7 @@ export class Situation {
     this.usualNowKmh = usualNow.speedKmh(segment);
     this.openKmh = usualNow.allDay.medianKmh[segment]!;
     inputs[0] = 1;
+    inputs[9] = usualNow.spreadKmh(segment);
     inputs[1] = ageMin < LAST_READING_MIN ? levels.lastKmh[segment]! - this.usualNowKmh : quickKmh;
     inputs[2] = quickKmh;
     inputs[3] = levels.slow.mean(segment, ageMin);
@@ -57,9 +58,12 @@ export class Situation {
     this.usualThenKmh = usualThen.speedKmh(segment);
     this.inputs[4] = this.usualNowKmh - this.usualThenKmh;
     this.inputs[5] = this.openKmh - this.usualThenKmh;
+    // Speeds are skewed, so their median lies off the usual mean by some share of the spread.
+    const spreadKmh = usualThen.spreadKmh(segment);
+    this.inputs[8] = spreadKmh;
     const level = this.usualThenKmh / this.openKmh;
     this.regime = this.regimeNow + (level < 0.75 ? 0 : level < 0.94 ? 1 : 2);
-    this.spreadClass = Math.min(SPREAD_CLASSES - 1, Math.floor(usualThen.spreadKmh(segment) / 3));
+    this.spreadClass = Math.min(SPREAD_CLASSES - 1, Math.floor(spreadKmh / 3));
   }
 
   /** Segment numbers run along each road, so the neighbours need no search. */
