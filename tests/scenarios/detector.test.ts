@@ -1,6 +1,7 @@
 // The shipped model and the tracker, on scripted traffic that neither was trained on.
 import { Analyser } from '@traffic/core/analysis';
 import { featureNames, trainedModel } from '@traffic/core/detection';
+import { packReading, unpackMinute } from '@traffic/core/readings';
 import { minuteAt, MINUTE_MS, MINUTES_PER_DAY } from '@traffic/core/time';
 import { describe, expect, test } from 'vitest';
 import { probeGraph, probeTraffic, type Conditions } from '../support/probe-road';
@@ -53,6 +54,22 @@ const warmCity = (seed: number, usual: Script = {}) => newCity(seed).run(100, us
 
 test('the model file was trained on the features that the code computes', () => {
   expect(trainedModel.features).toEqual(featureNames);
+});
+
+test.each([
+  ['nothing gets past', undefined],
+  ['the road ahead flows', 45],
+])('a standstill in readings with no noise at all is found when %s', (_, aheadKmh) => {
+  const analyser = new Analyser(probeGraph, 'UTC');
+  for (let minute = 0; minute < 70; minute++) {
+    const speedAt = (segment: number) =>
+      minute < 60 || segment < 10 || segment > 25 ? 45 : segment <= BLOCKED ? 3 : aheadKmh;
+    const segments = Uint32Array.from(probeGraph.flags.keys()).filter((segment) => speedAt(segment) !== undefined);
+    const values = segments.map((segment) => packReading(speedAt(segment), 1, 5));
+    analyser.add(unpackMinute({ minute: MONDAY_MORNING + minute, segments, values }));
+    analyser.judge(MONDAY_MORNING + minute);
+  }
+  expect([...analyser.tracker.tracks.values()].map(({ queue }) => queue.segments)).toEqual([[14, 13, 12, 11, 10]]);
 });
 
 describe.each(SEEDS)('with seed %i', (seed) => {

@@ -7,15 +7,24 @@ export const MISSING = -99;
 /** A reading at this share of the expected speed shows that the road is open. */
 const FLOWING_SHARE = 0.8;
 
-const sums = ['readings', 'probes', 'speed', 'expectedSpeed', 'surprise', 'crawling'] as const;
+/** No band is this long unless its segments are slivers, and then the nearest ones do. */
+const MAX_SEGMENTS = 64;
+const LATELY_MIN = 5;
+
+const byAge = () => new Float64Array(RECENT_MIN + 1);
+const bySegment = () => new Float64Array(MAX_SEGMENTS);
+const scratch = { expectedKmh: bySegment(), spreadKmh: bySegment(), lately: bySegment(), latelyCount: bySegment() };
 
 /** Running totals by age: entry n covers the newest n minutes. One instance is measured again and again. */
 export class Band {
-  private readonly totals = Object.fromEntries(sums.map((name) => [name, new Float64Array(RECENT_MIN + 1)])) as Record<
-    (typeof sums)[number],
-    Float64Array
-  >;
-  private readonly columns = Object.values(this.totals);
+  private readonly totals = {
+    readings: byAge(),
+    probes: byAge(),
+    speed: byAge(),
+    expectedSpeed: byAge(),
+    surprise: byAge(),
+    crawling: byAge(),
+  };
   private segmentCount = 0;
   private usualProbes = 0;
   private supplyTotals: Float64Array = new Float64Array();
@@ -27,44 +36,25 @@ export class Band {
   /** The share of readings that crawl on any day, where that is highest: it marks a chronic bottleneck. */
   usualCrawlShare = 0;
 
-  measure(scene: Scene, segments: readonly number[]): this {
-    const { readings, probes, speed, expectedSpeed, surprise, crawling } = this.totals;
-    for (const column of this.columns) column.fill(0);
-    this.segmentCount = segments.length;
-    this.silentMin = this.slowMin = RECENT_MIN;
-    this.worstSurprise = this.usualCrawlShare = MISSING;
-    this.usualProbes = 0;
+  measure(scene: Scene, segments: readonly number[]): void {
+    const { expectedKmh, spreadKmh, lately, latelyCount } = scratch;
+    const count = (this.segmentCount = Math.min(MAX_SEGMENTS, segments.length));
     this.supplyTotals = scene.supplyTotals;
-    if (segments.length === 0) return this;
-    for (const segment of segments) {
-      const expectedKmh = scene.expectedKmh(segment);
-      const spreadKmh = scene.spreadKmh(segment, expectedKmh);
+    this.usualProbes = 0;
+    this.worstSurprise = this.usualCrawlShare = MISSING;
+    for (let index = 0; index < count; index++) {
+      const segment = segments[index]!;
+      expectedKmh[index] = scene.expectedKmh(segment);
+      spreadKmh[index] = scene.spreadKmh(segment, expectedKmh[index]!);
+      lately[index] = latelyCount[index] = 0;
       this.usualProbes += scene.usual.probesPerMin(segment);
       this.usualCrawlShare = Math.max(this.usualCrawlShare, scene.usual.allDay.crawlShare[segment]!);
-      let lately = 0;
-      let latelyCount = 0;
-      for (const frame of scene.frames) {
-        if (frame.probes[segment] === 0) continue;
-        const age = scene.minute - frame.minute;
-        const speedKmh = frame.speedKmh[segment]!;
-        const slowness = surpriseOf(speedKmh, expectedKmh, spreadKmh);
-        readings[age + 1]!++;
-        probes[age + 1]! += frame.probes[segment]!;
-        speed[age + 1]! += speedKmh;
-        expectedSpeed[age + 1]! += expectedKmh;
-        surprise[age + 1]! += slowness;
-        if (speedKmh <= CRAWL_KMH) crawling[age + 1]!++;
-        if (age < this.silentMin) this.silentMin = age;
-        if (age < this.slowMin && speedKmh >= FLOWING_SHARE * expectedKmh) this.slowMin = age;
-        if (age < 5) {
-          lately += slowness;
-          latelyCount++;
-        }
-      }
-      if (latelyCount > 0) this.worstSurprise = Math.max(this.worstSurprise, lately / Math.sqrt(latelyCount));
     }
-    for (const column of this.columns) for (let age = 1; age <= RECENT_MIN; age++) column[age]! += column[age - 1]!;
-    return this;
+    this.addUp(scene, segments);
+    for (let index = 0; index < count; index++) {
+      if (latelyCount[index]! > 0)
+        this.worstSurprise = Math.max(this.worstSurprise, lately[index]! / Math.sqrt(latelyCount[index]!));
+    }
   }
 
   readings(minutes: number): number {
@@ -110,6 +100,44 @@ export class Band {
   shortfall(minutes: number): number {
     if (this.segmentCount === 0) return MISSING;
     return 2 * (Math.sqrt(this.expectedProbes(minutes) + 0.25) - Math.sqrt(this.probes(minutes) + 0.25));
+  }
+
+  private addUp({ framesByAge }: Scene, segments: readonly number[]): void {
+    const { expectedKmh, spreadKmh, lately, latelyCount } = scratch;
+    const { totals, segmentCount } = this;
+    let readings = 0;
+    let probes = 0;
+    let speed = 0;
+    let expectedSpeed = 0;
+    let surprise = 0;
+    let crawling = 0;
+    this.silentMin = this.slowMin = RECENT_MIN;
+    for (let age = 0; age < RECENT_MIN; age++) {
+      const frame = framesByAge[age];
+      for (let index = 0; frame !== undefined && index < segmentCount; index++) {
+        const seen = frame.probes[segments[index]!]!;
+        if (seen === 0) continue;
+        const speedKmh = frame.speedKmh[segments[index]!]!;
+        const slowness = surpriseOf(speedKmh, expectedKmh[index]!, spreadKmh[index]!);
+        readings++;
+        probes += seen;
+        speed += speedKmh;
+        expectedSpeed += expectedKmh[index]!;
+        surprise += slowness;
+        if (speedKmh <= CRAWL_KMH) crawling++;
+        if (age < this.silentMin) this.silentMin = age;
+        if (age < this.slowMin && speedKmh >= FLOWING_SHARE * expectedKmh[index]!) this.slowMin = age;
+        if (age >= LATELY_MIN) continue;
+        lately[index]! += slowness;
+        latelyCount[index]!++;
+      }
+      totals.readings[age + 1] = readings;
+      totals.probes[age + 1] = probes;
+      totals.speed[age + 1] = speed;
+      totals.expectedSpeed[age + 1] = expectedSpeed;
+      totals.surprise[age + 1] = surprise;
+      totals.crawling[age + 1] = crawling;
+    }
   }
 
   private perSegment(column: Float64Array, minutes: number, skipMin: number): number {

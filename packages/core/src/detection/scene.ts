@@ -17,6 +17,7 @@ export class Scene {
   readonly graph: RoadGraph;
   /** Newest first. A minute in which the feed was silent has no frame. */
   readonly frames: MinuteFrame[];
+  readonly framesByAge: (MinuteFrame | undefined)[];
   readonly usual: UsualView;
   /** The city's probes over their usual number. Entry n sums the newest n minutes, of which a silent one adds nothing. */
   readonly supplyTotals: Float64Array;
@@ -30,6 +31,9 @@ export class Scene {
   ) {
     this.graph = memory.graph;
     this.frames = memory.framesUpTo(minute);
+    this.framesByAge = Array.from({ length: RECENT_MIN }, (_, age) =>
+      this.frames.find((frame) => frame.minute === minute - age),
+    );
     this.usual = memory.usual.at(minute);
     const stride = Math.ceil(this.graph.segmentCount / SAMPLED_SEGMENTS);
     this.supplyTotals = this.measureSupply(stride);

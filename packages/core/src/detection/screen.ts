@@ -9,8 +9,8 @@ const SLOW_SHARE = 0.8;
 const MIN_SCORE = 1.7;
 const STANDING_SHARE = 0.25;
 /** Bounds the minute's work in a very large city. The most surprising are kept. */
-const MAX_CANDIDATES = 3000;
-const BODIES_PER_HEAD = 8;
+const MAX_CANDIDATES = 1000;
+const BODIES_PER_HEAD = 10;
 
 /** The strongest run of slow readings that ends now, in standard errors. */
 function scoreOf(scene: Scene, segment: number, expectedKmh: number): number {

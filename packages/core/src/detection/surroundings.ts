@@ -36,11 +36,12 @@ const OUT_OF_REACH_M = 600;
 
 const U_TURN_DEG = 155;
 
+const waysAt = ({ start }: RoadGraph['leaving'], node: number) => start[node + 1]! - start[node]!;
+
 /** A provider's two directions often share only their junction nodes, so the graph alone does not show a U-turn. */
 export function isUTurn(graph: RoadGraph, segment: number, neighbour: number): boolean {
   const node = graph.toNode[segment] === graph.fromNode[neighbour] ? graph.toNode[segment]! : graph.fromNode[segment]!;
-  const ways = ({ start }: RoadGraph['leaving']) => start[node + 1]! - start[node]!;
-  if (ways(graph.leaving) === 1 && ways(graph.entering) === 1) return false;
+  if (waysAt(graph.leaving, node) === 1 && waysAt(graph.entering, node) === 1) return false;
   return angleBetweenDeg(bearingOf(graph, segment), bearingOf(graph, neighbour)) > U_TURN_DEG;
 }
 

@@ -12,6 +12,7 @@ import type { Verdict } from './queue-types';
 import type { Scene } from './scene';
 import { screen } from './screen';
 import { advanceTrack, isOver, raisedTrack, relapse, reportedTrack, type Track } from './track';
+import { isUnmistakable } from './unmistakable';
 
 /** The type is estimated again while more readings come in. */
 const RETYPE_MIN = 10;
@@ -20,12 +21,13 @@ const UNUSUAL_MIN = 240;
 /** More than this in one minute is a fault of the feed, and would bury the operators. The likeliest go first. */
 const MAX_RAISED_A_MINUTE = 100;
 const HOPELESS_LOG_ODDS = -5;
-/** Diverted traffic and spillback make queues of their own around an incident, so more evidence is asked for there. */
-const DISTURBING_RATIO = 0.3;
+const UNMISTAKABLE_LOG_ODDS = 3.5;
 /** A queue that comes back this near to a cleared one's head is the same one. */
 const HEAD_M = 250;
+/** Diverted traffic and spillback make queues of their own around a standstill, so more evidence is asked for there. */
 const NEIGHBOURHOOD_M = 700;
 const NEIGHBOURHOOD_LOG_ODDS = 1.5;
+const DISTURBING_RATIO = 0.3;
 
 export interface Suspect {
   segment: number;
@@ -43,10 +45,11 @@ export class Tracker {
   findSuspects(scene: Scene): Suspect[] {
     const features = new Float32Array(this.model.features.length);
     return screen(scene)
-      .map(({ segment }) => ({
-        segment,
-        logOdds: logOddsOf(this.model.incident, featuresOf(this.siteAt(scene, segment), features), HOPELESS_LOG_ODDS),
-      }))
+      .map(({ segment }) => {
+        const site = this.siteAt(scene, segment);
+        const logOdds = logOddsOf(this.model.incident, featuresOf(site, features), HOPELESS_LOG_ODDS);
+        return { segment, logOdds: isUnmistakable(site) ? Math.max(logOdds, UNMISTAKABLE_LOG_ODDS) : logOdds };
+      })
       .filter(({ logOdds }) => logOdds >= this.model.threshold + MAX_EAGERNESS)
       .sort((a, b) => b.logOdds - a.logOdds || a.segment - b.segment);
   }
@@ -61,9 +64,7 @@ export class Tracker {
       if (isOver(track, scene.minute)) this.tracks.delete(track.queue.id);
       else claimWake(this.update(track, scene));
     }
-    const underWorks = new Set(
-      suspects.length > 0 ? works.flat().flatMap((segment) => extentOf(scene, segment).wake) : [],
-    );
+    const underWorks = new Set(suspects.length > 0 ? works.flatMap((stretch) => reachOfWorks(scene, stretch)) : []);
 
     let raised = 0;
     for (const { segment, logOdds } of suspects) {
@@ -147,6 +148,9 @@ export class Tracker {
     return this.surveyor.measure(scene, segment);
   }
 }
+
+const reachOfWorks = (scene: Scene, stretch: number[]) =>
+  stretch.concat([...stretch.slice(0, 1), ...stretch.slice(-1)].flatMap((end) => extentOf(scene, end).wake));
 
 /** A false alarm never hides a worse event. */
 const accountsFor = ({ queue, speedRatio, closed }: Track, patternOf: () => Pattern) =>

@@ -2,14 +2,13 @@
 // aside and later checked against the readings, which teaches both the weights and the confidence.
 import { MINUTE_MS } from '../time';
 import type { LearnedPart, MinuteFrame, TrafficMemory } from '../usual';
-import { horizonsMin, type CityForecast } from './city-forecast';
+import { horizonsMin, type CityForecast, type ForecastLayer } from './city-forecast';
 import { MedianRegression } from './median-regression';
 import { RecentLevels } from './recent-levels';
-import { priorFirmness, priorWeights, REGIMES, Situation, SPREAD_CLASSES } from './situation';
+import { BATCH, INPUTS, priorFirmness, priorWeights, REGIMES, Situations, SPREAD_CLASSES } from './situations';
 
 /** Confidence is the chance of being this close. */
 const CLOSE_KMH = 10;
-const CHECKED_SEGMENTS = 500;
 const CONFIDENCE_MEMORY = 2000;
 /** By spread class, before any forecast has been checked. It counts as PRIOR_CHECKS checks. */
 const PRIOR_CONFIDENCE = [0.9, 0.85, 0.75, 0.6, 0.5, 0.4];
@@ -19,14 +18,21 @@ const CASES = horizonsMin.length * REGIMES;
 /** The estimate for now is checked against the next reading, if that comes within this time. */
 const NEXT_READING_MIN = 5;
 
-interface Check {
-  segment: number;
-  regressionCase: number;
-  confidenceCase: number;
-  inputs: Float64Array;
-  usualKmh: number;
-  forecastKmh: number;
+/** A batch of forecasts at one horizon, waiting for the readings of a minute in the given range. */
+interface Checks extends Pick<
+  Situations,
+  'first' | 'stride' | 'inputs' | 'regimes' | 'spreadClasses' | 'usualThenKmh'
+> {
+  fromMinute: number;
+  toMinute: number;
+  horizon: number;
+  forecastsKmh: Float32Array;
 }
+
+const emptyLayer = (count: number): ForecastLayer => ({
+  speedKmh: new Float32Array(count),
+  confidencePct: new Uint8Array(count),
+});
 
 export class Forecaster {
   private readonly levels = new RecentLevels();
@@ -40,8 +46,10 @@ export class Forecaster {
     (_, index) => PRIOR_CONFIDENCE[index % SPREAD_CLASSES]!,
   );
   private readonly checkCounts = new Float64Array(CASES * SPREAD_CLASSES).fill(PRIOR_CHECKS);
-  private waiting: { fromMinute: number; toMinute: number; checks: Check[] }[] = [];
+  private waiting: Checks[] = [];
+  private readonly offsetsKmh = new Float32Array(BATCH);
   private newestMinute = 0;
+  private batchesChecked = 0;
 
   constructor(private readonly memory: TrafficMemory) {}
 
@@ -52,31 +60,23 @@ export class Forecaster {
     this.levels.add(frame, this.memory.usual.at(minute));
     if (minute <= this.newestMinute) return;
     this.newestMinute = minute;
-    for (const { fromMinute, toMinute, checks } of this.waiting) {
-      if (minute >= fromMinute && minute <= toMinute) checks.forEach((check) => this.learn(check, frame));
-    }
+    for (const checks of this.waiting)
+      if (minute >= checks.fromMinute && minute <= checks.toMinute) this.learn(checks, frame);
     this.waiting = this.waiting.filter(({ fromMinute }) => fromMinute > minute);
     this.putChecksAside(minute);
   }
 
   forecast(minute: number): CityForecast {
     const { segmentCount } = this.memory.graph;
-    const situation = this.situationAt(minute);
+    const situations = this.situationsAt(minute);
     const views = horizonsMin.map((horizonMin) => this.memory.usual.at(minute + horizonMin));
-    const layers = horizonsMin.map(() => ({
-      speedKmh: new Float32Array(segmentCount),
-      confidencePct: new Uint8Array(segmentCount),
-    }));
-    for (let segment = 0; segment < segmentCount; segment++) {
-      situation.lookAt(segment);
-      for (let horizon = 0; horizon < views.length; horizon++) {
-        situation.lookAhead(segment, views[horizon]!);
-        const regressionCase = horizon * REGIMES + situation.regime;
-        const layer = layers[horizon]!;
-        layer.speedKmh[segment] = this.speedKmh(regressionCase, situation);
-        layer.confidencePct[segment] =
-          100 * this.confidence[regressionCase * SPREAD_CLASSES + situation.spreadClass]! + 0.5;
-      }
+    const layers = horizonsMin.map(() => emptyLayer(segmentCount));
+    for (let first = 0; first < segmentCount; first += BATCH) {
+      situations.lookAt(first, 1);
+      views.forEach((usualThen, horizon) => {
+        situations.lookAhead(usualThen);
+        this.predictInto(layers[horizon]!, first, situations, horizon);
+      });
     }
     return {
       issuedAtMs: (minute + 1) * MINUTE_MS,
@@ -102,49 +102,67 @@ export class Forecaster {
     this.regression.refitAll();
   }
 
-  private situationAt(minute: number): Situation {
+  private situationsAt(minute: number): Situations {
     this.levels.resize(this.memory.graph.segmentCount);
-    return new Situation(this.memory.graph, this.levels, this.memory.usual.at(minute), minute);
+    return new Situations(this.memory.graph, this.levels, this.memory.usual.at(minute), minute);
   }
 
-  private speedKmh(regressionCase: number, { usualThenKmh, inputs }: Situation): number {
-    return Math.max(0, Math.min(MAX_KMH, usualThenKmh + this.regression.predict(regressionCase, inputs)));
+  private predictInto(
+    { speedKmh, confidencePct }: ForecastLayer,
+    at: number,
+    situations: Situations,
+    horizon: number,
+  ): void {
+    const { count, inputs, regimes, spreadClasses, usualThenKmh } = situations;
+    const { offsetsKmh, confidence } = this;
+    const firstCase = horizon * REGIMES;
+    this.regression.predictInto(offsetsKmh, firstCase, regimes, inputs, count);
+    for (let row = 0; row < count; row++) {
+      const kmh = usualThenKmh[row]! + offsetsKmh[row]!;
+      speedKmh[at + row] = kmh < 0 ? 0 : kmh > MAX_KMH ? MAX_KMH : kmh;
+      confidencePct[at + row] =
+        (100 * confidence[(firstCase + regimes[row]!) * SPREAD_CLASSES + spreadClasses[row]!]! + 0.5) | 0;
+    }
   }
 
+  /** One batch a minute, spread over the network, and another each time. */
   private putChecksAside(minute: number): void {
-    const { segmentCount } = this.memory.graph;
-    const stride = Math.ceil(segmentCount / CHECKED_SEGMENTS);
-    const situation = this.situationAt(minute);
+    const stride = Math.max(1, Math.ceil(this.memory.graph.segmentCount / BATCH));
+    const situations = this.situationsAt(minute);
+    situations.lookAt(this.batchesChecked++ % stride, stride);
     horizonsMin.forEach((horizonMin, horizon) => {
-      const usualThen = this.memory.usual.at(minute + horizonMin);
-      const checks: Check[] = [];
-      for (let segment = minute % stride; segment < segmentCount; segment += stride) {
-        situation.lookAt(segment);
-        situation.lookAhead(segment, usualThen);
-        const regressionCase = horizon * REGIMES + situation.regime;
-        checks.push({
-          segment,
-          regressionCase,
-          confidenceCase: regressionCase * SPREAD_CLASSES + situation.spreadClass,
-          inputs: situation.inputs.slice(),
-          usualKmh: situation.usualThenKmh,
-          forecastKmh: this.speedKmh(regressionCase, situation),
-        });
-      }
-      const fromMinute = minute + Math.max(1, horizonMin);
-      this.waiting.push({ fromMinute, toMinute: horizonMin === 0 ? minute + NEXT_READING_MIN : fromMinute, checks });
+      situations.lookAhead(this.memory.usual.at(minute + horizonMin));
+      const { first, count, inputs, regimes, spreadClasses, usualThenKmh } = situations;
+      const layer = emptyLayer(count);
+      this.predictInto(layer, 0, situations, horizon);
+      this.waiting.push({
+        fromMinute: minute + Math.max(1, horizonMin),
+        toMinute: minute + (horizonMin || NEXT_READING_MIN),
+        horizon,
+        first,
+        stride,
+        inputs: inputs.slice(0, count * INPUTS),
+        regimes: regimes.slice(),
+        spreadClasses: spreadClasses.slice(),
+        usualThenKmh: usualThenKmh.slice(),
+        forecastsKmh: layer.speedKmh,
+      });
     });
   }
 
-  private learn(
-    { segment, regressionCase, confidenceCase, inputs, usualKmh, forecastKmh }: Check,
-    frame: MinuteFrame,
-  ): void {
-    if (frame.probes[segment] === 0) return;
-    const measuredKmh = frame.speedKmh[segment]!;
-    this.regression.learn(regressionCase, inputs, measuredKmh - usualKmh);
-    if (this.checkCounts[confidenceCase]! < CONFIDENCE_MEMORY) this.checkCounts[confidenceCase]!++;
-    const close = Number(Math.abs(measuredKmh - forecastKmh) <= CLOSE_KMH);
-    this.confidence[confidenceCase]! += (close - this.confidence[confidenceCase]!) / this.checkCounts[confidenceCase]!;
+  private learn(checks: Checks, frame: MinuteFrame): void {
+    checks.forecastsKmh.forEach((forecastKmh, row) => {
+      const segment = checks.first + row * checks.stride;
+      if (frame.probes[segment] === 0) return;
+      const measuredKmh = frame.speedKmh[segment]!;
+      const regressionCase = checks.horizon * REGIMES + checks.regimes[row]!;
+      const inputs = checks.inputs.subarray(row * INPUTS, (row + 1) * INPUTS);
+      this.regression.learn(regressionCase, inputs, measuredKmh - checks.usualThenKmh[row]!);
+
+      const cell = regressionCase * SPREAD_CLASSES + checks.spreadClasses[row]!;
+      if (this.checkCounts[cell]! < CONFIDENCE_MEMORY) this.checkCounts[cell]!++;
+      const close = Number(Math.abs(measuredKmh - forecastKmh) <= CLOSE_KMH);
+      this.confidence[cell]! += (close - this.confidence[cell]!) / this.checkCounts[cell]!;
+    });
   }
 }

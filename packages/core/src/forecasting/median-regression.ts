@@ -38,16 +38,25 @@ export class MedianRegression {
     this.refitAll();
   }
 
-  predict(regressionCase: number, inputs: Float64Array): number {
-    const first = regressionCase * inputs.length;
-    let sum = 0;
-    for (let input = 0; input < inputs.length; input++) sum += this.weights[first + input]! * inputs[input]!;
-    return sum;
+  /** For the first `count` rows of a table of inputs. A row's case is `firstCase` plus its entry in `cases`. */
+  predictInto(outcomes: Float32Array, firstCase: number, cases: Uint8Array, inputs: Float32Array, count: number): void {
+    const { weights } = this;
+    const size = this.firmness.length;
+    for (let row = 0; row < count; row++) {
+      const first = (firstCase + cases[row]!) * size;
+      const at = row * size;
+      let sum = 0;
+      for (let input = 0; input < size; input++) sum += weights[first + input]! * inputs[at + input]!;
+      outcomes[row] = sum;
+    }
   }
 
   /** Least squares in which each example counts by one over its error has its minimum at the median. */
-  learn(regressionCase: number, inputs: Float64Array, outcome: number): void {
-    const weight = 1 / Math.max(MIN_ERROR, Math.abs(outcome - this.predict(regressionCase, inputs)));
+  learn(regressionCase: number, inputs: Float32Array, outcome: number): void {
+    let error = outcome;
+    for (let input = 0; input < inputs.length; input++)
+      error -= this.weights[regressionCase * inputs.length + input]! * inputs[input]!;
+    const weight = 1 / Math.max(MIN_ERROR, Math.abs(error));
     let cell = regressionCase * this.stride;
     for (let row = 0; row < inputs.length; row++) {
       const scaled = weight * inputs[row]!;

@@ -2,7 +2,7 @@
 import { padded, type MinuteFrame, type UsualView } from '../usual';
 
 const QUICK_MIN = 6;
-const SLOW_MIN = 45;
+const SLOW_MIN = 60;
 const FORGOTTEN_MIN = 240;
 
 const fading = (timeConstantMin: number) =>

@@ -14,12 +14,12 @@ export function slotOf(wallMinute: number): number {
   return (Math.floor(wallMinute / SLOT_MIN) % SLOTS_PER_DAY) + (weekend ? SLOTS_PER_DAY : 0);
 }
 
-export const speedIn = (word: number): number => (word >>> 22) / 4;
-export const spreadIn = (word: number): number => ((word >>> 15) & 127) / 4;
+export const speedIn = (word: number): number => (word >>> 22) * 0.25;
+export const spreadIn = (word: number): number => ((word >>> 15) & 127) * 0.25;
 /** Stored as a square root, which keeps detail on quiet roads. */
 export const probesIn = (word: number): number => (((word >>> 5) & 1023) / 64) ** 2;
 /** How many days' worth of readings the word rests on. It stops growing under 8, so that old days fade. */
-export const daysIn = (word: number): number => (word & 31) / 4;
+export const daysIn = (word: number): number => (word & 31) * 0.25;
 
 const field = (value: number, highest: number) => Math.min(highest, Math.round(value));
 

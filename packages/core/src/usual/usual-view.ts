@@ -33,6 +33,29 @@ export class UsualView {
     return this.blend(segment, probesIn(this.earlier[segment]!), probesIn(this.later[segment]!), allDayProbes);
   }
 
+  /** The speeds and spreads of `count` segments, `stride` apart, at a fraction of the cost of asking for each. */
+  readInto(
+    batch: { first: number; stride: number; count: number },
+    speedsKmh: Float32Array,
+    spreadsKmh: Float32Array,
+  ): void {
+    const { first, stride, count } = batch;
+    const { earlier, later, laterShare } = this;
+    const { speedKmh, variance } = this.allDay;
+    for (let row = 0, segment = first; row < count; row++, segment += stride) {
+      const before = earlier[segment]! | 0;
+      const after = later[segment]! | 0;
+      const earlierDays = (1 - laterShare) * daysIn(before);
+      const laterDays = laterShare * daysIn(after);
+      const perDay = 1 / (earlierDays + laterDays + ALL_DAY_DAYS);
+      speedsKmh[row] =
+        perDay * (earlierDays * speedIn(before) + laterDays * speedIn(after) + ALL_DAY_DAYS * speedKmh[segment]!);
+      spreadsKmh[row] =
+        perDay *
+        (earlierDays * spreadIn(before) + laterDays * spreadIn(after) + ALL_DAY_DAYS * Math.sqrt(variance[segment]!));
+    }
+  }
+
   /** Days of history at this time of day. */
   days(segment: number): number {
     return (1 - this.laterShare) * daysIn(this.earlier[segment]!) + this.laterShare * daysIn(this.later[segment]!);

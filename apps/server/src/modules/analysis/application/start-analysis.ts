@@ -60,8 +60,7 @@ export async function startAnalysis(
       await publish(analyser);
       recordCycle((performance.now() - startedMs) / 1000);
     }
-    const { parts, throughMinute } = await analyser.takeLearned();
-    await store.saveParts(parts, throughMinute);
+    for (let part; (part = await analyser.nextLearnedPart());) await store.savePart(part);
   }
 
   /** The server may have stopped between storing a minute and judging it. */

@@ -8,6 +8,7 @@ import { transfer } from 'comlink';
 import { serveFromWorker } from '../../../platform/workers';
 
 let analyser: Analyser;
+let unsaved: LearnedPart[] = [];
 
 const api = {
   begin(graph: RoadGraph, timezone: string, saved: { throughMinute: number; tracks: Track[]; lessons: Lesson[] }) {
@@ -35,7 +36,13 @@ const api = {
     return transfer({ issuedAtMs: Math.min(issuedAtMs, nowMs), layers }, buffers as ArrayBuffer[]);
   },
 
-  takeLearned: () => ({ parts: analyser.takeLearned(), throughMinute: analyser.memory.usual.foldedThrough }),
+  /** One at a time, since after a large backfill they come to hundreds of megabytes. */
+  nextLearnedPart() {
+    if (unsaved.length === 0) unsaved = analyser.takeLearned();
+    const part = unsaved.pop();
+    return part && { ...part, throughMinute: analyser.memory.usual.foldedThrough };
+  },
+
   follow: (id: string, segments: number[], onsetAtMs: number) => analyser.follow(id, segments, onsetAtMs),
 
   /** `stored` stands in for a queue that is no longer tracked. */

@@ -22,19 +22,16 @@ export const analysisStore = ({ transaction, clock }: TenantContext) => ({
     return part!;
   },
 
-  async saveParts(parts: LearnedPart[], throughMinute: number): Promise<void> {
-    for (const part of parts) {
-      await transaction((tx) =>
-        tx
-          .insert(learnedParts)
-          .values({ ...part, throughMinute })
-          .onConflictDoUpdate({
-            target: [learnedParts.tenantId, learnedParts.name],
-            set: { bytes: sql`excluded.bytes`, throughMinute },
-          }),
-      );
-    }
-  },
+  savePart: (part: LearnedPart & { throughMinute: number }) =>
+    transaction((tx) =>
+      tx
+        .insert(learnedParts)
+        .values(part)
+        .onConflictDoUpdate({
+          target: [learnedParts.tenantId, learnedParts.name],
+          set: { bytes: sql`excluded.bytes`, throughMinute: part.throughMinute },
+        }),
+    ),
 
   async trackedNow(): Promise<Track[]> {
     const rows = await transaction((tx) => tx.select().from(queueTracks).where(eq(queueTracks.tracked, true)));
