@@ -43,10 +43,6 @@ export class SimulatedCity {
     this.fixedTime = plans.map((plan) => plan && new Cabinet(plan));
   }
 
-  get carCount(): number {
-    return this.model.roads.cars.length;
-  }
-
   /** Runs one whole minute as fast as it can, on the fixed plans. */
   replayMinute(minute: number): MinuteReadings {
     for (let nowMs = minute * MINUTE_MS; minuteAt(nowMs) === minute; nowMs += 1000) this.replaySecond(nowMs);

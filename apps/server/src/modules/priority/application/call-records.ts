@@ -69,8 +69,6 @@ export function callRecordsOf(clock: Clock, { network, fleet, eventLog, runs, co
   });
 
   return {
-    isGranted: (call: Call) => eventOf(call).outcome === 'granted',
-
     /** It was made, its turn came, or it ended. */
     changed(call: Call): void {
       const event = eventOf(call);
