@@ -49,7 +49,7 @@ export async function createApp(settings: Settings, log: FastifyBaseLogger): Pro
   // Safe for any origin: every call is authorised by a bearer header, never by a cookie.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 86_400 });
   await app.register(rateLimit, { global: false });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false, zlibOptions: { level: 3 } });
   await app.register(replyFrom, { disableRequestLogging: true, undici: { connect: { rejectUnauthorized: true } } });
   await app.register(websocket, { options: { maxPayload: MAX_STREAM_MESSAGE_BYTES } });
   await serveOpenApi(app);

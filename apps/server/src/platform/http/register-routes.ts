@@ -10,6 +10,7 @@ import { routeSchemaOf } from './openapi';
 import { languageOf, parseInput, sendProblem } from './problems';
 import { readUpload } from './read-upload';
 import { Download, type Routes } from './routes';
+import { shareAnswers } from './shared-answers';
 
 // Per address. A control room shares one, and hashing a password is slow on purpose.
 const SIGN_INS_PER_MINUTE = 120;
@@ -24,21 +25,23 @@ const inputOf = (declared: Endpoint, request: FastifyRequest) => ({
   language: languageOf(request),
 });
 
-function answer({ response, download }: Endpoint, reply: FastifyReply, result: unknown): FastifyReply {
-  reply.header('cache-control', 'no-store');
+// Parsing drops any field that the contract does not name, such as a password hash on a row.
+const jsonOf = ({ response }: Endpoint, result: unknown) => JSON.stringify(response!.parse(result));
+const sendJson = (reply: FastifyReply, json: string) =>
+  reply.header('cache-control', 'no-store').type('application/json').send(json);
+
+function answer(declared: Endpoint, reply: FastifyReply, result: unknown): FastifyReply {
   if (result instanceof Download) {
     const { content, options } = result;
     if (options.fileName) {
       reply.header('content-disposition', `attachment; filename*=UTF-8''${encodeURIComponent(options.fileName)}`);
     }
     return reply
-      .type(download!)
-      .headers(options.headers ?? {})
+      .type(declared.download!)
+      .headers({ 'cache-control': 'no-store', ...options.headers })
       .send(content);
   }
-  if (!response) return reply.code(204).send();
-  // Parsing drops any field that the contract does not name, such as a password hash on a row.
-  return reply.type('application/json').send(JSON.stringify(response.parse(result)));
+  return declared.response ? sendJson(reply, jsonOf(declared, result)) : reply.code(204).send();
 }
 
 function forward(request: FastifyRequest, reply: FastifyReply, ownerUrl: string): FastifyReply {
@@ -70,7 +73,8 @@ export function routesOn<City>(app: FastifyInstance, services: ProcessServices, 
   }
 
   return {
-    handle(declared: Endpoint, handler: AnyHandler) {
+    handle(declared: Endpoint, handler: AnyHandler, options?: { sameForAll: boolean }) {
+      const shared = options?.sameForAll && shareAnswers(declared.topic);
       add(declared, {
         async onRequest(request, reply) {
           const admission = await admit(gate, declared, request);
@@ -81,6 +85,8 @@ export function routesOn<City>(app: FastifyInstance, services: ProcessServices, 
           const admission = admissions.get(request)!;
           const input = inputOf(declared, request);
           const run = async () => handler({ ...input, ...admission } as never);
+          if (shared)
+            return sendJson(reply, await shared(admission.context.stream, async () => jsonOf(declared, await run())));
           const key = request.headers['idempotency-key'];
           const repeatable = key && admission.actor && declared.method !== 'GET' && !declared.upload;
           const result = repeatable ? onlyOnce(`${admission.actor!.id} ${key}`, [request.url, input.body], run) : run();

@@ -58,6 +58,8 @@ export interface Routes<City> {
   handle<Declared extends Endpoint>(
     declared: Declared,
     handler: Handler<Declared, Caller<Declared> & { city: City; context: TenantContext }>,
+    /** `sameForAll` is for a JSON read with no input, whose answer does not depend on who asks. */
+    options?: { sameForAll: boolean },
   ): void;
   /** For signing in, when no tenant is known yet. */
   handleWithoutTenant<Declared extends Endpoint & { access: 'public' }>(

@@ -26,6 +26,7 @@ export function sendOrDrop(socket: WebSocket, text: string): void {
 export function tenantStream() {
   const listeners = new Set<StreamListener>();
   const untold = new Map<StreamListener, Set<string>>();
+  const revisions = new Map<string, number>();
   let telling = false;
 
   function send(wants: (listener: StreamListener) => boolean, compose: () => ServerMessage): void {
@@ -47,6 +48,7 @@ export function tenantStream() {
   return {
     /** Tells consoles to read these endpoint topics again. Inside a transaction, use `tx.changed`. */
     changed(...topics: string[]): void {
+      for (const topic of topics) revisions.set(topic, (revisions.get(topic) ?? 0) + 1);
       for (const listener of listeners) untold.set(listener, new Set([...(untold.get(listener) ?? []), ...topics]));
       if (!telling) setTimeout(tellNextInLine, TURN_MS).unref();
       telling = true;
@@ -78,6 +80,7 @@ export function tenantStream() {
         untold.delete(listener);
       });
     },
+    revisionOf: (topic: string) => revisions.get(topic) ?? 0,
     size: () => listeners.size,
     close(): void {
       for (const { socket } of listeners) socket.close(SERVICE_RESTART);

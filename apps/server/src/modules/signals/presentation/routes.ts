@@ -3,7 +3,7 @@ import type { Routes } from '../../../platform';
 import type { Signals } from '../application/signals';
 
 export function signalsRoutes(routes: Routes<{ signals: Signals }>): void {
-  routes.handle(junctionEndpoints.list, ({ city }) => city.signals.summaries());
+  routes.handle(junctionEndpoints.list, ({ city }) => city.signals.summaries(), { sameForAll: true });
   routes.handle(junctionEndpoints.get, ({ city, params }) => city.signals.detailOf(params.id));
   routes.handle(junctionEndpoints.live, ({ city, params }) => city.signals.liveOf(params.id));
   routes.handle(junctionEndpoints.changes, ({ city, params }) => city.signals.changesOf(params.id));
