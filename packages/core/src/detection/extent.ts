@@ -11,7 +11,7 @@ const QUEUED_RATIO = 0.55;
 const BRIDGE_M = 130;
 /** Slow traffic this far behind a queue, or ahead of its head, is still put down to it. */
 const WAKE_BEHIND_M = 420;
-const WAKE_AHEAD_M = 200;
+const WAKE_AHEAD_M = 300;
 const STANDING_RATIO = 0.3;
 
 export interface Extent {

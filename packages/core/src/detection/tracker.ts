@@ -1,6 +1,4 @@
 // Turns the model's scores into incidents: one for each queue, at its head, for as long as it lasts.
-import { distanceM } from '../geo';
-import { followRoad, startOf } from '../graph';
 import { MINUTE_MS } from '../time';
 import { logOddsOf } from './boosted-trees';
 import { beginEvidence, extendEvidence } from './evidence';
@@ -8,6 +6,7 @@ import { extentOf, severityOf } from './extent';
 import { featuresOf, Surveyor, type Site } from './features';
 import { isWorse, Lessons, MAX_EAGERNESS, type Lesson, type Pattern } from './lessons';
 import { estimateType, type DetectorModel } from './model';
+import { cautionNear, isAtHead } from './neighbourhood';
 import type { Verdict } from './queue-types';
 import type { Scene } from './scene';
 import { screen } from './screen';
@@ -21,17 +20,11 @@ const UNUSUAL_MIN = 240;
 /** More than this in one minute is a fault of the feed, and would bury the operators. The likeliest go first. */
 const MAX_RAISED_A_MINUTE = 100;
 const HOPELESS_LOG_ODDS = -5;
-const UNMISTAKABLE_LOG_ODDS = 3.5;
-/** A queue that comes back this near to a cleared one's head is the same one. */
-const HEAD_M = 250;
-/** Diverted traffic and spillback make queues of their own around a standstill, so more evidence is asked for there. */
-const NEIGHBOURHOOD_M = 700;
-const NEIGHBOURHOOD_LOG_ODDS = 1.5;
-const DISTURBING_RATIO = 0.3;
 
 export interface Suspect {
   segment: number;
   logOdds: number;
+  slowdownMin: number;
 }
 
 export class Tracker {
@@ -48,7 +41,8 @@ export class Tracker {
       .map(({ segment }) => {
         const site = this.siteAt(scene, segment);
         const logOdds = logOddsOf(this.model.incident, featuresOf(site, features), HOPELESS_LOG_ODDS);
-        return { segment, logOdds: isUnmistakable(site) ? Math.max(logOdds, UNMISTAKABLE_LOG_ODDS) : logOdds };
+        const floor = isUnmistakable(site) ? this.model.threshold : -Infinity;
+        return { segment, logOdds: Math.max(floor, logOdds), slowdownMin: site.slowdownMin };
       })
       .filter(({ logOdds }) => logOdds >= this.model.threshold + MAX_EAGERNESS)
       .sort((a, b) => b.logOdds - a.logOdds || a.segment - b.segment);
@@ -56,31 +50,20 @@ export class Tracker {
 
   /** `works` are the stretches under planned works, whose queues are nobody's incident. */
   advance(scene: Scene, suspects: Suspect[], works: number[][] = []): void {
-    const wakes = new Map<number, Track[]>();
-    const claimWake = (track: Track) => {
-      for (const segment of track.wake) wakes.set(segment, [...(wakes.get(segment) ?? []), track]);
-    };
     for (const track of this.tracks.values()) {
       if (isOver(track, scene.minute)) this.tracks.delete(track.queue.id);
-      else claimWake(this.update(track, scene));
+      else this.update(track, scene);
     }
     const underWorks = new Set(suspects.length > 0 ? works.flatMap((stretch) => reachOfWorks(scene, stretch)) : []);
 
     let raised = 0;
-    for (const { segment, logOdds } of suspects) {
+    for (const suspect of suspects) {
+      const { segment, logOdds } = suspect;
       if (raised === MAX_RAISED_A_MINUTE) break;
-      const patternOf = () => this.patternAt(scene, segment);
-      const caution = this.lessons.cautionAt(scene.graph, segment, scene.minute, patternOf);
-      const margin = logOdds - this.model.threshold - caution;
-      const owners = wakes.get(segment)?.filter((track) => accountsFor(track, patternOf)) ?? [];
-      const returning = owners.find((track) => track.queue.looksCleared && isAtHead(scene, segment, track));
-      if (returning && !returning.closed) relapse(returning);
-      if (margin < 0 || underWorks.has(segment) || returning || owners.some(({ queue }) => !queue.looksCleared))
-        continue;
-      if (margin < NEIGHBOURHOOD_LOG_ODDS && (owners.length > 0 || this.isNearQueue(scene, segment))) continue;
+      if (underWorks.has(segment) || logOdds < this.model.threshold + this.cautionFor(scene, suspect)) continue;
       const track = raisedTrack(this.siteAt(scene, segment), logOdds, this.model);
       this.tracks.set(track.queue.id, track);
-      claimWake(this.update(track, scene));
+      this.update(track, scene);
       raised++;
     }
   }
@@ -119,28 +102,28 @@ export class Tracker {
     });
   }
 
-  private update(track: Track, scene: Scene): Track {
+  private update(track: Track, scene: Scene): void {
     const { raisedByDetection, detectedAtMs, segments, looksCleared } = track.queue;
     if (raisedByDetection && !looksCleared && scene.minute - detectedAtMs / MINUTE_MS < RETYPE_MIN) {
       const estimate = estimateType(this.model, featuresOf(this.siteAt(scene, segments[0]!)));
       if (estimate.typeConfidence > track.queue.typeConfidence) track.queue = { ...track.queue, ...estimate };
     }
     advanceTrack(track, scene, extentOf(scene, segments[0]!));
-    return track;
   }
 
-  private isNearQueue({ graph }: Scene, segment: number): boolean {
-    const place = startOf(graph, segment);
-    const isNear = (other: number) => distanceM(place, startOf(graph, other)) < NEIGHBOURHOOD_M;
-    return [...this.tracks.values()].some(({ queue, closed, speedRatio }) => {
-      const disturbs = speedRatio < DISTURBING_RATIO && closed?.verdict !== 'false_alarm';
-      return disturbs && !queue.looksCleared && (isNear(queue.segments[0]!) || isNear(queue.segments.at(-1)!));
-    });
-  }
-
-  private patternAt(scene: Scene, segment: number) {
-    const extent = extentOf(scene, segment);
-    return { severity: severityOf(scene, extent), speedRatio: extent.speedRatio ?? 1 };
+  /** Also takes up again a cleared queue whose head has come back. */
+  private cautionFor(scene: Scene, { segment, slowdownMin }: Suspect): number {
+    const { graph, minute } = scene;
+    let pattern: Pattern | undefined;
+    const patternOf = () => (pattern ??= patternAt(scene, segment));
+    const slowdown = { segment, sinceMinute: minute - slowdownMin, minutes: slowdownMin };
+    let caution = 0;
+    for (const track of this.tracks.values()) {
+      if (track.queue.looksCleared && !track.closed && isAtHead(graph, track, segment)) relapse(track);
+      const near = cautionNear(graph, track, slowdown);
+      if (near > caution && accountsFor(track, patternOf)) caution = near;
+    }
+    return caution + this.lessons.cautionAt(graph, segment, minute, patternOf);
   }
 
   private siteAt(scene: Scene, segment: number): Site {
@@ -156,7 +139,7 @@ const reachOfWorks = (scene: Scene, stretch: number[]) =>
 const accountsFor = ({ queue, speedRatio, closed }: Track, patternOf: () => Pattern) =>
   closed?.verdict !== 'false_alarm' || !isWorse(patternOf(), { severity: queue.severity, speedRatio });
 
-const isAtHead = ({ graph }: Scene, segment: number, { queue: { segments } }: Track) =>
-  (['upstream', 'downstream'] as const).some((way) =>
-    [segment, ...followRoad(graph, segment, way, HEAD_M)].includes(segments[0]!),
-  );
+function patternAt(scene: Scene, segment: number): Pattern {
+  const extent = extentOf(scene, segment);
+  return { severity: severityOf(scene, extent), speedRatio: extent.speedRatio ?? 1 };
+}
