@@ -8,6 +8,7 @@ import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook
 import { call, failureMessage } from '@/services/api/call';
 import { feedback } from '@/services/feedback';
 import { useOffline } from '@/stores/connection';
+import { leaveAfterSuccess } from '@/stores/leaving';
 import { useMayCall } from './use-account';
 
 /** Pass as `action` to a Button, which then shows progress and is disabled offline. */
@@ -76,7 +77,7 @@ export function useAction<Declared extends Endpoint, Values extends FieldValues 
       return false;
     }
     if (!silent) feedback.success(success);
-    onDone?.(outcome.output);
+    leaveAfterSuccess(() => onDone?.(outcome.output));
     return true;
   }
 

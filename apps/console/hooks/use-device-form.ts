@@ -57,7 +57,7 @@ export function useDeviceForm(device: Device | undefined, atJunctionId: string |
     segment: isSign ? segment : undefined,
     credential: added?.credential,
     action: device ? update : create,
-    placeOn: (id: string) => form.setValue('segmentId', id, { shouldValidate: true }),
+    placeOn: (id: string) => form.setValue('segmentId', id, { shouldValidate: true, shouldDirty: true }),
     save: form.handleSubmit((body) =>
       device ? update.run({ params: { id: device.id }, body }) : create.run({ body }),
     ),

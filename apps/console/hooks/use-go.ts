@@ -9,6 +9,7 @@ import {
   type ScreenName,
   type ScreenParams,
 } from '@/app/navigation/routes';
+import { leaving } from '@/stores/leaving';
 import { navigator, useOpenScreens } from '@/stores/open-screens';
 import { useAccount } from './use-account';
 import { useIsDesk } from './use-theme';
@@ -21,6 +22,7 @@ type Destination<Name extends ScreenName> = undefined extends ScreenParams[Name]
 export function go<Name extends ScreenName>(...[name, params]: Destination<Name>): void {
   if (isSection(name))
     navigator.dispatch(CommonActions.navigate(SECTIONS_ROUTE, { screen: name, params }, { pop: true }));
+  else if (leaving.ask && !leaving.afterSuccess) leaving.ask(CommonActions.navigate(name, params));
   else navigator.dispatch(CommonActions.navigate(name, params));
 }
 

@@ -29,11 +29,14 @@ export function useJunctionForm(site: JunctionSiteView | undefined) {
   const update = useAction(junctionSiteEndpoints.update, {
     form,
     success: t('saved'),
-    onDone: (saved) => (version.current = saved.version),
+    onDone(saved) {
+      version.current = saved.version;
+      form.reset(form.getValues());
+    },
   });
 
   async function place(point: LonLat) {
-    form.setValue('location', point);
+    form.setValue('location', point, { shouldDirty: true });
     form.clearErrors(['location', 'approaches']);
     const isStillThere = () => String(form.getValues('location')) === String(point);
     await call(junctionSiteEndpoints.suggest, { query: { lon: point[0], lat: point[1], junctionId: site?.id } }).then(

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MapWithPanel } from '@/components/network/map-with-panel';
-import { Button, ChoiceSheet, ConfirmSheet, FieldFrame, NumberField, TextField } from '@/components/shared';
+import { Button, ChoiceSheet, ConfirmSheet, FieldFrame, LeaveGuard, NumberField, TextField } from '@/components/shared';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { go, goBack, goInstead } from '@/hooks/use-go';
@@ -117,6 +117,7 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
           onConfirm={() => remove.run({ params: { id: corridor.id } })}
         />
       )}
+      <LeaveGuard control={control} />
     </MapWithPanel>
   );
 }

@@ -3,7 +3,7 @@ import { approachLabel } from '@traffic/core/graph';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MapWithPanel } from '@/components/network/map-with-panel';
-import { Button, ChoiceField, TextField } from '@/components/shared';
+import { Button, ChoiceField, LeaveGuard, TextField } from '@/components/shared';
 import { useDeviceForm } from '@/hooks/use-device-form';
 import { useFormat } from '@/hooks/use-format';
 import { goInstead } from '@/hooks/use-go';
@@ -76,6 +76,7 @@ export function DeviceEditor({ device, junctionId }: { device?: Device; junction
         />
       )}
       <CredentialSheet credential={credential} onClose={finish} />
+      {!credential && <LeaveGuard control={control} />}
     </MapWithPanel>
   );
 }

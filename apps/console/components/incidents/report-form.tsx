@@ -1,7 +1,7 @@
 import { incidentEndpoints, reportSchema } from '@traffic/contract/incidents';
 import type { LonLat } from '@traffic/core/graph';
 import { useTranslation } from 'react-i18next';
-import { Button, NumberField, TextField } from '@/components/shared';
+import { Button, LeaveGuard, NumberField, TextField } from '@/components/shared';
 import { useAction } from '@/hooks/use-action';
 import { goInstead } from '@/hooks/use-go';
 import { useZodForm } from '@/hooks/use-zod-form';
@@ -22,6 +22,7 @@ export function ReportForm({ segmentId = '', startAt }: { segmentId?: string; st
       <NumberField control={control} name="queueM" label={t('form.optionalQueue')} />
       <TextField control={control} name="note" label={t('form.note')} multiline />
       <Button label={t('form.report')} action={report} onPress={handleSubmit((body) => report.run({ body }))} />
+      <LeaveGuard control={control} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { MapMarker } from '@/components/map/map-props';
-import { Button, ConfirmSheet, TextField } from '@/components/shared';
+import { Button, ConfirmSheet, LeaveGuard, TextField } from '@/components/shared';
 import { useAction } from '@/hooks/use-action';
 import { goBack } from '@/hooks/use-go';
 import { useJunctionForm } from '@/hooks/use-junction-form';
@@ -95,6 +95,7 @@ export function JunctionEditor({ site }: { site?: JunctionSiteView }) {
           />
         </>
       )}
+      <LeaveGuard control={control} />
     </MapWithPanel>
   );
 }

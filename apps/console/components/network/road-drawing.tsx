@@ -2,7 +2,7 @@ import { drawnRoadSchema, networkEndpoints, type Segment } from '@traffic/contra
 import { lineLengthM, type LonLat } from '@traffic/core/geo';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Notice, Row, SwitchField, Text } from '@/components/shared';
+import { Button, Column, LeaveGuard, Notice, Row, SwitchField, Text } from '@/components/shared';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
 import type { RoadSketch } from '@/hooks/use-road-sketch';
@@ -74,6 +74,7 @@ export function RoadDrawing({ sketch: { points, undo }, onTypedPoint, onFinished
         <Button grow label={t('draw.save')} action={draw} onPress={save} />
         <Button grow variant="outline" label={t('draw.discard')} onPress={onFinished} />
       </Row>
+      <LeaveGuard control={form.control} alsoUnsaved={points.length > 0} />
     </>
   );
 }

@@ -8,7 +8,17 @@ import {
 import { approachLabel } from '@traffic/core/graph';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, ConfirmSheet, CopyableValue, IconButton, Row, Segmented, Text } from '@/components/shared';
+import {
+  Button,
+  Column,
+  ConfirmSheet,
+  CopyableValue,
+  IconButton,
+  LeaveGuard,
+  Row,
+  Segmented,
+  Text,
+} from '@/components/shared';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { useZodForm } from '@/hooks/use-zod-form';
@@ -84,6 +94,7 @@ export function SegmentEditor({ segment, road, scope, onScope, onClose }: Segmen
         action={archive}
         onConfirm={() => archive.run({ params, query: { scope } })}
       />
+      <LeaveGuard control={form.control} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JunctionDiagram } from '@/components/junctions/junction-diagram';
 import { PlanBar } from '@/components/junctions/plan-bar';
-import { Button, Card, ConfirmSheet, Notice, NumberField, Row, Text, TextField } from '@/components/shared';
+import { Button, Card, ConfirmSheet, LeaveGuard, Notice, NumberField, Row, Text, TextField } from '@/components/shared';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { usePlanForm } from '@/hooks/use-plan-form';
@@ -108,6 +108,7 @@ export function PlanEditor({ junction, stored, picker }: PlanEditorProps) {
           {...questions[asking]}
         />
       )}
+      <LeaveGuard control={control} />
     </>
   );
 }

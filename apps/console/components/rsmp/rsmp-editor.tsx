@@ -3,7 +3,7 @@ import type { JunctionDetail } from '@traffic/contract/junctions';
 import { approachLabel } from '@traffic/core/graph';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Notice, NumberField, Row, Text, TextField } from '@/components/shared';
+import { Button, Card, Column, LeaveGuard, Notice, NumberField, Row, Text, TextField } from '@/components/shared';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useRsmpForm } from '@/hooks/use-rsmp-form';
@@ -106,6 +106,7 @@ export function RsmpEditor({ junction, device }: { junction: JunctionDetail; dev
       </Card>
       <DetectorFields form={form} approachNames={approachNames} />
       <Button label={t('common:save')} action={action} onPress={save} />
+      <LeaveGuard control={control} />
     </>
   );
 }

@@ -10,6 +10,7 @@ export * from './facts';
 export * from './fields';
 export * from './icon';
 export * from './layout';
+export * from './leave-guard';
 export * from './line-chart';
 export * from './link-row';
 export * from './list';

@@ -33,6 +33,12 @@ export const common = {
   unread: '{{count}} unread',
   sections: 'Sections',
   crashed: 'This screen hit a problem',
+  unsaved: {
+    title: 'Leave without saving?',
+    message: 'What you entered here has not been saved.',
+    stay: 'Keep editing',
+    discard: 'Discard changes',
+  },
   roles: { operator: 'Operator', supervisor: 'Supervisor', planner: 'Planner' },
   units: {
     seconds: '{{value}} s',

@@ -36,6 +36,12 @@ export const common: Translation<typeof english> = {
   unread: '{{count}} okunmamış',
   sections: 'Bölümler',
   crashed: 'Bu ekranda bir sorun oluştu',
+  unsaved: {
+    title: 'Kaydetmeden çıkılsın mı?',
+    message: 'Buraya girdikleriniz henüz kaydedilmedi.',
+    stay: 'Düzenlemeye devam et',
+    discard: 'Değişiklikleri sil',
+  },
   roles: { operator: 'Operatör', supervisor: 'Amir', planner: 'Plancı' },
   units: {
     seconds: '{{value}} sn',
