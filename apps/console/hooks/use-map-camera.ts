@@ -43,7 +43,8 @@ export function useMapCamera({ focus, coveredPx = 0, startAt }: CameraOptions) {
   function moveTo({ centre, zoom }: MapView) {
     const reachable = { centre, zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom)) };
     setDestination(reachable);
-    if (!view) setView(reachable);
+    // At once, so that the tiles load while the map is still on its way.
+    setView(reachable);
   }
   const show = (bounds: Bounds, maxZoom = CLOSEST_FOCUS_ZOOM) => clear && moveTo(viewHolding(bounds, clear, maxZoom));
   const showNetwork = () => show(network ?? TURKEY, CLOSEST_NETWORK_ZOOM);

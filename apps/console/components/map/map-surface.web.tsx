@@ -2,14 +2,14 @@
 import { mapEndpoints } from '@traffic/contract/map';
 import type { LonLat } from '@traffic/core/graph';
 import type { FeatureCollection } from 'geojson';
-import { Map as MapLibre, Marker, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
+import { Map as MapLibre, Marker, prewarm, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { usePalette } from '@/hooks/use-theme';
 import { useRead } from '@/hooks/use-read';
 import { MapPin } from './map-pin';
-import type { MapMarker } from './map-props';
+import type { MapLine, MapMarker } from './map-props';
 import { lineFeatures, mapStyle, nameFeatures, roadFeatures, type SourceName } from './maplibre-style';
 import { PlainSurface } from './plain-surface';
 import { MAX_ZOOM, MIN_ZOOM, type SurfaceProps } from './surface-props';
@@ -17,6 +17,8 @@ import { MAX_ZOOM, MIN_ZOOM, type SurfaceProps } from './surface-props';
 const GLIDE_MS = 900;
 
 setWorkerUrl('/maplibre-gl-worker.mjs');
+// Starts the worker during Sign-in, and keeps it between maps.
+prewarm();
 
 function createMap(container: HTMLElement, { centre, zoom }: SurfaceProps['view']): MapLibre | undefined {
   try {
@@ -43,6 +45,16 @@ function createMap(container: HTMLElement, { centre, zoom }: SurfaceProps['view'
 /** `styled` is another object each time that a style has loaded, whose sources then need their data again. */
 function useSource(styled: { map: MapLibre } | undefined, name: SourceName, data: FeatureCollection) {
   useEffect(() => void styled?.map.getSource<GeoJSONSource>(name)?.setData(data), [styled, name, data]);
+}
+
+/** Screens build their lines anew at each render, and setting equal data would redraw the whole map each time. */
+function useLineSource(styled: { map: MapLibre } | undefined, name: SourceName, lines: MapLine[]) {
+  const described = JSON.stringify(lineFeatures(lines, usePalette()));
+  useSource(
+    styled,
+    name,
+    useMemo(() => JSON.parse(described) as FeatureCollection, [described]),
+  );
 }
 
 function useStyledMap(map: MapLibre | undefined) {
@@ -107,7 +119,6 @@ function PlacedPin({ map, marker }: { map: MapLibre; marker: MapMarker }) {
 
 export function MapSurface(props: SurfaceProps) {
   const { label, destination, streets, runs, underlines, lines, markers } = props;
-  const palette = usePalette();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre | 'unsupported'>();
   const working = map === 'unsupported' ? undefined : map;
@@ -151,16 +162,8 @@ export function MapSurface(props: SurfaceProps) {
     'names',
     useMemo(() => nameFeatures(streets), [streets]),
   );
-  useSource(
-    styled,
-    'underlines',
-    useMemo(() => lineFeatures(underlines, palette), [underlines, palette]),
-  );
-  useSource(
-    styled,
-    'lines',
-    useMemo(() => lineFeatures(lines, palette), [lines, palette]),
-  );
+  useLineSource(styled, 'underlines', underlines);
+  useLineSource(styled, 'lines', lines);
 
   if (map === 'unsupported') return <PlainSurface {...props} />;
   return (

@@ -17,7 +17,7 @@ export const zoomStops = [
   { zoom: 18, scale: 2.8, gap: 1.2 },
 ] as const;
 
-export const UNDERLINE = { width: 16, opacity: 0.28 };
+export const UNDERLINE = { width: 22, opacity: 0.33 };
 export const OVERLAY_LINE_WIDTH = 4;
 
 export type RoadKind = Pick<Run, 'colour' | 'main' | 'twoWay'>;

@@ -13,6 +13,9 @@ import { PageBody, type PageBodyProps } from './page-body';
 import { usePageStyles } from './styles/page.styles';
 import { Text } from './text';
 
+/** More letters than this do not fit a phone's header at full size. */
+const LONG_TITLE = 14;
+
 interface PageProps extends PageBodyProps {
   title: string;
   /** The mint line above the title. The municipality's name, unless given. */
@@ -36,7 +39,12 @@ export function Page({ title, eyebrow, actions, ...body }: PageProps) {
           <Text variant="strong" tone="onHeaderQuiet" numberOfLines={1}>
             {eyebrow ?? tenant.name}
           </Text>
-          <Text variant="pageTitle" tone="onHeader" role="heading">
+          <Text
+            variant="pageTitle"
+            tone="onHeader"
+            role="heading"
+            style={!isDesk && title.length > LONG_TITLE && styles.longTitle}
+          >
             {title}
           </Text>
         </Column>

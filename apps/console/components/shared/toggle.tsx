@@ -29,7 +29,7 @@ export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps) 
         {hint ? <Text variant="secondary">{hint}</Text> : null}
       </Column>
       <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.knob} />
+        <View style={[styles.knob, value && styles.knobOn]} />
       </View>
     </Touchable>
   );

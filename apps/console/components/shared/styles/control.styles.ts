@@ -67,7 +67,8 @@ export const useControlStyles = themedStyles((palette) => ({
   },
 
   toggle: { flexDirection: 'row', alignItems: 'center', gap: space.between, minHeight: TOUCH_TARGET },
-  track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: palette.fieldOutline },
-  trackOn: { alignItems: 'flex-end', backgroundColor: palette.accent },
-  knob: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: palette.surface },
+  track: { width: 48, padding: 3, borderRadius: radius.pill, borderWidth: 1.5, borderColor: palette.quiet },
+  trackOn: { alignItems: 'flex-end', borderColor: palette.accent, backgroundColor: palette.accent },
+  knob: { width: 20, height: 20, borderRadius: radius.pill, backgroundColor: palette.quiet },
+  knobOn: { backgroundColor: palette.onTone },
 }));
