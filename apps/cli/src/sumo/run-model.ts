@@ -1,4 +1,5 @@
 // Runs a SUMO model's signals under the server's own control code.
+import { PLATOON_RANGE_M } from '@traffic/core/signals';
 import { readModel, signalsOf, Simulation, type SensingKind, type SumoModel } from '@traffic/simulator/sumo';
 import { ControlledSignal } from './controlled-signal';
 import { coordinateLongestChain } from './corridor';
@@ -33,8 +34,6 @@ export interface RunSummary {
   meanStandingSec: number;
 }
 
-/** Further than this, a platoon has spread out too much to be worth announcing. */
-const PLATOON_RANGE_M = 500;
 
 export async function runModel(configFile: string, settings: RunSettings): Promise<RunSummary> {
   const { mode, sensing, hooks = [], sumoOptions = [], report = () => {} } = settings;

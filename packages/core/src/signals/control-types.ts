@@ -7,6 +7,9 @@ export interface JunctionLayout {
   approaches: ApproachLayout[];
 }
 
+/** Further than this, a platoon has spread out too much to be worth announcing. */
+export const PLATOON_RANGE_M = 500;
+
 /** A way from a neighbouring junction's stop line to one of this junction's approaches. */
 export interface UpstreamLink<Junction> {
   approach: number;

@@ -1,12 +1,11 @@
 // Tells each junction's adaptive control which neighbours send it platoons.
 import { followRoad } from '@traffic/core/graph';
 import { groupsOfApproach } from '@traffic/core/plans';
+import { PLATOON_RANGE_M } from '@traffic/core/signals';
 import type { Network } from '../../network';
 import type { RunningJunction } from '../domain/running-junction';
 import type { JunctionBoard } from './junction-board';
 
-/** Beyond this a platoon has spread too far to be worth announcing. */
-const PLATOON_RANGE_M = 500;
 
 interface StopLine {
   junctionId: string;
