@@ -34,7 +34,6 @@ export interface RunSummary {
   meanStandingSec: number;
 }
 
-
 export async function runModel(configFile: string, settings: RunSettings): Promise<RunSummary> {
   const { mode, sensing, hooks = [], sumoOptions = [], report = () => {} } = settings;
   const model = await readModel(configFile);

@@ -195,13 +195,14 @@ const overriding = fc.oneof(
   fc.record({ kind: fc.constant('fault'), fault: fc.constantFrom('hardware', 'local_control', null, null) }),
   fc.record({ kind: fc.constant('plan') }),
 );
-const script = (command: fc.Arbitrary<any>) =>
+type Command = typeof ordinary | typeof overriding extends fc.Arbitrary<infer One> ? One : never;
+const script = (command: fc.Arbitrary<Command>) =>
   fc.array(fc.tuple(command, between(1, 150), fc.oneof(between(1, 6), between(1, 90))), { maxLength: 40, size: 'max' });
 
-function play(plan: SignalPlan, steps: [any, number, number][]) {
+function play(plan: SignalPlan, steps: [Command, number, number][]) {
   const junction = running(plan);
   for (const [command, forSec, thenSec] of steps) {
-    const timing = { offsetSec: command.offsetSec, greensSec: plan.phases.map(() => command.greenSec) };
+    const timing = command.kind === 'timing' && { ...command, greensSec: plan.phases.map(() => command.greenSec) };
     if (command.kind === 'release') junction.cabinet.release();
     else if (command.kind === 'fault') junction.cabinet.setFault(command.fault);
     else if (command.kind === 'plan') junction.cabinet.loadPlan({ ...plan, offsetSec: forSec });

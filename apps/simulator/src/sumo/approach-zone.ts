@@ -1,6 +1,6 @@
 // The roads that lead to one approach's stop line: what its sensors cover, and which signals feed it.
 import type { ApproachLayout, LaneLayout } from '@traffic/core/plans';
-import type { SumoEdge, SumoLane, SumoLink } from './model';
+import { lanesInside, type SumoEdge, type SumoLane, type SumoLink } from './model';
 
 export const SENSING_RANGE_M = 200;
 /** Signals further apart than this are not neighbours. */
@@ -52,14 +52,9 @@ export function zoneOf(edge: SumoEdge, links: SumoLink[], groupOf: (link: SumoLi
   }
   const speedLimitKmh = 3.6 * Math.max(...stopLanes.map((lane) => lane.speedLimitMs));
   const exits = exitsOf(links, (link) => ({ group: groupOf(link), lane: stopLanes.indexOf(link.from) }));
-  const inside = links.flatMap((link) =>
-    pathInside(link.next).map((lane): [SumoLane, number] => [lane, groupOf(link)]),
-  );
+  const inside = links.flatMap((link) => lanesInside(link).map((lane): [SumoLane, number] => [lane, groupOf(link)]));
   return { edge, inside, layout: { speedLimitKmh, lanes: layoutLanes }, lanes, exits, upstream };
 }
-
-const pathInside = (lane?: SumoLane): SumoLane[] =>
-  lane?.edge.kind === 'internal' ? [lane, ...pathInside(lane.outgoing[0]?.next)] : [];
 
 /** Nearest first, so a lane always comes after the one that it leads to. */
 function walkUpstream(stopLanes: SumoLane[]) {

@@ -52,6 +52,13 @@ export interface SumoModel {
   programs: Map<string, SumoProgram>;
 }
 
+/** The lanes that a turn drives through inside its junction. */
+export function lanesInside({ next, to }: SumoLink): SumoLane[] {
+  const lanes: SumoLane[] = [];
+  for (let lane: SumoLane | undefined = next; lane && lane !== to; lane = lane.outgoing[0]?.next) lanes.push(lane);
+  return lanes;
+}
+
 type Attributes = Record<string, string | undefined>;
 
 async function eachTag(file: string, visit: (name: string, attributes: Attributes) => void): Promise<void> {

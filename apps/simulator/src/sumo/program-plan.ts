@@ -29,6 +29,10 @@ export function planOf({ steps, offsetSec }: SumoProgram, groups: SignalGroup[],
     return green.length === 0 || briefAfterYellow || lamps.includes('u') ? 'red' : 'green';
   });
 
+  const longestYellowSec = Math.max(
+    0,
+    ...steps.map((step, index) => (kinds[index] === 'yellow' ? step.durationSec : 0)),
+  );
   const phases = steps.flatMap(({ lamps, durationSec, minSec, maxSec }, index): Phase[] => {
     if (kinds[index] !== 'green') return [];
     const after = { yellow: 0, red: 0, pedestrian: 0 };
@@ -36,7 +40,8 @@ export function planOf({ steps, offsetSec }: SumoProgram, groups: SignalGroup[],
       after[kinds[next] as keyof typeof after] += steps[next]!.durationSec;
     }
     const greenSec = clamp(durationSec, limits.minGreenSec, limits.maxGreenSec);
-    const yellowSec = Math.max(limits.minYellowSec, after.yellow);
+    // Out of the program's order, even a step that is followed by no yellow needs one.
+    const yellowSec = Math.max(limits.minYellowSec, after.yellow || longestYellowSec);
     return [
       {
         name: `Step ${index}`,

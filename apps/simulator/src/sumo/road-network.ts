@@ -2,6 +2,7 @@
 import { cutLine, lineLengthM, offsetBy, type LonLat } from '@traffic/core/geo';
 import { bearingOf, buildGraph, endOf, followRoad, roadClasses } from '@traffic/core/graph';
 import type { JunctionSite, RoadNetwork, SegmentDraft } from '@traffic/core/graph';
+import { lanesInside } from './model';
 import type { SumoEdge, SumoLane, SumoLink, SumoModel } from './model';
 import type { SumoSignal } from './signals';
 
@@ -16,13 +17,6 @@ const SEGMENT_M = 50;
 const APPROACH_M = 350;
 /** Any place on Earth serves, since only distances and directions matter. */
 const ANCHOR: LonLat = [29, 41];
-
-/** The lanes that a turn drives through inside its junction. */
-function lanesInside({ next, to }: SumoLink): SumoLane[] {
-  const lanes: SumoLane[] = [];
-  for (let lane: SumoLane | undefined = next; lane && lane !== to; lane = lane.outgoing[0]?.next) lanes.push(lane);
-  return lanes;
-}
 
 const middleOf = <Item>(items: Item[]): Item => items[Math.floor(items.length / 2)]!;
 
@@ -57,7 +51,9 @@ export function roadNetworkOf(model: SumoModel, signals: SumoSignal[]): SumoRoad
     const line = lineOf(middleOf(carriagewayOf(edge)));
     const count = Math.max(1, Math.ceil(lineLengthM(line) / SEGMENT_M));
     const cutsM = Array.from({ length: count - 1 }, (_, cut) => ((cut + 1) * lineLengthM(line)) / count);
-    const pieces = cutLine(line, cutsM).map((points, piece) => add(edge, `${edge.id}/${piece}`, points, nodeCount, ++nodeCount));
+    const pieces = cutLine(line, cutsM).map((points, piece) =>
+      add(edge, `${edge.id}/${piece}`, points, nodeCount, ++nodeCount),
+    );
     segmentsOfEdge.set(edge.id, pieces);
     nodeCount++;
   }
@@ -77,17 +73,15 @@ export function roadNetworkOf(model: SumoModel, signals: SumoSignal[]): SumoRoad
     drafts,
     stopLines.flat().map((segment) => drafts[segment]!.toNode),
   );
-  const junctions = stopLines.map(
-    (segments, index): JunctionSite => ({
-      name: signals[index]!.id,
-      location: segments[0] === undefined ? ANCHOR : endOf(graph, segments[0]),
-      nodes: segments.map((segment) => graph.toNode[segment]!),
-      approaches: segments.map((segment) => ({
-        name: drafts[segment]!.roadName,
-        bearingDeg: bearingOf(graph, segment),
-        segments: [segment, ...followRoad(graph, segment, 'upstream', APPROACH_M)],
-      })),
-    }),
-  );
+  const junctions = stopLines.map((segments, index): JunctionSite => ({
+    name: signals[index]!.id,
+    location: segments[0] === undefined ? ANCHOR : endOf(graph, segments[0]),
+    nodes: segments.map((segment) => graph.toNode[segment]!),
+    approaches: segments.map((segment) => ({
+      name: drafts[segment]!.roadName,
+      bearingDeg: bearingOf(graph, segment),
+      segments: [segment, ...followRoad(graph, segment, 'upstream', APPROACH_M)],
+    })),
+  }));
   return { graph, junctions, segmentsOfEdge, placeOf };
 }

@@ -67,7 +67,11 @@ export class SensorHealth {
     for (const { lane, distanceM, count, occupancy } of loops) {
       // One turning lane can be empty all day, so only a whole approach can be stuck empty.
       const limitSec = occupancy > 0 ? STUCK_ON_SEC : Infinity;
-      const verdict = this.channel(1 + lane * 1000 + distanceM).judge(count + occupancy, limitSec, count);
+      const verdict = this.channel(1 + lane * 2000 + Math.abs(Math.round(distanceM))).judge(
+        count + occupancy,
+        limitSec,
+        count,
+      );
       this.fault ??= verdict;
     }
     const activity = loops.reduce((total, { count, occupancy }) => total + count + occupancy, 0);

@@ -6,7 +6,6 @@ import type { Network } from '../../network';
 import type { RunningJunction } from '../domain/running-junction';
 import type { JunctionBoard } from './junction-board';
 
-
 interface StopLine {
   junctionId: string;
   approach: number;
