@@ -12,7 +12,7 @@ import { inventProvider } from './probes';
 import { simulatedCity } from './simulation/city';
 
 const HELD_OUT_EVERY = 5;
-const THRESHOLDS = [1.5, 1.75, 2, 2.25, 2.5, 2.75, 3, 3.5];
+const THRESHOLDS = [1.5, 1.75, 2, 2.25, 2.5, 3];
 /** The lowest threshold that keeps the held-out cities under this is chosen. */
 const MAX_FALSE_PER_100_KM_DAY = 3;
 
@@ -24,7 +24,7 @@ const atLeast = (least: number) => (text: string) => {
 const options = program
   .name('npm run train --')
   .option('--seed <number>', 'the first city, and every later draw', atLeast(0), 1)
-  .option('--cities <count>', 'cities to simulate; every fifth is held out', atLeast(HELD_OUT_EVERY), 25)
+  .option('--cities <count>', 'cities to simulate; every fifth is held out', atLeast(HELD_OUT_EVERY), 19)
   .option('--feeds <count>', 'probe feeds drawn from each city', atLeast(1), 8)
   .option('--cache <folder>', 'where simulated cities are kept', 'node_modules/.cache/training')
   .option('--out <file>', 'the model file', 'packages/core/src/detection/detector.model.json')

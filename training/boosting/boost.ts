@@ -19,13 +19,17 @@ const MIN_DRAW_CHANCE = 0.02;
 const MAX_LEAF_STEP = 3;
 
 const round = (value: number) => Number(value.toFixed(4));
-const stepOf = ({ value }: TreeNode, learningRate: number) =>
-  round(learningRate * Math.max(-MAX_LEAF_STEP, Math.min(MAX_LEAF_STEP, value)));
 
-function flatten(node: TreeNode, { edges }: BinnedTable, learningRate: number): Tree {
+/** Turns each leaf's value into the step that the tree takes there. */
+function shrink(node: TreeNode, learningRate: number): void {
+  node.value = round(learningRate * Math.max(-MAX_LEAF_STEP, Math.min(MAX_LEAF_STEP, node.value)));
+  for (const child of node.split ? [node.split.left, node.split.right] : []) shrink(child, learningRate);
+}
+
+function flatten(node: TreeNode, { edges }: BinnedTable): Tree {
   const tree: Tree = [];
   const write = (each: TreeNode) => {
-    if (!each.split) return void tree.push(LEAF, stepOf(each, learningRate));
+    if (!each.split) return void tree.push(LEAF, each.value);
     const { feature, bin, left, right } = each.split;
     const pointer = tree.push(feature, edges[feature]![bin]!, 0) - 1;
     write(left);
@@ -70,13 +74,9 @@ export function boost(
     }
     const features = allFeatures.filter(() => random.chance(settings.featureShare));
     const root = growTree({ table, gradients, hessians, ...settings, features }, new Uint32Array(rows));
-    model.trees.push(flatten(root, table, settings.learningRate));
-    const steps = new Map<TreeNode, number>();
-    for (let row = 0; row < table.rowCount; row++) {
-      const leaf = leafFor(root, table, row);
-      if (!steps.has(leaf)) steps.set(leaf, stepOf(leaf, settings.learningRate));
-      logOdds[row]! += steps.get(leaf)!;
-    }
+    shrink(root, settings.learningRate);
+    model.trees.push(flatten(root, table));
+    for (let row = 0; row < table.rowCount; row++) logOdds[row]! += leafFor(root, table, row).value;
   }
   return model;
 }

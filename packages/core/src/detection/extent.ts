@@ -12,6 +12,8 @@ const BRIDGE_M = 130;
 /** Slow traffic this far behind a queue, or ahead of its head, is still put down to it. */
 const WAKE_BEHIND_M = 420;
 const WAKE_AHEAD_M = 300;
+/** The traffic that a standstill releases all at once queues again at the signals this far along the road. */
+const SURGE_M = 700;
 const STANDING_RATIO = 0.3;
 
 export interface Extent {
@@ -56,11 +58,13 @@ export function extentOf(scene: Scene, head: number): Extent {
     ),
     ...walkWithoutUTurns(graph, head, 'downstream', WAKE_AHEAD_M),
   ];
+  const speedRatio = scene.speedRatio([head, ...followRoad(graph, head, 'upstream', 60)], 3);
+  const surge = (speedRatio ?? 1) < STANDING_RATIO ? followRoad(graph, head, 'downstream', SURGE_M) : [];
   return {
     segments,
     queueM: Math.round(graph.lengthM[head]! + reachM),
-    wake: [...new Set([...segments, ...around.map(({ segment }) => segment)])],
-    speedRatio: scene.speedRatio([head, ...followRoad(graph, head, 'upstream', 60)], 3),
+    wake: [...new Set([...segments, ...surge, ...around.map(({ segment }) => segment)])],
+    speedRatio,
   };
 }
 

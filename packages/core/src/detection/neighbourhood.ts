@@ -7,7 +7,7 @@ import type { Track } from './track';
 /** Two heads this close in a straight line, at the same time, are one event. */
 const SAME_EVENT_M = 350;
 const NEAR_M = 750;
-const NEAR_LOG_ODDS = 2;
+export const NEAR_LOG_ODDS = 2;
 /** A slowdown that took this long to stand out has crept up, as spillback does. */
 const CREEPING_MIN = 15;
 /** A queue goes on spreading for this long after its head has recovered. */

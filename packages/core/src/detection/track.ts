@@ -14,14 +14,12 @@ const RECOVERED_MIN = 3;
 const RECOVERED_PROBES = 4;
 const RECOVERED_UNSEEN_MIN = 12;
 const RECOVERED_RATIO = 0.7;
-/** A reported incident has had a queue once its traffic was this slow. */
+/** An incident has had a queue once its traffic was this slow. */
 const QUEUED_RATIO = 0.5;
 /** A cleared queue is still draining, and may come back, for this long. */
 const DRAINING_MIN = 30;
 /** If it is still slow this long after an operator closed it, it is news again. */
 const CLOSED_MIN = 60;
-/** Once a closed queue has flowed for this long, a new one there is another incident. */
-const CLOSED_DRAINING_MIN = 10;
 
 /** Plain data, so that it can be stored. */
 export interface Track {
@@ -120,6 +118,6 @@ export function relapse(track: Track): void {
 }
 
 export function isOver({ queue, closed, recoveredSinceMinute = Infinity }: Track, minute: number): boolean {
-  const drained = queue.looksCleared && minute - recoveredSinceMinute >= (closed ? CLOSED_DRAINING_MIN : DRAINING_MIN);
+  const drained = queue.looksCleared && minute - recoveredSinceMinute >= DRAINING_MIN;
   return closed ? drained || minute - closed.minute >= CLOSED_MIN : drained && queue.raisedByDetection;
 }

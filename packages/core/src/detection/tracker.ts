@@ -6,12 +6,12 @@ import { extentOf, severityOf } from './extent';
 import { featuresOf, Surveyor, type Site } from './features';
 import { isWorse, Lessons, MAX_EAGERNESS, type Lesson, type Pattern } from './lessons';
 import { estimateType, type DetectorModel } from './model';
-import { cautionNear, isAtHead } from './neighbourhood';
+import { cautionNear, isAtHead, NEAR_LOG_ODDS } from './neighbourhood';
 import type { Verdict } from './queue-types';
 import type { Scene } from './scene';
 import { screen } from './screen';
 import { advanceTrack, isOver, raisedTrack, relapse, reportedTrack, type Track } from './track';
-import { isUnmistakable } from './unmistakable';
+import { standstillAt } from './unmistakable';
 
 /** The type is estimated again while more readings come in. */
 const RETYPE_MIN = 10;
@@ -41,7 +41,8 @@ export class Tracker {
       .map(({ segment }) => {
         const site = this.siteAt(scene, segment);
         const logOdds = logOddsOf(this.model.incident, featuresOf(site, features), HOPELESS_LOG_ODDS);
-        const floor = isUnmistakable(site) ? this.model.threshold : -Infinity;
+        const standstill = standstillAt(site);
+        const floor = standstill ? this.model.threshold + (standstill === 'open' ? NEAR_LOG_ODDS : 0) : -Infinity;
         return { segment, logOdds: Math.max(floor, logOdds), slowdownMin: site.slowdownMin };
       })
       .filter(({ logOdds }) => logOdds >= this.model.threshold + MAX_EAGERNESS)

@@ -12,21 +12,35 @@ const MAX_USUAL_CRAWL_SHARE = 0.05;
 /** Probes to a reading; a parked probe is alone in its readings, or shares them with cars that pass at speed. */
 const MIN_PROBES_TOGETHER = 2;
 const OPEN_RATIO = 0.6;
+/** Traffic that has just got past is still speeding up. */
+const PULLING_AWAY_RATIO = 0.45;
 const EMPTY_RATIO = 0.15;
 
-/** Several probes have stood for six minutes where traffic always flows, and the road ahead is open or empty. */
-export function isUnmistakable({ scene, segment, place, bands: { here, behind, ahead, beyond } }: Site): boolean {
+/**
+ * Whether several probes have stood for six minutes, clear of a junction, where traffic always flows, and what lies
+ * ahead of them. A head that stays in one place with an open road ahead cannot be another queue's spillback.
+ */
+export function standstillAt({
+  scene,
+  segment,
+  place,
+  bands: { here, behind, ahead },
+}: Site): 'open' | 'empty' | undefined {
+  const stands =
+    here.readings(WINDOW_MIN) >= WINDOW_MIN - 1 &&
+    here.slowMin >= WINDOW_MIN &&
+    here.speedRatio(WINDOW_MIN) < STANDING_RATIO &&
+    here.probes(WINDOW_MIN) >= MIN_PROBES_TOGETHER * WINDOW_MIN;
+  if (!stands || place.bands.ahead.length === 0) return undefined;
   const usualKmh = scene.expectedKmh(segment);
   const alwaysFlows =
     usualKmh >= MIN_USUAL_KMH &&
     scene.usual.spreadKmh(segment) <= MAX_SPREAD_SHARE * usualKmh &&
     here.usualCrawlShare <= MAX_USUAL_CRAWL_SHARE;
-  const stands = here.readings(WINDOW_MIN) === WINDOW_MIN && here.speedRatio(WINDOW_MIN) < STANDING_RATIO;
-  if (!alwaysFlows || !stands) return false;
+  if (!alwaysFlows) return undefined;
 
   const queuesBehind = behind.speedRatio(3) !== MISSING && behind.speedRatio(3) < OPEN_RATIO;
-  const onward = place.bands.ahead.length > 0 ? ahead : beyond;
-  const emptied = onward.probeRatio(WINDOW_MIN - 1) < EMPTY_RATIO && onward.probeRatio(WINDOW_MIN - 1) !== MISSING;
-  const open = onward.speedRatio(WINDOW_MIN) >= OPEN_RATIO;
-  return here.probes(WINDOW_MIN) >= MIN_PROBES_TOGETHER * WINDOW_MIN && (emptied || (open && queuesBehind));
+  const flowsAhead = ahead.speedRatio(WINDOW_MIN) >= PULLING_AWAY_RATIO && ahead.crawlShare(WINDOW_MIN) === 0;
+  if (queuesBehind && flowsAhead && ahead.readings(WINDOW_MIN) >= WINDOW_MIN) return 'open';
+  return ahead.probeRatio(WINDOW_MIN - 1) < EMPTY_RATIO ? 'empty' : undefined;
 }
