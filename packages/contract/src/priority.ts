@@ -35,6 +35,7 @@ export const priorityOutcomes = ['granted', 'denied', 'timeout'] as const;
 export const priorityCauses = [
   'passed',
   'turned_off',
+  'gave_way',
   'tracker_silent',
   'time_limit',
   'waited_too_long',

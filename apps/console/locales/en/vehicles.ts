@@ -69,6 +69,7 @@ export const vehicles = {
   causes: {
     passed: 'passed',
     turned_off: 'went another way',
+    gave_way: 'prepared in case it turned, then given to another vehicle',
     tracker_silent: 'its tracker fell silent',
     time_limit: 'had not passed by the time limit',
     waited_too_long: 'another vehicle had the green',

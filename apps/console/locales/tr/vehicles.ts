@@ -78,6 +78,7 @@ export const vehicles: Translation<typeof english> = {
   causes: {
     passed: 'geçti',
     turned_off: 'başka yöne gitti',
+    gave_way: 'dönme ihtimaline karşı hazırlandı, sonra başka araca verildi',
     tracker_silent: 'takip cihazı sustu',
     time_limit: 'süre dolduğunda geçmemişti',
     waited_too_long: 'yeşil başka bir araçtaydı',

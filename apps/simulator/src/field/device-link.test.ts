@@ -3,7 +3,7 @@ import { EventEmitter } from 'node:events';
 import { expect, test, vi } from 'vitest';
 import { SimulatedSign } from '.';
 
-const line = vi.hoisted(() => ({ client: undefined as any }));
+const line = vi.hoisted(() => ({ client: undefined }));
 vi.mock('mqtt', () => ({ connectAsync: async () => line.client }));
 
 async function speedSign() {

@@ -7,6 +7,7 @@ export type EndCause =
   | DenialCause
   | 'passed'
   | 'turned_off'
+  | 'gave_way'
   | 'tracker_silent'
   | 'time_limit'
   | 'waited_too_long'

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { networkFromGeoJson } from '../network';
 import { draftPlan } from '../plan-drafts';
 import { sampleNetwork, samplePoint, sampleRoad, sampleSignal, signalGrid } from '../sample-networks';
-import { PriorityControl, SignalMap } from '.';
+import { PriorityControl, SignalMap, type Call } from '.';
 
 const START_MS = Date.UTC(2026, 9, 5, 8);
 const [NORTH, EAST, SOUTH, WEST] = [0, 90, 180, 270];
@@ -19,14 +19,14 @@ const crossStreet = (eastM, name) =>
   );
 const crossroads = [through(eastWest(-600, -150, 0, 600)), crossStreet(0, 'Gazi Caddesi'), sampleSignal(0, 0)];
 
-function streetWith(features, { queuePerLane = null, obstacle = null, bare = false }: any = {}) {
+function streetWith(features, { queuePerLane = null, obstacle = null, bare = false } = {}) {
   const { graph, junctions } = networkFromGeoJson(Array.isArray(features) ? sampleNetwork(features) : features);
   const sites = bare
     ? [{ id: 'J0', location: samplePoint(0, 0), approaches: arms }]
     : junctions.map((site, index) => ({ ...site, id: `J${index}` }));
   const conditions = { plan, queuePerLane, obstacle };
   const control = new PriorityControl(new SignalMap(graph, sites), () => conditions);
-  const calls = new Set<any>();
+  const calls = new Set<Call>();
   const collect = () => control.queues.takeChanges().forEach((call) => calls.add(call));
   const street = {
     control,
@@ -79,7 +79,7 @@ describe.each([
     ['driving away', [-100, 0, WEST, 14]],
     ['parked', [-80, 0, EAST, 0]],
     ['parked, with a drifting receiver', [-80, 0, EAST, 1.2]],
-  ])('a vehicle %s gets nothing', (_, fix: any) => {
+  ])('a vehicle %s gets nothing', (_, fix) => {
     const street = streetWith(crossroads, options);
     street.wait(5, () => street.fix('A', fix[0], fix[1], fix[2], fix[3]));
     expect(street.story()).toEqual([]);
@@ -203,6 +203,16 @@ describe('several vehicles', () => {
     street.driveEast('A', -40, 20);
     hold(street, 'B', 0, -95);
     expect(street.green()).toBe(NORTH);
+  });
+
+  test('a junction prepared for a turn that may not be taken gives way to a vehicle that is really coming', () => {
+    const street = streetWith(signalGrid({ rows: 2, columns: 1, blockM: 150 }));
+    street.fix('A', -100, 0, EAST);
+    expect([street.green(0), street.green(1)]).toEqual([EAST, NORTH]);
+    street.fix('B', -100, 150, EAST);
+    street.driveEast('A', -86, -72);
+    expect(street.green(1)).toBe(EAST);
+    expect(street.story().filter((line) => line.includes('J1'))).toEqual(['A J1 gave_way', 'B J1 open']);
   });
 
   test('two on one approach are served together, until the last has passed', () => {

@@ -129,6 +129,11 @@ export class PriorityControl {
     if (again && !this.mayCallAgain(earlier, conditions.obstacle, nowMs)) return;
     if (!isTimeToCall(stop, track, conditions)) return;
 
+    // A turn that may never be taken is a guess, and must not keep a vehicle that is really coming waiting.
+    const rivals = this.queues.at(stop.junctionId).filter((other) => other.stop.approach !== stop.approach);
+    if (stop.rank === 'aside' && rivals.length > 0) return;
+    for (const rival of rivals) if (rival.stop.rank === 'aside') this.queues.end(rival, 'gave_way', nowMs);
+
     const call: Call = {
       vehicleId,
       stop,
@@ -149,6 +154,7 @@ export class PriorityControl {
     const { stop, ended } = call;
     switch (ended!.cause) {
       case 'turned_off':
+      case 'gave_way':
         return true;
       case 'waited_too_long':
         return this.queues.approachServed(stop.junctionId) === null;

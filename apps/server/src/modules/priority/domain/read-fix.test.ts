@@ -4,8 +4,7 @@ import { readMqttFix, readOsmAndFix } from './read-fix';
 
 const atMs = Date.parse('2026-10-05T05:14:07Z');
 const arrival = { nowMs: atMs + 800, timezone: 'Europe/Istanbul' };
-const query = (text: string, body = ''): any =>
-  readOsmAndFix(Object.fromEntries(new URLSearchParams(text)), body, arrival);
+const query = (text: string, body = '') => readOsmAndFix(Object.fromEntries(new URLSearchParams(text)), body, arrival);
 const json = (coords: object) =>
   query('key=k', JSON.stringify({ device_id: '1', location: { timestamp: '2026-10-05T05:14:07.000Z', coords } }));
 
