@@ -63,6 +63,16 @@ export function checkBroker(standIn: () => StandIn): void {
     await expect.poll(() => [victim.heard, victim.received]).toEqual([['own'], ['real']]);
   });
 
+  test('a device that reconnects with its old secret while the new one is being stored is still cut off', async () => {
+    const city = standIn();
+    const [device, { city: modules, context }] = [await addDevice(city), await city.inside()];
+    const again = await context.transaction(async (tx) => {
+      await modules.identity.keys.issue(tx, { kind: 'device', subjectId: device.id, name: '' });
+      return signIn(city, device.id, device.secret).catch(() => undefined);
+    });
+    await expect.poll(() => again?.connected ?? false).toBe(false);
+  });
+
   test.each(['issue', 'revoke'] as const)('to %s a secret ends the old one’s connection for good', async (change) => {
     const device = await addDevice(standIn());
     await device[change]();

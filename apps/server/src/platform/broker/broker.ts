@@ -20,8 +20,11 @@ export interface Broker {
   /** Returns the function that detaches the tenant again. */
   attach(tenantId: string, link: TenantLink): Promise<() => void>;
   publish(topic: string, payload: string, qos: 0 | 1): void;
-  admit(tenantId: string, deviceId: string, secret: string): Promise<void>;
-  expel(deviceId: string): Promise<void>;
+  /** For a broker that keeps accounts of its own. Both come before the commit, and end the device's connection. */
+  admit?(tenantId: string, deviceId: string, secret: string): Promise<void>;
+  expel?(deviceId: string): Promise<void>;
+  /** For a broker that asks `verify`. It comes after the commit, since until then the old secret would reconnect. */
+  hangUp?(deviceId: string): void;
   close(): Promise<void>;
 }
 
@@ -59,10 +62,11 @@ export function tenantBroker(shared: Broker, tenantId: string, holdsLease: () =>
     onMessage(name: string, handle: (deviceId: string, payload: unknown) => void): void {
       arrivals.on(`up/${name}`, handle);
     },
-    // The last three are for the identity module, which owns the keys.
+    // The rest are for the identity module, which owns the keys.
     useCredentials: (source: Credentials) => void (credentials = source),
-    admit: (deviceId: string, secret: string) => shared.admit(tenantId, deviceId, secret),
-    expel: (deviceId: string) => shared.expel(deviceId),
+    admit: (deviceId: string, secret: string) => shared.admit?.(tenantId, deviceId, secret),
+    expel: (deviceId: string) => shared.expel?.(deviceId),
+    hangUp: (deviceId: string) => shared.hangUp?.(deviceId),
   };
   return { broker, link };
 }

@@ -91,9 +91,7 @@ export async function openEmbeddedBroker({ host, mqttPort, tls }: Settings): Pro
     },
     publish: (topic, payload, qos) =>
       aedes.publish({ cmd: 'publish', topic, payload, qos, retain: false, dup: false }, () => {}),
-    // A new secret ends any connection made with the old one.
-    admit: async (_tenantId, deviceId) => clients.get(deviceId)?.close(),
-    expel: async (deviceId) => clients.get(deviceId)?.close(),
+    hangUp: (deviceId) => clients.get(deviceId)?.close(),
     close,
   };
 }

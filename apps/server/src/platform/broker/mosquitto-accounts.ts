@@ -35,7 +35,7 @@ const removalOf = (deviceId: string) => [
 export async function mosquittoAccounts(
   client: MqttClient,
   username: string,
-): Promise<Pick<Broker, 'admit' | 'expel'>> {
+): Promise<Required<Pick<Broker, 'admit' | 'expel'>>> {
   const awaited = new Map<string, (replies: PluginReply[]) => void>();
   client.on('message', (topic, payload) => {
     if (topic !== REPLY_TOPIC) return;

@@ -14,7 +14,7 @@ export async function keysOf(context: TenantContext) {
 
   function forget(subjectId: string): void {
     byHash.delete(bySubject.get(subjectId)?.secretHash ?? '');
-    bySubject.delete(subjectId);
+    if (bySubject.delete(subjectId)) context.broker.hangUp(subjectId);
   }
   function remember(key: KeyRow): void {
     forget(key.id);
