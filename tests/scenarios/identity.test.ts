@@ -31,6 +31,12 @@ test('ten wrong passwords pause that account from that address only', async () =
   await expect(signIn(city.planner.email)).resolves.toHaveProperty('token');
 });
 
+test('guesses sent all at once get no more tries', async () => {
+  const guess = () => signIn(city.operator.email, 'wrong').catch(({ status }) => status);
+  const statuses = await Promise.all(Array.from({ length: 20 }, guess));
+  expect(statuses.filter((status) => status === 401)).toHaveLength(10);
+});
+
 test('a user with no tenant is told so, and can be invited again', async () => {
   await city.supervisor(userEndpoints.unassign, { params: { id: city.planner.user.id } });
   await expect(signIn(city.planner.email)).rejects.toThrow('Account not assigned — contact your supervisor');

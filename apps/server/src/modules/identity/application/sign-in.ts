@@ -38,9 +38,11 @@ export function passwordSignIn() {
 
   return async ({ database, clock }: Attempt, clientAddress: string, email: string, password: string) => {
     const caller = `${clientAddress} ${email}`;
-    if ((tries.get(caller) ?? 0) >= MOST_WRONG_TRIES) throw new Refusal('too_many', messages.tooManyTries);
     const [user] = await database.asSystem((queries) => queries.select().from(users).where(eq(users.email, email)));
-    tries.set(caller, (tries.get(caller) ?? 0) + 1);
+    // Checked and counted in one step, or guesses sent all at once would each find the count still low.
+    const triesSoFar = tries.get(caller) ?? 0;
+    if (triesSoFar >= MOST_WRONG_TRIES) throw new Refusal('too_many', messages.tooManyTries);
+    tries.set(caller, triesSoFar + 1);
 
     // An unknown e-mail takes as long to refuse as a wrong password.
     const storedHash = user?.passwordHash ?? (await (decoyHash ??= hash(newSecret(''))));
