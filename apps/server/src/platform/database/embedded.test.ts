@@ -6,6 +6,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { createLog } from '../log';
 import { readSettings } from '../settings';
 import { openDurablePglite } from './durable-pglite';
+import { migrate } from './migrate';
 import { connectDatabase, openDatabase } from './open-database';
 
 const dataDir = fs.mkdtempSync(join(tmpdir(), 'traffic-embedded-'));
@@ -27,6 +28,16 @@ test('every table is under row-level security', async () => {
   );
   await database.driver.close();
   expect(unguarded).toEqual([]);
+});
+
+test('starting on a current database does not wait for the lock that a backup holds', async () => {
+  const database = await open();
+  const locks = await database.asSystem(async (queries) => {
+    await migrate(queries);
+    return queries.execute(sql`SELECT objid FROM pg_locks WHERE locktype = 'advisory'`);
+  });
+  await database.driver.close();
+  expect(locks).toEqual([]);
 });
 
 test('a long query leaves this thread free', async () => {

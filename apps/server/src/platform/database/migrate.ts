@@ -13,14 +13,21 @@ const MIGRATION_LOCK = 7_426_001;
 export const readMigrations = (): string[][] =>
   readMigrationFiles({ migrationsFolder: fileURLToPath(new URL(FOLDER, import.meta.url)) }).map((file) => file.sql);
 
-export async function formatVersionOf(queries: Queries): Promise<number> {
-  await queries.execute(sql`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
-  await queries.execute(sql`CREATE SCHEMA IF NOT EXISTS meta`);
-  await queries.execute(sql`CREATE TABLE IF NOT EXISTS meta.migrations (version integer PRIMARY KEY)`);
+async function storedVersionOf(queries: Queries): Promise<number> {
+  const [table] = await queries.execute(sql`SELECT 1 WHERE to_regclass('meta.migrations') IS NOT NULL`);
+  if (!table) return 0;
   const [row] = await queries.execute<{ version: number | null }>(
     sql`SELECT max(version) AS version FROM meta.migrations`,
   );
   return row?.version ?? 0;
+}
+
+/** No other process can change the format until this transaction ends. */
+export async function formatVersionOf(queries: Queries): Promise<number> {
+  await queries.execute(sql`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+  await queries.execute(sql`CREATE SCHEMA IF NOT EXISTS meta`);
+  await queries.execute(sql`CREATE TABLE IF NOT EXISTS meta.migrations (version integer PRIMARY KEY)`);
+  return storedVersionOf(queries);
 }
 
 export function refuseNewerFormat(what: string, version: number): void {
@@ -31,6 +38,8 @@ export function refuseNewerFormat(what: string, version: number): void {
 
 /** Runs inside one transaction, so a failure leaves the database as it was. */
 export async function migrate(queries: Queries, upToVersion = Infinity): Promise<void> {
+  // A backup holds the lock for as long as it runs, and a server that restarts meanwhile must not wait for it.
+  if ((await storedVersionOf(queries)) === readMigrations().length) return;
   const current = await formatVersionOf(queries);
   refuseNewerFormat('The database', current);
   for (const [index, statements] of readMigrations().slice(current, upToVersion).entries()) {
