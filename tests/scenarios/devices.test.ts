@@ -117,6 +117,21 @@ describe('contact', () => {
     expect(await alerts()).toMatchObject([{ title: { en: 'No contact with 8 devices' } }]);
   });
 
+  test('half an emoji in a device’s words stops neither the command record nor the alert', async () => {
+    const { city, sign, params, claim, alerts } = await cityWithSign();
+    const cutShort = 'Lamp 🚦'.slice(0, -1);
+    sign.link.conduct = 'ignore';
+    sign.link.onCommand = ({ id }) =>
+      sign.link.send('ack', { commandId: id, accepted: false, reason: 'fault', detail: cutShort });
+    await expect.poll((await claim({ limitKmh: 50 })).progress).toMatchObject({ answer: { accepted: false } });
+    expect((await city.operator(api.commands, { params })).items[0]).toMatchObject({ outcome: 'refused' });
+
+    sign.link.send('status', { commandId: null, faults: [{ code: cutShort, major: false }] });
+    await expect.poll(async () => (await sign.read()).faults).toHaveLength(1);
+    await pass(1);
+    await expect.poll(alerts).toMatchObject([{ kind: 'device_fault' }]);
+  });
+
   test('a malformed message changes nothing', async () => {
     const { sign } = await cityWithSign();
     sign.link.send('status', { faults: 'many' } as never);

@@ -6,13 +6,21 @@ export const lonLatSchema = z.tuple([z.number().min(-180).max(180), z.number().m
 export const phraseSchema = z.object({ en: z.string(), tr: z.string() });
 export const idParams = z.object({ id: z.uuid() });
 
-// PostgreSQL cannot store a NUL character.
+// PostgreSQL can store neither a NUL character nor, in JSON, half of a surrogate pair, as when an emoji is cut short.
+const withoutHalfCharacters = (text: string): string => text.replace(/[\ud800-\udfff]/gu, '\ufffd');
+
 export const textSchema = (maxLength: number) =>
   z
     .string()
     .trim()
     .max(maxLength)
-    .regex(/^[^\0]*$/);
+    .regex(/^[^\0]*$/)
+    .overwrite(withoutHalfCharacters);
+
+/** For words from outside that are repeated rather than refused. */
+export const storableText = (text: string, maxLength: number): string =>
+  withoutHalfCharacters(text.replaceAll('\0', '').slice(0, maxLength));
+
 export const nameSchema = textSchema(120).min(1);
 export const reasonSchema = textSchema(500).min(1);
 

@@ -1,4 +1,5 @@
 // Carries out the centre's orders on one controller: the newest wins, and each ends when it expires.
+import { storableText } from '@traffic/contract/common';
 import { offers } from '@traffic/contract/devices';
 import type { FieldAck, FieldCommand, RefusalReason, SignalRequest } from '@traffic/contract/field';
 import type { RsmpMapping } from '@traffic/contract/rsmp-mapping';
@@ -81,7 +82,7 @@ export class SiteOrders {
   }
 
   private refuse(commandId: string, reason: RefusalReason, detail?: string): void {
-    this.answer({ commandId, accepted: false, reason, detail: detail?.replaceAll('\0', '').slice(0, 200) });
+    this.answer({ commandId, accepted: false, reason, detail: detail && storableText(detail, 200) });
   }
 
   private begin(errand: Errand): void {

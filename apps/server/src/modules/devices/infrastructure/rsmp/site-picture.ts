@@ -1,4 +1,5 @@
 // What a controller has said of itself. Messages from its outage buffer are history: only the newest word counts.
+import { storableText } from '@traffic/contract/common';
 import type { DeviceFault } from '@traffic/contract/field';
 import type { RsmpMessage, StatusValue } from '@traffic/contract/rsmp';
 
@@ -86,7 +87,7 @@ export class SitePicture {
     return [
       ...(this.isAny('yellowFlash', 'True') ? [{ code: 'yellow_flash', major: true }] : []),
       ...(this.isAny('switchedOn', 'False') ? [{ code: 'dark', major: true }] : []),
-      ...alarms.map(([key, { urgent }]) => ({ code: key.replaceAll('\0', '').slice(0, 60), major: urgent })),
+      ...alarms.map(([key, { urgent }]) => ({ code: storableText(key, 60), major: urgent })),
     ]
       .sort((a, b) => Number(b.major) - Number(a.major))
       .slice(0, MAX_FAULTS);
