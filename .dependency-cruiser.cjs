@@ -22,10 +22,13 @@ const coreExcept = (folders) => ({
   path: '^packages/core/src/',
   pathNot: `^packages/core/src/(${folders.join('|')})/`,
 });
-const vocabulary = ['geo', 'graph', 'plans', 'readings', 'text', 'time'];
+const vocabulary = ['collections', 'geo', 'graph', 'plans', 'readings', 'text', 'time'];
 
 module.exports = {
   forbidden: [
+    // An import that is not resolved would slip past every other rule.
+    rule('every-import-resolves', {}, { couldNotResolve: true }),
+    rule('every-package-is-declared', {}, { dependencyTypes: ['npm-no-pkg', 'npm-unknown'] }),
     rule('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
     rule('core-is-pure', { path: '^packages/core/' }, { dependencyTypes: ['core'] }),
     rule('core-stands-alone', { path: '^packages/core/' }, { path: '^(apps|packages/contract)/|node_modules/react' }),
@@ -55,7 +58,7 @@ module.exports = {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '\\.test\\.tsx?$|^apps/console/(dist|public|testing)/' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: 'apps/console/tsconfig.json' },
+    tsConfig: { fileName: 'tsconfig.imports.json' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'node', 'default'] },
   },
 };

@@ -18,7 +18,9 @@ describe.skipIf(!dataDir)('real extracts', () => {
     expect(Math.abs(totalsOf(network.graph).lengthKm / expectedKm - 1)).toBeLessThan(0.03);
     const again = await readNetworkFile(Buffer.from([...geoJsonChunksOf(network)].join('')));
     expect(again.graph.providerIds).toEqual(network.graph.providerIds);
-    expect(again.junctions.map(({ approaches }) => approaches)).toEqual(network.junctions.map(({ approaches }) => approaches));
+    expect(again.junctions.map(({ approaches }) => approaches)).toEqual(
+      network.junctions.map(({ approaches }) => approaches),
+    );
   });
 
   test('two formats of one extract give the same network', async () => {

@@ -6,24 +6,16 @@ import type { SensorReport } from '@traffic/core/plans';
 import { SimulatedController, SimulatedSign, simulatedSensor, type DeviceLink } from '@traffic/simulator/field';
 import type { z } from 'zod';
 import type { TestCity } from './stand-in';
+import { until } from './until';
 
 type City = Pick<TestCity, 'supervisor' | 'clock' | 'mqttUrl'>;
 
-const PATIENCE_MS = 20_000;
 const stops = new Set<() => Promise<void>>();
 
 /** Call it in `afterEach` or `afterAll`, before the server closes. */
 export async function stopDevices(): Promise<void> {
   await Promise.all([...stops].map((stop) => stop()));
   stops.clear();
-}
-
-async function until(what: string, holds: () => Promise<boolean>): Promise<void> {
-  const deadlineMs = performance.now() + PATIENCE_MS;
-  while (!(await holds())) {
-    if (performance.now() > deadlineMs) throw new Error(`Gave up waiting for ${what}`);
-    await new Promise((again) => setTimeout(again, 10));
-  }
 }
 
 /** Registers a device, connects it, and resolves once it is doing what the server wants. */

@@ -11,7 +11,9 @@ async function inspect(path: string, { json }: { json?: boolean }): Promise<void
   const junctions = network.junctions.length;
   const warnings = network.warnings.map(({ en }) => en);
   if (json) return console.log(JSON.stringify({ segments, lengthKm, junctions, warnings }));
-  console.log(`Segments   ${segments}\nLength     ${lengthKm.toFixed(1)} km, counting each direction\nJunctions  ${junctions}`);
+  console.log(
+    `Segments   ${segments}\nLength     ${lengthKm.toFixed(1)} km, counting each direction\nJunctions  ${junctions}`,
+  );
   for (const warning of warnings) console.log(`Warning    ${warning}`);
 }
 

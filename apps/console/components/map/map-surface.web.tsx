@@ -131,6 +131,7 @@ export function MapSurface(props: SurfaceProps) {
 
   useEffect(() => {
     const created = start();
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- MapLibre can be made only once its container exists.
     setMap(created ?? 'unsupported');
     created?.on('moveend', () => rest(created));
     created?.on(

@@ -17,4 +17,5 @@ export function boundsOf(points: Iterable<LonLat>): Bounds {
 export const boundsAround = (centre: LonLat, radiusM: number): Bounds =>
   rulerAt(centre[1]).bufferPoint(centre, radiusM);
 
-export const boundsOverlap = (a: Bounds, b: Bounds): boolean => a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+export const boundsOverlap = (a: Bounds, b: Bounds): boolean =>
+  a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];

@@ -1,6 +1,14 @@
 // Holds the current network in memory. Every change goes through `commit`, one at a time.
 import { EventEmitter } from 'node:events';
-import { adoptIndex, buildIndex, segmentIdOf, segmentNumberOf, withSignals, type JunctionSite, type RoadGraph } from '@traffic/core/graph';
+import {
+  adoptIndex,
+  buildIndex,
+  segmentIdOf,
+  segmentNumberOf,
+  withSignals,
+  type JunctionSite,
+  type RoadGraph,
+} from '@traffic/core/graph';
 import { networkLimits } from '@traffic/core/network';
 import { Refusal, type Phrase } from '@traffic/core/text';
 import { Mutex } from 'async-mutex';
@@ -10,7 +18,14 @@ import { reconcileJunctions } from '../domain/junction-changes';
 import { refusals } from '../domain/messages';
 import type { JunctionRecord, NetworkEvents, NetworkView, Removal, RemovalGuard } from '../domain/network-types';
 import { unpackGraph, type Block } from '../infrastructure/blocks';
-import { readBlocks, readJunctions, readVersion, writeBlock, writeJunctions, writeVersion } from '../infrastructure/network-store';
+import {
+  readBlocks,
+  readJunctions,
+  readVersion,
+  writeBlock,
+  writeJunctions,
+  writeVersion,
+} from '../infrastructure/network-store';
 import { shareGraph } from '../infrastructure/share-graph';
 
 interface Snapshot {
@@ -29,7 +44,10 @@ interface NetworkChange {
 }
 
 function snapshotOf(version: number, graph: RoadGraph, junctions: JunctionRecord[]): Snapshot {
-  const signalled = withSignals(graph, junctions.flatMap(({ nodes }) => nodes));
+  const signalled = withSignals(
+    graph,
+    junctions.flatMap(({ nodes }) => nodes),
+  );
   const junctionsById = new Map(junctions.map((junction) => [junction.id, junction]));
   return { version, graph: shareGraph(signalled), junctions, junctionsById };
 }

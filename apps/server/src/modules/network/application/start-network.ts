@@ -15,5 +15,9 @@ export interface Network extends NetworkView {
 
 export async function startNetwork(context: TenantContext, { audit }: { audit: Audit }): Promise<Network> {
   const state = await NetworkState.load(context, audit);
-  return Object.assign(state, { roads: roadEditing(state), sites: junctionEditing(state), imports: importing(context, state) });
+  return Object.assign(state, {
+    roads: roadEditing(state),
+    sites: junctionEditing(state),
+    imports: importing(context, state),
+  });
 }

@@ -8,7 +8,9 @@ const NAMED_USERS = 5;
 function listed(users: Phrase[]): Phrase {
   const list = (language: keyof Phrase) => {
     const names = [...new Set(users.map((user) => user[language]))];
-    return names.slice(0, NAMED_USERS).join(', ') + (names.length > NAMED_USERS ? ` (+${names.length - NAMED_USERS})` : '');
+    return (
+      names.slice(0, NAMED_USERS).join(', ') + (names.length > NAMED_USERS ? ` (+${names.length - NAMED_USERS})` : '')
+    );
   };
   return { en: list('en'), tr: list('tr') };
 }
@@ -42,7 +44,10 @@ export const refusals = {
     en: 'Someone has changed this junction since you opened it. Open it again.',
     tr: 'Siz açtıktan sonra bu kavşak değiştirilmiş. Yeniden açın.',
   },
-  junctionThere: (name: string): Phrase => ({ en: `There is already a junction here: ${name}.`, tr: `Burada zaten bir kavşak var: ${name}.` }),
+  junctionThere: (name: string): Phrase => ({
+    en: `There is already a junction here: ${name}.`,
+    tr: `Burada zaten bir kavşak var: ${name}.`,
+  }),
   junctionNameTaken: { en: 'Another junction has this name.', tr: 'Bu ad başka bir kavşakta kullanılıyor.' },
   tooManyJunctions: {
     en: `A municipality can have at most ${networkLimits.junctions.toLocaleString('en')} junctions.`,
@@ -52,8 +57,14 @@ export const refusals = {
     en: 'The network has changed since this preview, so nothing was imported. Upload the file again.',
     tr: 'Bu önizlemeden sonra ağ değiştiği için hiçbir şey aktarılmadı. Dosyayı yeniden yükleyin.',
   },
-  importNotReady: { en: 'This import has no preview to confirm.', tr: 'Bu içe aktarmanın onaylanacak bir önizlemesi yok.' },
-  importSaving: { en: 'An import is being saved. Wait until it is done.', tr: 'Bir içe aktarma kaydediliyor. Bitmesini bekleyin.' },
+  importNotReady: {
+    en: 'This import has no preview to confirm.',
+    tr: 'Bu içe aktarmanın onaylanacak bir önizlemesi yok.',
+  },
+  importSaving: {
+    en: 'An import is being saved. Wait until it is done.',
+    tr: 'Bir içe aktarma kaydediliyor. Bitmesini bekleyin.',
+  },
   importBroke: {
     en: 'The import could not be finished, and nothing was changed. If the file is large, try a smaller area.',
     tr: 'İçe aktarma tamamlanamadı ve hiçbir şey değişmedi. Dosya büyükse daha küçük bir alan deneyin.',
@@ -61,9 +72,18 @@ export const refusals = {
 };
 
 export const auditSummaries = {
-  drew: (count: number, name: string): Phrase => ({ en: `Drew ${segmentsOf(count, name).en}`, tr: `Yol çizildi: ${segmentsOf(count, name).tr}` }),
-  edited: (count: number, name: string): Phrase => ({ en: `Edited ${segmentsOf(count, name).en}`, tr: `Yol düzenlendi: ${segmentsOf(count, name).tr}` }),
-  deleted: (count: number, name: string): Phrase => ({ en: `Deleted ${segmentsOf(count, name).en}`, tr: `Yol silindi: ${segmentsOf(count, name).tr}` }),
+  drew: (count: number, name: string): Phrase => ({
+    en: `Drew ${segmentsOf(count, name).en}`,
+    tr: `Yol çizildi: ${segmentsOf(count, name).tr}`,
+  }),
+  edited: (count: number, name: string): Phrase => ({
+    en: `Edited ${segmentsOf(count, name).en}`,
+    tr: `Yol düzenlendi: ${segmentsOf(count, name).tr}`,
+  }),
+  deleted: (count: number, name: string): Phrase => ({
+    en: `Deleted ${segmentsOf(count, name).en}`,
+    tr: `Yol silindi: ${segmentsOf(count, name).tr}`,
+  }),
   addedJunction: (name: string): Phrase => ({ en: `Added junction ${name}`, tr: `Kavşak eklendi: ${name}` }),
   editedJunction: (name: string): Phrase => ({ en: `Edited junction ${name}`, tr: `Kavşak düzenlendi: ${name}` }),
   deletedJunction: (name: string): Phrase => ({ en: `Deleted junction ${name}`, tr: `Kavşak silindi: ${name}` }),

@@ -13,7 +13,10 @@ export async function readVersion(tx: Tx): Promise<number> {
 }
 
 export async function writeVersion(tx: Tx, version: number): Promise<void> {
-  await tx.insert(networkVersions).values({ version }).onConflictDoUpdate({ target: networkVersions.tenantId, set: { version } });
+  await tx
+    .insert(networkVersions)
+    .values({ version })
+    .onConflictDoUpdate({ target: networkVersions.tenantId, set: { version } });
 }
 
 export const readBlocks = (tx: Tx): Promise<Block[]> =>
@@ -30,15 +33,29 @@ export async function writeBlock(tx: Tx, { block, ...contents }: Block): Promise
 }
 
 export async function readJunctions(tx: Tx): Promise<JunctionRecord[]> {
-  const rows = await tx.select().from(junctionSites).where(eq(junctionSites.tenantId, tx.tenantId)).orderBy(junctionSites.sequence);
+  const rows = await tx
+    .select()
+    .from(junctionSites)
+    .where(eq(junctionSites.tenantId, tx.tenantId))
+    .orderBy(junctionSites.sequence);
   return rows.map(({ tenantId, sequence, ...junction }) => junction);
 }
 
 export async function writeJunctions(tx: Tx, { added, updated, removed }: JunctionChanges): Promise<void> {
   const withIds = (junctions: JunctionRecord[]) =>
-    and(eq(junctionSites.tenantId, tx.tenantId), inArray(junctionSites.id, junctions.map(({ id }) => id)));
+    and(
+      eq(junctionSites.tenantId, tx.tenantId),
+      inArray(
+        junctionSites.id,
+        junctions.map(({ id }) => id),
+      ),
+    );
   if (removed.length > 0) await tx.delete(junctionSites).where(withIds(removed));
-  for (const junction of updated) await tx.update(junctionSites).set(junction).where(withIds([junction]));
+  for (const junction of updated)
+    await tx
+      .update(junctionSites)
+      .set(junction)
+      .where(withIds([junction]));
   for (let from = 0; from < added.length; from += JUNCTIONS_PER_STATEMENT) {
     await tx.insert(junctionSites).values(added.slice(from, from + JUNCTIONS_PER_STATEMENT));
   }
