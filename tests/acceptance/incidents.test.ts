@@ -92,9 +92,7 @@ test('Check 9: Role limit', async ({ page, city, signIn }) => {
   const desk = await town.raise();
   await signIn('planner', `/incidents/${desk.incident.id}`);
   await expect(shown(page, 'Alternative route')).toBeVisible();
-  await expect(page.getByRole('button', { name: /Apply|Reject|Change|Resolve|false alarm|Correct|note/ })).toHaveCount(
-    0,
-  );
+  await expect(page.getByRole('button', { name: /Apply|Reject|Change|Resolve|false alarm|Amend|note/ })).toHaveCount(0);
   expect((await desk.detail()).status).toBe('detected');
 });
 
@@ -125,7 +123,7 @@ test('A shift: report, correct, compare strategies, reject, resolve and plan wor
   await button(page, 'Report incident').last().click();
   await expect(shown(page, 'Reported by Test Operator')).toBeVisible();
 
-  await button(page, 'Correct').click();
+  await button(page, 'Amend').click();
   await page.getByRole('dialog').getByRole('radio', { name: '3 Serious' }).click();
   await button(page, 'Save').click();
   await expect(shown(page, 'Corrected by Test Operator: severity 2 to 3')).toBeVisible();

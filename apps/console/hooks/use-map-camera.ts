@@ -1,6 +1,6 @@
 // Where a map looks: it starts on the whole network or on its focus, and follows the user from there.
 import { networkEndpoints } from '@traffic/contract/network';
-import { boundsOf, type Bounds, type LonLat } from '@traffic/core/geo';
+import { boundsOf, distanceM, type Bounds, type LonLat } from '@traffic/core/geo';
 import { boundsOfView, viewHolding, type MapView, type Size } from '@traffic/core/map';
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
@@ -22,14 +22,25 @@ export type MapCamera = ReturnType<typeof useMapCamera>;
 const holds = (outer: Bounds, inner: Bounds) =>
   outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3];
 
+const isSameView = (one: MapView, other: MapView) =>
+  Math.abs(one.zoom - other.zoom) < 0.01 && distanceM(one.centre, other.centre) < 1;
+
 interface CameraOptions {
   focus?: LonLat[];
+  focusId?: string;
   /** How much of the map's height lies under controls. */
   coveredPx?: number;
   startAt?: MapView;
 }
 
-export function useMapCamera({ focus, coveredPx = 0, startAt }: CameraOptions) {
+/** What the view was last fitted to, and how wide the map then was. */
+interface Followed {
+  subject?: string;
+  focusId?: string;
+  width?: number;
+}
+
+export function useMapCamera({ focus, focusId, coveredPx = 0, startAt }: CameraOptions) {
   const summary = useRead(networkEndpoints.summary);
   const [size, setSize] = useState<Size>();
   const [destination, setDestination] = useState(startAt);
@@ -51,13 +62,19 @@ export function useMapCamera({ focus, coveredPx = 0, startAt }: CameraOptions) {
 
   const focused = focus?.length ? boundsOf(focus) : undefined;
   const subject = focused?.join() ?? (network ? 'network' : summary.isPending ? undefined : 'nothing');
-  const [followed, setFollowed] = useState<string | undefined>(startAt && 'network');
-  if (clear && subject && subject !== followed) {
-    setFollowed(subject);
-    if (focused) {
+  const [followed, setFollowed] = useState<Followed>({ subject: startAt && 'network' });
+  if (clear && subject && (subject !== followed.subject || clear.width !== followed.width)) {
+    setFollowed({ subject, focusId, width: clear.width });
+    const movedByUser = view && destination && !isSameView(view, destination);
+    if (subject === followed.subject || (focused && clear.width !== followed.width)) {
+      // The desk's panel narrows the map only after its record has been fitted.
+      if (focused) show(focused);
+    } else if (focused) {
+      const leftAlone = movedByUser && focusId !== undefined && focusId === followed.focusId;
       const inView = view && holds(boundsOfView(view, clear), focused);
-      if (!inView || viewHolding(focused, clear, CLOSEST_FOCUS_ZOOM).zoom > view.zoom + WORTH_ZOOMING) show(focused);
-    } else if (!view || (followed === 'nothing' && view.zoom < 8)) {
+      const worthMoving = !inView || viewHolding(focused, clear, CLOSEST_FOCUS_ZOOM).zoom > view.zoom + WORTH_ZOOMING;
+      if (worthMoving && !leftAlone) show(focused);
+    } else if (!view || (followed.subject === 'nothing' && view.zoom < 8)) {
       const { centre, zoom } = viewHolding(network ?? TURKEY, clear, CLOSEST_NETWORK_ZOOM);
       const crop = network ? Math.max(0, Math.min(OPENING_CROP.levels, OPENING_CROP.belowZoom - zoom)) : 0;
       moveTo({ centre, zoom: zoom + crop });

@@ -38,6 +38,7 @@ export function IncidentMap({ incident, board }: { incident: IncidentDetail; boa
     <InsetMap
       label={t('detail.map')}
       focus={[...incident.lines.flat(), ...detour.flat(), ...markers.map(({ position }) => position)]}
+      focusId={incident.id}
       segmentIds={incident.segmentIds}
       lines={detour.map((points) => ({ points, tone: 'info', dashed: true }))}
       markers={markers}

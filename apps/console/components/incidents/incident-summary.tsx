@@ -1,6 +1,6 @@
 // Where the incident is, and why it was raised.
 import type { IncidentDetail } from '@traffic/contract/incidents';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EvidenceCard } from '@/components/evidence/evidence-card';
 import { Button, Column, Facts, Notice, Row, Text } from '@/components/shared';
@@ -12,9 +12,11 @@ interface IncidentSummaryProps {
   incident: IncidentDetail;
   version: number;
   canAct: boolean;
+  /** Shown above the evidence. */
+  children?: ReactNode;
 }
 
-export function IncidentSummary({ incident, version, canAct }: IncidentSummaryProps) {
+export function IncidentSummary({ incident, version, canAct, children }: IncidentSummaryProps) {
   const { t } = useTranslation('incidents');
   const format = useFormat();
   const language = useLanguage();
@@ -55,6 +57,7 @@ export function IncidentSummary({ incident, version, canAct }: IncidentSummaryPr
       {incident.looksCleared && !closedAt && (
         <Notice tone="good" icon="checkmark-circle-outline" text={t('detail.looksCleared')} />
       )}
+      {children}
       <EvidenceCard detectionId={incident.detectionId}>
         <Facts facts={facts} />
       </EvidenceCard>

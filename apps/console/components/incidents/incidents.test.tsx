@@ -117,7 +117,7 @@ test('Change strategy gives the reason for one that cannot work, and sends only 
 test('a planner sees no action and acknowledges nothing', async () => {
   const { sent } = openIncident({ role: 'planner' });
   await screen.findByText('Send traffic round by Sahil Yolu.');
-  expect(screen.queryAllByRole('button', { name: /Apply|Reject|Change|Resolve|false alarm|Correct|note/ })).toEqual([]);
+  expect(screen.queryAllByRole('button', { name: /Apply|Reject|Change|Resolve|false alarm|Amend|note/ })).toEqual([]);
   expect(sent(incidentEndpoints.acknowledge)).toEqual([]);
 });
 

@@ -56,7 +56,7 @@ export function LiveMap() {
   const [found, setFound] = useState<FoundPlace>();
 
   const [startAt] = useState(() => useLiveMapMemory.getState().view);
-  const camera = useMapCamera({ focus: lent?.focus, coveredPx: CONTROLS_HEIGHT, startAt });
+  const camera = useMapCamera({ focus: lent?.focus, focusId: lent?.focusId, coveredPx: CONTROLS_HEIGHT, startAt });
   const { view, size } = camera;
   const roads = useMapTiles({ view, size, horizonMin, level, saved: true });
   const live = useLiveMarkers(level, camera);
@@ -124,6 +124,9 @@ export function LiveMap() {
           </View>
           {horizonMin > 0 && <ForecastNotice horizonMin={horizonMin} />}
           {summary && summary.segments > 0 && <FeedNotice />}
+          {roads.tiles.length === 0 && !roads.failed && !isEmpty && (
+            <MapNotice tone="info" icon="hourglass-outline" text={t('loadingRoads')} />
+          )}
           {roads.failed && !offline && <MapNotice tone="danger" icon="alert-circle-outline" text={t('tilesFailed')} />}
           {live.hasNoCorridors && !isEmpty && <MapNotice tone="info" text={t('noCorridors')} />}
         </View>

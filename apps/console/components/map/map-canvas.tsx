@@ -15,7 +15,7 @@ import { useMapStyles } from './styles/map.styles';
 const FINGER_PX = 22;
 const NONE: never[] = [];
 
-interface MapCanvasProps extends Omit<CityMapProps, 'focus'> {
+interface MapCanvasProps extends Omit<CityMapProps, 'focus' | 'focusId'> {
   camera: MapCamera;
   roads: ReturnType<typeof useMapTiles>;
   underlines?: MapLine[];

@@ -51,6 +51,8 @@ export interface MapTap {
 export interface MapOverlay {
   /** The view moves to hold these points whenever they change. Without them it shows the whole network. */
   focus?: LonLat[];
+  /** The record that the focus belongs to. While it stays the same, a map that the user has moved is left alone. */
+  focusId?: string;
   /** Segments to underline. */
   segmentIds?: string[];
   lines?: MapLine[];

@@ -14,6 +14,8 @@ export const map = {
   feedWaiting: 'Waiting for the first traffic data',
   feedSilent: 'No traffic data since {{time}}, detection paused',
   tilesFailed: 'Part of the map could not be loaded. Trying again.',
+  loadingRoads: 'Loading the roads',
+  bearings: 'Centre {{place}} · {{width}} across',
   noCorridors: 'No corridors yet. Meso shows every road.',
   search: 'Find a road or junction',
   road: 'Road',

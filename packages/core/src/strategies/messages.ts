@@ -100,8 +100,8 @@ export const messages = {
     tr: `${capital(direction.tr)} yeşili ${beforeSec} sn yerine ${afterSec} sn${wave ? `, devre ${wave.cycleSec} sn, ofset ${wave.offsetSec} sn` : ''}`,
   }),
   weightChange: (direction: Phrase, percent: number): Phrase => ({
-    en: `${capital(direction.en)} weight in adaptive control 100% to ${percent}%`,
-    tr: `${capital(direction.tr)} için uyarlamalı kontrol ağırlığı %100 yerine %${percent}`,
+    en: `${percent < 100 ? 'Less' : 'More'} green ${direction.en}: its queue counts ${percent}%`,
+    tr: `${capital(direction.tr)} için daha ${percent < 100 ? 'az' : 'çok'} yeşil: kuyruğu %${percent} sayılır`,
   }),
 
   meetQueueSlower: (limitKmh: number, postedKmh: number): Phrase => ({

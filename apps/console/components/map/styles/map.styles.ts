@@ -25,6 +25,13 @@ export const useMapStyles = themedStyles((palette) => {
       justifyContent: 'center',
     },
     inset: { overflow: 'hidden', borderRadius: radius.card, borderWidth: 1, borderColor: palette.outline },
+    bearings: {
+      position: 'absolute',
+      top: space.between,
+      left: space.between,
+      right: space.between,
+      pointerEvents: 'none',
+    },
     corner: { position: 'absolute', right: space.between, bottom: space.between },
 
     controls: {
