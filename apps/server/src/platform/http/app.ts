@@ -11,6 +11,8 @@ import { serveOpenApi } from './openapi';
 import { sendProblem } from './problems';
 
 const MAX_JSON_BYTES = 2 * 2 ** 20;
+// Below this, gzip takes less than setting up a stream for it does.
+const GZIP_INLINE_BYTES = 64 * 1024;
 const MAX_STREAM_MESSAGE_BYTES = 32 * 1024;
 // Long enough to send a province's road network over a slow line.
 const REQUEST_PATIENCE_MS = 10 * 60_000;
@@ -49,7 +51,12 @@ export async function createApp(settings: Settings, log: FastifyBaseLogger): Pro
   // Safe for any origin: every call is authorised by a bearer header, never by a cookie.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 86_400 });
   await app.register(rateLimit, { global: false });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false, zlibOptions: { level: 3 } });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: 3 },
+    syncThreshold: GZIP_INLINE_BYTES,
+  });
   await app.register(replyFrom, { disableRequestLogging: true, undici: { connect: { rejectUnauthorized: true } } });
   await app.register(websocket, { options: { maxPayload: MAX_STREAM_MESSAGE_BYTES } });
   await serveOpenApi(app);

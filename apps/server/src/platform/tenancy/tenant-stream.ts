@@ -4,7 +4,7 @@ import type { WebSocket } from 'ws';
 
 // Consoles hear of changes one after another, so that a full control room does not read in the same instant, and a
 // burst of changes makes each read once. Alerts and live channels do not wait their turn.
-const TURN_MS = 25;
+const TURN_MS = 40;
 const MAX_UNREAD_BYTES = 2 ** 20;
 const SERVICE_RESTART = 1012;
 
