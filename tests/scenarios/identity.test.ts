@@ -1,6 +1,8 @@
 import { callerFor } from '@traffic/contract/client';
 import { auditEndpoints, keyEndpoints, sessionEndpoints, userEndpoints } from '@traffic/contract/identity';
-import { STREAM_UNAUTHENTICATED } from '@traffic/contract/stream';
+import { junctionChannel } from '@traffic/contract/junctions';
+import { priorityChannel } from '@traffic/contract/priority';
+import { channelKey, STREAM_UNAUTHENTICATED } from '@traffic/contract/stream';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { openStream } from '../support/stream';
 import { PASSWORD, startStandIn } from '../support/stand-in';
@@ -75,6 +77,31 @@ test('a role change takes effect on the next call, and is audited', async () => 
   expect(await city.operator(userEndpoints.list)).toHaveLength(3);
   const { items } = await city.operator(auditEndpoints.list, { query: { limit: 1 } });
   expect(items).toMatchObject([{ action: 'user.updated', userName: 'Test Supervisor' }]);
+});
+
+test('a stream follows emergency vehicles only while its user is in the control room', async () => {
+  const { context } = await city.inside();
+  const stream = await openStream(city.url, city.planner.token);
+  stream.watch(channelKey(priorityChannel), channelKey(junctionChannel));
+  let round = 0;
+  async function channelsHeard() {
+    const data = ++round;
+    const heard = () => new Set(stream.messages.filter((sent) => sent.data === data).map(({ channel }) => channel));
+    await expect
+      .poll(() => {
+        for (const channel of [priorityChannel, junctionChannel]) context.stream.push(channel, '', () => data);
+        return heard().has('junction:');
+      })
+      .toBe(true);
+    return [...heard()].sort();
+  }
+
+  expect(await channelsHeard()).toEqual(['junction:']);
+  await update(city.supervisor, city.planner.user, { role: 'operator' });
+  expect(await channelsHeard()).toEqual(['junction:', 'priority:']);
+  await update(city.supervisor, city.planner.user, { role: 'planner' });
+  expect(await channelsHeard()).toEqual(['junction:']);
+  stream.socket.close();
 });
 
 test('the last supervisor stays, even when two remove each other at once', async () => {

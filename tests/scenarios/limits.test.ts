@@ -53,7 +53,7 @@ test('gzip that expands past the limit is refused', async () => {
 
 test('a console that never reads its stream is dropped', async () => {
   const { context } = await city.inside();
-  const channel = { name: 'bulky', schema: z.string() };
+  const channel = { name: 'bulky', access: ['operator'], schema: z.string() };
   const [stalled, healthy] = [
     await openStream(city.url, city.operator.token),
     await openStream(city.url, city.planner.token),

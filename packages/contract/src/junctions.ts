@@ -10,7 +10,7 @@ import type { LiveChannel } from './stream';
 export const DEFAULT_HOLD_MIN = 5;
 export const MAX_HOLD_MIN = 30;
 
-export const baseModes = ['adaptive', 'fixed'] as const;
+const baseModes = ['adaptive', 'fixed'] as const;
 export const junctionModes = [...baseModes, 'manual', 'coordinated', 'priority', 'fault'] as const;
 export type JunctionMode = (typeof junctionModes)[number];
 
@@ -18,8 +18,7 @@ export type JunctionMode = (typeof junctionModes)[number];
 export const junctionStates = ['normal', 'coordinated', 'priority', 'manual', 'fault'] as const;
 export type JunctionState = (typeof junctionStates)[number];
 
-export const guidanceKinds = ['tracked', 'loops', 'floating_car', 'none'] as const;
-export type Guidance = (typeof guidanceKinds)[number];
+const guidanceKinds = ['tracked', 'loops', 'floating_car', 'none'] as const;
 
 export const junctionSummarySchema = z.object({
   id: z.uuid(),
@@ -60,7 +59,11 @@ export const junctionLiveSchema = z.object({
 export type JunctionLive = z.infer<typeof junctionLiveSchema>;
 
 /** Watched with a junction's id. Sent when a lamp or the mode changes, and each second while queues are sensed. */
-export const junctionChannel: LiveChannel<JunctionLive> = { name: 'junction', schema: junctionLiveSchema };
+export const junctionChannel: LiveChannel<JunctionLive> = {
+  name: 'junction',
+  access: everyRole,
+  schema: junctionLiveSchema,
+};
 
 export const storedPlanSchema = z.object({
   id: z.uuid(),
@@ -108,13 +111,12 @@ export const junctionDetailSchema = junctionSummarySchema.extend({
 });
 export type JunctionDetail = z.infer<typeof junctionDetailSchema>;
 
-export const junctionChangeSchema = z.object({
+const junctionChangeSchema = z.object({
   id: z.uuid(),
   at: instantSchema,
   userName: z.string().nullable(),
   summary: phraseSchema,
 });
-export type JunctionChange = z.infer<typeof junctionChangeSchema>;
 
 const changeFields = { reason: reasonSchema, version: versionSchema.optional() };
 

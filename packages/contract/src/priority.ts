@@ -163,7 +163,11 @@ export const priorityNowSchema = z.object({
 export type PriorityNow = z.infer<typeof priorityNowSchema>;
 
 /** The same as `priorityEndpoints.now`, sent as it changes. */
-export const priorityChannel: LiveChannel<PriorityNow> = { name: 'priority', schema: priorityNowSchema };
+export const priorityChannel: LiveChannel<PriorityNow> = {
+  name: 'priority',
+  access: controlRoom,
+  schema: priorityNowSchema,
+};
 
 export const priorityEndpoints = {
   now: endpoint({

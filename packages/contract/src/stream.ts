@@ -1,10 +1,11 @@
 // The WebSocket at /api/v1/stream. It only makes news arrive sooner: everything on it can also be polled.
 import { z } from 'zod';
 import type { OperatorAlert } from './alerts';
+import type { Role } from './endpoint';
 
 export const STREAM_PATH = '/stream';
 
-/** The close code for a session that has ended or a role that has changed. */
+/** The close code for a session that has ended. */
 export const STREAM_UNAUTHENTICATED = 4401;
 
 export const consoleMessageSchema = z.discriminatedUnion('type', [
@@ -24,6 +25,8 @@ export type ServerMessage =
 /** Data that changes every second, such as lamps, sent only to the consoles that are watching it. */
 export interface LiveChannel<Data> {
   name: string;
+  /** The same as for the endpoint that polls it. Others who watch hear nothing. */
+  access: readonly Role[];
   schema: z.ZodType<Data>;
 }
 

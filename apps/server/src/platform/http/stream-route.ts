@@ -55,7 +55,8 @@ async function join<City>(gate: Gate<City>, socket: WebSocket, request: FastifyR
   if (!place || !actor) return socket.close(STREAM_UNAUTHENTICATED);
   if (socket.readyState !== WebSocket.OPEN) return;
 
-  const listener = { socket, userId: actor.id, sessionId: actor.sessionId, channels: new Set<string>() };
+  const { id: userId, role, sessionId } = actor;
+  const listener = { socket, userId, role, sessionId, channels: new Set<string>() };
   place.context.stream.add(listener);
   socket.send(JSON.stringify({ type: 'ready' } satisfies ServerMessage));
   return (channels: string[]) => void (listener.channels = new Set(channels));

@@ -1,4 +1,5 @@
 // One tenant's open consoles.
+import type { Role } from '@traffic/contract/endpoint';
 import { channelKey, STREAM_UNAUTHENTICATED, type LiveChannel, type ServerMessage } from '@traffic/contract/stream';
 import type { WebSocket } from 'ws';
 
@@ -11,6 +12,7 @@ const SERVICE_RESTART = 1012;
 export interface StreamListener {
   socket: WebSocket;
   userId: string;
+  role: Role;
   sessionId: string;
   channels: Set<string>;
 }
@@ -57,7 +59,7 @@ export function tenantStream() {
     push<Data>(channel: LiveChannel<Data>, id: string, read: () => Data): void {
       const key = channelKey(channel, id);
       send(
-        ({ channels }) => channels.has(key),
+        ({ channels, role }) => channels.has(key) && channel.access.includes(role),
         () => ({ type: 'live', channel: key, data: read() }),
       );
     },
@@ -66,6 +68,9 @@ export function tenantStream() {
         (listener) => listener.userId === userId,
         () => message,
       );
+    },
+    changeRole(userId: string, role: Role): void {
+      for (const listener of listeners) if (listener.userId === userId) listener.role = role;
     },
     signOut(hasEnded: (listener: StreamListener) => boolean): void {
       for (const listener of [...listeners].filter(hasEnded)) {

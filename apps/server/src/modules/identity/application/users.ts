@@ -61,6 +61,7 @@ export function usersOf(context: TenantContext, audit: Audit, sessions: Sessions
       context.transaction(async (tx) => {
         const user = await change(tx, id, columns);
         if (!user.active) await sessions.endAllOf(tx, id);
+        tx.afterCommit(() => context.stream.changeRole(id, user.role));
         const summary = auditLines.updated(user.displayName, user.role, user.active);
         await audit.record(tx, { actor, action: 'user.updated', refId: id, summary });
         return userOf(user);
