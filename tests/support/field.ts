@@ -81,4 +81,3 @@ export async function makeJunctionWork(city: City, junctionId: string) {
 }
 
 export type ScriptedSign = Awaited<ReturnType<typeof addSign>>;
-export type WorkingJunction = Awaited<ReturnType<typeof makeJunctionWork>>;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { instantSchema, pageOf, pageQuery, phraseSchema } from './common';
 import { controlRoom, endpoint } from './endpoint';
 
-export const alertKinds = [
+const alertKinds = [
   'incident_detected',
   'incident_worsened',
   'incident_looks_cleared',

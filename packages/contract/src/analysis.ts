@@ -24,7 +24,6 @@ const estimate = {
 export const segmentForecastSchema = issueSchema.extend({
   points: z.array(z.object({ horizonMin: horizonSchema, ...estimate, usualKmh: z.number() })),
 });
-export type SegmentForecast = z.infer<typeof segmentForecastSchema>;
 
 export const evidenceSchema = z.object({
   reason: phraseSchema,

@@ -4,7 +4,7 @@ import { idParams, lonLatSchema, nameSchema, phraseSchema, reasonSchema, version
 import { controlRoom, endpoint, everyRole, supervisorOnly } from './endpoint';
 import { junctionSummarySchema } from './junctions';
 
-export const MAX_CORRIDOR_JUNCTIONS = 40;
+const MAX_CORRIDOR_JUNCTIONS = 40;
 
 export const corridorInputSchema = z.object({
   name: nameSchema,

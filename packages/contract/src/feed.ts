@@ -8,17 +8,6 @@ export const MAX_FEED_BYTES = 128 * 1024 * 1024;
 
 export const READINGS_CSV_HEADER = 'segment_id,minute,speed_kmh,coverage,sample_count';
 
-/** One reading in the JSON form of the feed, which is a list of these. */
-export interface FeedReading {
-  /** The provider's id from the network export, or the segment's id in this API. */
-  segment_id: string;
-  /** The start of the minute measured. */
-  minute: string;
-  speed_kmh: number | null;
-  coverage: number;
-  sample_count?: number;
-}
-
 export const rowFaults = [
   'malformed_row',
   'unknown_segment',

@@ -20,7 +20,7 @@ export const HEARTBEAT_SEC = 10;
 export const CONTACT_LOST_SEC = 30;
 /** A device forgets the highest epoch that it has seen after this long without a command that carries it. */
 export const EPOCH_MEMORY_SEC = 600;
-export const MAX_SIGN_TEXT = 200;
+const MAX_SIGN_TEXT = 200;
 
 export const topicPrefixOf = (tenantId: string, deviceId: string): string => `traffic/${tenantId}/${deviceId}`;
 
@@ -136,8 +136,7 @@ const sensorReportSchema = z.object({
 }) satisfies z.ZodType<SensorReport>;
 
 /** On `up/sensors`, once a second, from an approach sensor or from a controller that has detectors wired to it. */
-export const sensorsSchema = z.object({ reports: z.array(sensorReportSchema).max(MAX_APPROACHES) });
-export type FieldSensors = z.infer<typeof sensorsSchema>;
+const sensorsSchema = z.object({ reports: z.array(sensorReportSchema).max(MAX_APPROACHES) });
 
 /** What a device publishes, by the last level of the topic. `offline` is its MQTT last will. */
 export const upMessages = {

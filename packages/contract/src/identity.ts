@@ -4,7 +4,7 @@ import { idParams, instantSchema, nameSchema, pageOf, pageQuery, phraseSchema, t
 import { endpoint, everyRole, roles, supervisorOnly } from './endpoint';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-export const newPasswordSchema = z.string().min(10).max(200);
+const newPasswordSchema = z.string().min(10).max(200);
 
 export const userSchema = z.object({
   id: z.uuid(),
@@ -28,7 +28,7 @@ export const tenantSchema = z.object({
 });
 export type Tenant = z.infer<typeof tenantSchema>;
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   user: userSchema,
   tenant: tenantSchema,
   /** Ages and countdowns are judged by this clock, not the device's. */
@@ -141,7 +141,7 @@ export const keyEndpoints = {
   revoke: endpoint({ ...keys, method: 'DELETE', path: '/keys/:id', summary: 'Revoke a key', params: idParams }),
 };
 
-export const auditEntrySchema = z.object({
+const auditEntrySchema = z.object({
   id: z.uuid(),
   sequence: z.number(),
   /** Null when the system acted by itself. */
@@ -152,7 +152,6 @@ export const auditEntrySchema = z.object({
   summary: phraseSchema,
   at: instantSchema,
 });
-export type AuditEntry = z.infer<typeof auditEntrySchema>;
 
 export const auditEndpoints = {
   list: endpoint({

@@ -65,7 +65,6 @@ export const timelineEntrySchema = z.object({
   /** What a person wrote: a note or a reason. */
   quote: z.string().nullable(),
 });
-export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 
 export const incidentDetailSchema = incidentSchema.extend({
   lines: linesSchema,

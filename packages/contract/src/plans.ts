@@ -16,13 +16,13 @@ export const laneIndexSchema = z.int().min(0).lt(MAX_LANES);
 const secondsSchema = z.number().min(0).max(600);
 const groupListSchema = z.array(groupIndexSchema).max(MAX_GROUPS);
 
-export const signalGroupSchema = z.object({
+const signalGroupSchema = z.object({
   name: nameSchema,
   kind: z.enum(['vehicle', 'pedestrian']),
   approach: approachIndexSchema.nullable(),
 });
 
-export const phaseSchema = z.object({
+const phaseSchema = z.object({
   name: nameSchema,
   greenSec: secondsSchema,
   minGreenSec: secondsSchema,

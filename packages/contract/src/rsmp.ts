@@ -50,7 +50,6 @@ export const rsmpMessageSchema = z.discriminatedUnion('type', [
   message('CommandResponse', { cId: word }),
 ]);
 export type RsmpMessage = z.infer<typeof rsmpMessageSchema>;
-export type RsmpMessageOf<Type extends RsmpMessage['type']> = Extract<RsmpMessage, { type: Type }>;
 
 export const rsmpBoolean = (value: boolean): string => (value ? 'True' : 'False');
 

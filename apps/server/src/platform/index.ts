@@ -1,6 +1,5 @@
 // What modules build on.
-export type { TenantBroker } from './broker/broker';
-export { isoOf, settableClock, systemClock, type Clock, type SettableClock } from './clock';
+export { isoOf, settableClock, type Clock } from './clock';
 export { bytes, instant, sequence } from './database/column-types';
 export { tenantPolicy, tenantTable } from './database/tenant-table';
 export type { Database, Queries, Tx } from './database/database';
@@ -8,11 +7,9 @@ export { beforeCursor, toPage } from './database/paging';
 export { tenants } from './database/tables';
 export { Download, type Actor, type KeyHolder, type Routes } from './http/routes';
 export { inSlices } from './in-slices';
-export type { Logger } from './log';
 export { found } from './messages';
-export type { Metrics } from './metrics';
 export { NotAcknowledged, type RsmpConnection } from './rsmp/connection';
 export { hashSecret, newSecret } from './secrets';
 export type { Settings } from './settings';
 export type { TenantContext } from './tenancy/tenant-context';
-export { serveFromWorker, spawnWorker, type RunningWorker } from './workers';
+export { spawnWorker, type RunningWorker } from './workers';

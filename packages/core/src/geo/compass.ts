@@ -13,7 +13,7 @@ const compassPoints: [en: string, tr: string][] = [
 ];
 
 /** The nearest of eight points: "north-east", "kuzeydoğu". */
-export function compassPoint(bearingDeg: number): Phrase {
+function compassPoint(bearingDeg: number): Phrase {
   const [en, tr] = compassPoints.at(Math.round(bearingDeg / 45) % 8)!;
   return { en, tr };
 }

@@ -30,7 +30,7 @@ export interface SegmentDraft {
 export type Revision = ReadonlyMap<number, SegmentDraft>;
 
 /** Groups the segments that are not archived by the node that `nodeOf` gives each. */
-export function groupByNode(nodeOf: Uint32Array, flags: Uint8Array, nodeCount: number): Adjacency {
+function groupByNode(nodeOf: Uint32Array, flags: Uint8Array, nodeCount: number): Adjacency {
   const start = new Uint32Array(nodeCount + 1);
   for (let segment = 0; segment < nodeOf.length; segment++) {
     if (!(flags[segment]! & segmentFlags.archived)) start[nodeOf[segment]! + 1]!++;

@@ -87,7 +87,7 @@ export const hasFlag = (graph: RoadGraph, segment: number, flag: keyof typeof se
   (graph.flags[segment]! & segmentFlags[flag]) !== 0;
 
 /** Whether `other` is the same stretch of road in the opposite direction. */
-export const isReverseOf = (graph: RoadGraph, segment: number, other: number): boolean =>
+const isReverseOf = (graph: RoadGraph, segment: number, other: number): boolean =>
   graph.fromNode[segment] === graph.toNode[other] && graph.toNode[segment] === graph.fromNode[other];
 
 /** Where traffic can go next, U-turns left out. */

@@ -1,11 +1,11 @@
 // Alerts for everybody in the control room. They commit with their cause, and are pushed after it.
 import { alertEndpoints, alertSchema, type OperatorAlert } from '@traffic/contract/alerts';
+import { DAY_MS } from '@traffic/core/time';
 import { and, desc, eq, lt, lte, not } from 'drizzle-orm';
 import { beforeCursor, isoOf, toPage, type Routes, type TenantContext, type Tx } from '../../platform';
 import type { Identity } from '../identity';
 import { alerts } from './infrastructure/tables';
 
-const DAY_MS = 86_400_000;
 const KEEP_DAYS = 90;
 const MOST_UNREAD_COUNTED = 100;
 

@@ -1,4 +1,3 @@
 // Chains of junctions that can share a cycle.
 export { startCorridors, type Corridors } from './application/corridors';
-export type { Corridor } from './domain/corridor';
 export { corridorsRoutes } from './presentation/routes';

@@ -1,3 +1,3 @@
 // Emergency vehicles, and the green lights that they are given.
-export { startPriority, type Priority } from './application/priority';
+export { startPriority } from './application/priority';
 export { priorityRoutes } from './presentation/routes';

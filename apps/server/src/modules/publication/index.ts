@@ -1,3 +1,3 @@
 // Traffic estimates for the media.
-export { startPublication, type Publication } from './application/publication';
+export { startPublication } from './application/publication';
 export { publicationRoutes } from './presentation/routes';

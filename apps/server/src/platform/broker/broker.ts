@@ -2,7 +2,7 @@
 import { EventEmitter } from 'node:events';
 import type { Logger } from '../log';
 
-export const MAX_PAYLOAD_BYTES = 64 * 1024;
+const MAX_PAYLOAD_BYTES = 64 * 1024;
 
 export const deviceTopic = (tenantId: string, deviceId: string, direction: 'up' | 'down', name: string): string =>
   `traffic/${tenantId}/${deviceId}/${direction}/${name}`;

@@ -1,16 +1,9 @@
 // History is kept by UTC hour; people read it by the day and hour on their own clocks.
-import {
-  HOURS_PER_DAY,
-  MINUTE_MS,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
-  minuteAt,
-  wallMinuteOf,
-} from '@traffic/core/time';
+import { DAY_MS, HOURS_PER_DAY, MINUTES_PER_DAY, MINUTES_PER_HOUR, minuteAt, wallMinuteOf } from '@traffic/core/time';
 
 /** A calendar date as days since 1970-01-01. */
 export const dayNumberOf = (date: string): number => minuteAt(Date.parse(date)) / MINUTES_PER_DAY;
-export const dateOf = (day: number): string => new Date(day * MINUTES_PER_DAY * MINUTE_MS).toISOString().slice(0, 10);
+export const dateOf = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
 
 // Day 0 was a Thursday.
 export const isWeekend = (day: number): boolean => (day + 5) % 7 < 2;

@@ -31,7 +31,7 @@ export interface ChannelOutlet {
 }
 
 /** Whether it asks for nothing: a blank sign, or a controller on its own plan. */
-export const isIdle = (order: Order): boolean =>
+const isIdle = (order: Order): boolean =>
   (order.type === 'control' && !order.request) ||
   (order.type === 'limit' && order.limitKmh === null) ||
   (order.type === 'message' && order.text === null);

@@ -1,5 +1,6 @@
 // The record of commands. They leave first and are written a moment later, so no command waits for the database.
 import type { DeviceCommand } from '@traffic/contract/devices';
+import { DAY_MS } from '@traffic/core/time';
 import { Mutex } from 'async-mutex';
 import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import { beforeCursor, isoOf, toPage, type TenantContext } from '../../../platform';
@@ -7,7 +8,6 @@ import type { Intent } from '../domain/order-channel';
 import { describeOrder, describeRefusal } from '../messages';
 import { deviceCommands, devices } from './tables';
 
-const DAY_MS = 86_400_000;
 const KEEP_DAYS = 30;
 const ROWS_A_WRITE = 500;
 /** While the database is away, the oldest records give way to the newest. */

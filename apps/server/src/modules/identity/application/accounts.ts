@@ -2,13 +2,14 @@
 import type { Role } from '@traffic/contract/endpoint';
 import type { User } from '@traffic/contract/identity';
 import { Refusal } from '@traffic/core/text';
+import { DAY_MS } from '@traffic/core/time';
 import { isNull } from 'drizzle-orm';
 import { randomInt } from 'node:crypto';
 import { hashSecret, isoOf, type Queries } from '../../../platform';
 import { users } from '../infrastructure/tables';
 import { messages } from '../messages';
 
-const CODE_LIFE_MS = 7 * 86_400_000;
+const CODE_LIFE_MS = 7 * DAY_MS;
 // Nothing that is misread when copied by hand: no 0 or O, no 1, I or L.
 const CODE_LETTERS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 

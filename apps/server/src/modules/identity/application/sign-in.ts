@@ -1,6 +1,7 @@
 // Signing in by password or by code. No tenant is known yet, so any process does this.
 import { hash, verify } from '@node-rs/argon2';
 import { Refusal, type Phrase } from '@traffic/core/text';
+import { DAY_MS } from '@traffic/core/time';
 import { and, eq, gt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { hashSecret, isoOf, newSecret, tenants, type Clock, type Database, type Queries } from '../../../platform';
@@ -9,7 +10,7 @@ import { sessions, users } from '../infrastructure/tables';
 import { auditLines, messages } from '../messages';
 import { hashCode, userOf, type UserRow } from './accounts';
 
-const SESSION_LIFE_MS = 30 * 86_400_000;
+const SESSION_LIFE_MS = 30 * DAY_MS;
 const MOST_WRONG_TRIES = 10;
 const WRONG_TRIES_FORGOTTEN_MS = 5 * 60_000;
 

@@ -1,4 +1,5 @@
 // Priority events and their alerts, written behind the commands. While the database is away they wait in memory.
+import { DAY_MS } from '@traffic/core/time';
 import { Mutex } from 'async-mutex';
 import { and, desc, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import { beforeCursor, isoOf, toPage, type TenantContext } from '../../../platform';
@@ -15,7 +16,6 @@ export interface EventQuery {
   limit: number;
 }
 
-const DAY_MS = 86_400_000;
 const RETRY_MS = 2000;
 const BATCH = 500;
 const MOST_WAITING = 20_000;

@@ -16,8 +16,6 @@ import type { OnThread } from '../infrastructure/readings-thread';
 
 const distinct = (numbers: Iterable<number>) => [...new Set(numbers)].sort((a, b) => a - b);
 
-export type History = ReturnType<typeof openHistory>;
-
 export function openHistory(context: TenantContext, onThread: OnThread) {
   const { clock, settings, transaction } = context;
   const store = historyOnDemand(context);

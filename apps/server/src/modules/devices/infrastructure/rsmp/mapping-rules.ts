@@ -5,8 +5,7 @@ import type { SignalPlan } from '@traffic/core/plans';
 import { Refusal } from '@traffic/core/text';
 import { messages } from './messages';
 
-export const takesTimings = ({ phases }: RsmpMapping): boolean =>
-  phases.filter(({ band }) => band === null).length <= 1;
+const takesTimings = ({ phases }: RsmpMapping): boolean => phases.filter(({ band }) => band === null).length <= 1;
 export const holdInputsOf = ({ phases }: RsmpMapping): number[] => phases.flatMap(({ holdInput }) => holdInput ?? []);
 export const routesOf = ({ approaches }: RsmpMapping): number[] => approaches.flatMap(({ route }) => route ?? []);
 

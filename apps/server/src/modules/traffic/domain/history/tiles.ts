@@ -7,7 +7,7 @@ import { probeWeightOf, travelTimeOver, type Route } from '../travel-time';
 import type { Chunk } from './chunk';
 import { BLOCK_SEGMENTS, decodeMinutes } from './frames';
 
-export const TILE_SEGMENTS = 64;
+const TILE_SEGMENTS = 64;
 const TILES_PER_BLOCK = BLOCK_SEGMENTS / TILE_SEGMENTS;
 const CELLS = TILE_SEGMENTS * HOURS_PER_DAY;
 
