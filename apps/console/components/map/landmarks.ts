@@ -3,7 +3,7 @@ import type { LonLat } from '@traffic/core/geo';
 import type { MapCamera } from '@/hooks/use-map-camera';
 import type { MapMarker } from './map-props';
 
-const CITY_ZOOM = 14;
+const CITY_ZOOM = 15;
 
 const CITY_CENTRES: Record<string, LonLat> = {
   İstanbul: [28.98, 41.01],

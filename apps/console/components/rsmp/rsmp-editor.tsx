@@ -3,12 +3,14 @@ import type { JunctionDetail } from '@traffic/contract/junctions';
 import { approachLabel } from '@traffic/core/graph';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, Card, Column, LeaveGuard, Notice, NumberField, Row, Text, TextField } from '@/components/shared';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useRsmpForm } from '@/hooks/use-rsmp-form';
 import { DetectorFields } from './detector-fields';
 
+const GROUP_FIELD_WIDTH = 96;
 const asTyped = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 function NamedFields({ name, children }: { name: string; children: ReactNode }) {
@@ -33,7 +35,7 @@ export function RsmpEditor({ junction, device }: { junction: JunctionDetail; dev
       {planChanged ? <Notice text={t('planChanged')} /> : <Text variant="secondary">{t('intro')}</Text>}
       <Card label={t('connection')}>
         <TextField control={control} name="name" label={t('name')} />
-        <TextField {...asTyped} control={control} name="settings.siteId" label={t('siteId')} />
+        <TextField {...asTyped} control={control} name="settings.siteId" label={t('siteId')} hint={t('siteIdHint')} />
         <TextField {...asTyped} control={control} name="settings.componentId" label={t('componentId')} />
         <TextField
           {...asTyped}
@@ -42,7 +44,7 @@ export function RsmpEditor({ junction, device }: { junction: JunctionDetail; dev
           control={control}
           name="settings.securityCode"
           label={t('securityCode')}
-          hint={device && t('keepCode')}
+          hint={t(device ? 'keepCode' : 'codeHint')}
         />
       </Card>
       <Card label={t('limits')}>
@@ -59,7 +61,7 @@ export function RsmpEditor({ junction, device }: { junction: JunctionDetail; dev
       <Card label={t('phases')}>
         <Text variant="secondary">{t('phasesHint')}</Text>
         {plan.phases.map(({ name }, index) => (
-          <NamedFields key={index} name={name}>
+          <NamedFields key={index} name={t('phase', { name })}>
             <NumberField grow blank={null} control={control} name={`settings.phases.${index}.band`} label={t('band')} />
             <NumberField
               grow
@@ -79,9 +81,13 @@ export function RsmpEditor({ junction, device }: { junction: JunctionDetail; dev
       </Card>
       <Card label={t('groups')}>
         <Text variant="secondary">{t('groupsHint')}</Text>
-        {plan.groups.map(({ name }, index) => (
-          <NumberField key={index} control={control} name={`settings.groups.${index}.position`} label={name} />
-        ))}
+        <Row wrap align="flex-start">
+          {plan.groups.map(({ name }, index) => (
+            <View key={index} style={{ width: GROUP_FIELD_WIDTH }}>
+              <NumberField control={control} name={`settings.groups.${index}.position`} label={name} />
+            </View>
+          ))}
+        </Row>
       </Card>
       <Card label={t('priority')}>
         <Text variant="secondary">{t('priorityHint')}</Text>

@@ -63,6 +63,8 @@ export function LeaveGuard<Values extends FieldValues, Output>({
   control,
   alsoUnsaved,
 }: LeaveGuardProps<Values, Output>) {
+  // react-hook-form changes `dirtyFields` in place, which the React Compiler would take for no change.
+  'use no memo';
   const route = use(NavigationRouteContext);
   const isDesk = useIsDesk();
   const { dirtyFields } = useFormState({ control });

@@ -153,7 +153,7 @@ export const incidents: Translation<typeof english> = {
       reverted: 'Geri alındı',
     },
     dropout: 'Stratejiyi şu anda uygulamayan: {{names}}.',
-    overriddenWhy: 'Askıda: orada şimdilik acil durum önceliği, elle tutma veya başka bir strateji önde geliyor.',
+    overriddenWhy: 'Askıda: orada şimdilik acil durum önceliği, elle bekletme veya başka bir strateji önde geliyor.',
     failure: '{{strategy}} uygulanamadı: {{cause}}.',
     isActive: '{{strategy}} devrede',
     applyingNow: '{{strategy}} uygulanıyor',
