@@ -118,6 +118,6 @@ export class AdaptiveControl {
     traffic.announce(schedule, queues, playout);
     const [running, next] = schedule;
     const wanted = running && next && running.endSec <= owedSec ? next.phase : phase;
-    return corridor ? this.window.constrain(corridor, this.nowSec, phase, wanted) : wanted;
+    return corridor ? this.window.constrain(corridor, this.nowSec + owedSec, phase, wanted) : wanted;
   }
 }

@@ -6,6 +6,7 @@ import type { JunctionModel } from './junction-model';
 const RESERVED_SHARE = 0.5;
 /** A new offset is reached by at most this share of a cycle each cycle. */
 const SHIFT_SHARE = 0.2;
+const REQUEST_TRIP_SEC = 1;
 
 export class GreenWindow {
   private opensAtSec = -Infinity;
@@ -28,7 +29,7 @@ export class GreenWindow {
         cycleSec + Math.sign(earlySec) * Math.min(Math.abs(earlySec), Math.ceil(SHIFT_SHARE * cycleSec));
     }
 
-    const leftSec = this.opensAtSec - nowSec;
+    const leftSec = this.opensAtSec - nowSec - REQUEST_TRIP_SEC;
     const backSec = (phase: number) => clearanceSec[phase]![wavePhase]!;
     if (wanted === wavePhase || leftSec <= backSec(current)) return wavePhase;
     const detourSec = clearanceSec[current]![wanted]! + plan.phases[wanted]!.minGreenSec + backSec(wanted);
