@@ -3,11 +3,13 @@ import { modelledCauses, Tracker, type DetectorModel, type TrackedQueue } from '
 import type { Random } from '@traffic/core/random';
 import { MINUTES_PER_DAY } from '@traffic/core/time';
 import { play, type LabelledCity, type Moment } from './playback';
-import type { Provider } from './probes';
+import { inventProvider, type Provider } from './probes';
 import type { TrueIncident } from './truth';
 
 const DEADLINE_MIN = 15;
 const TAIL_MIN = 30;
+const THRESHOLDS = [1.25, 1.5, 1.75, 2, 2.25, 2.5, 3];
+const MAX_FALSE_PER_100_KM_DAY = 3;
 
 interface Finding {
   incident: TrueIncident;
@@ -16,7 +18,7 @@ interface Finding {
 }
 
 /** The outcome of one threshold. */
-export class Trial {
+class Trial {
   private readonly findings: Finding[] = [];
   private falseAlarms = 0;
   private duplicates = 0;
@@ -74,7 +76,7 @@ export class Trial {
 }
 
 /** Plays one city under one provider to every trial. The trials must be in rising order of threshold. */
-export function runTrials(
+function runTrials(
   trials: Trial[],
   model: Omit<DetectorModel, 'threshold'>,
   city: LabelledCity,
@@ -98,4 +100,29 @@ export function runTrials(
     });
     last = moment;
   }
+}
+
+/** The lowest threshold that keeps the false alarms of these cities within the limit. Prints what each would give. */
+export function chooseThreshold(
+  trees: Omit<DetectorModel, 'threshold'>,
+  cities: LabelledCity[],
+  feeds: number,
+  random: Random,
+): number {
+  const trials = THRESHOLDS.map((threshold) => new Trial(threshold));
+  for (const city of cities) {
+    for (let feed = 0; feed < feeds; feed++) {
+      runTrials(
+        trials,
+        trees,
+        city,
+        { ...inventProvider((feed + random.next()) / feeds, random), everyMin: 1 },
+        random,
+      );
+    }
+  }
+  const summaries = trials.map((trial) => trial.summary());
+  console.table(summaries);
+  const chosen = summaries.find(({ falsePer100KmDay }) => falsePer100KmDay <= MAX_FALSE_PER_100_KM_DAY);
+  return (chosen ?? summaries.at(-1)!).threshold;
 }

@@ -32,7 +32,7 @@ const HEADWAY_SEC = 1.6;
 /** Drivers who would join a longer queue turn away. */
 const MAX_QUEUE_M = 600;
 const DISCHARGE_KMH = 22;
-const SQUEEZES_A_DAY = 3;
+const SQUEEZES_A_DAY = 2;
 
 export function inventSqueezes(city: City, map: RoadMap, day: Day, random: Random): Squeeze[] {
   return inventObstacles(city, SQUEEZES_A_DAY, DAY_SEC, random, day.obstacles).flatMap((obstacle) => {

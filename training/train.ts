@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import type { BoostedTrees, DetectorModel } from '@traffic/core/detection';
 import { seededRandom } from '@traffic/core/random';
 import { InvalidArgumentError, program } from 'commander';
-import { runTrials, Trial } from './evaluate';
+import { chooseThreshold } from './evaluate';
 import { examplesOf, type Example } from './examples';
 import { fitModel, fitPilot } from './fit';
 import { labelCity, play, type LabelledCity } from './playback';
@@ -12,9 +12,6 @@ import { inventProvider } from './probes';
 import { simulatedCity } from './simulation/city';
 
 const HELD_OUT_EVERY = 5;
-const THRESHOLDS = [1.5, 1.75, 2, 2.25, 2.5, 3];
-/** The lowest threshold that keeps the held-out cities under this is chosen. */
-const MAX_FALSE_PER_100_KM_DAY = 3;
 
 const atLeast = (least: number) => (text: string) => {
   if (!/^\d+$/.test(text) || Number(text) < least) throw new InvalidArgumentError(`Give a whole number from ${least}.`);
@@ -24,7 +21,7 @@ const atLeast = (least: number) => (text: string) => {
 const options = program
   .name('npm run train --')
   .option('--seed <number>', 'the first city, and every later draw', atLeast(0), 1)
-  .option('--cities <count>', 'cities to simulate; every fifth is held out', atLeast(HELD_OUT_EVERY), 19)
+  .option('--cities <count>', 'cities to simulate; every fifth is held out', atLeast(HELD_OUT_EVERY), 15)
   .option('--feeds <count>', 'probe feeds drawn from each city', atLeast(1), 8)
   .option('--cache <folder>', 'where simulated cities are kept', 'node_modules/.cache/training')
   .option('--out <file>', 'the model file', 'packages/core/src/detection/detector.model.json')
@@ -64,22 +61,10 @@ function drawExamples(cities: LabelledCity[]): Example[] {
   return examples;
 }
 
-function chooseThreshold(trees: Omit<DetectorModel, 'threshold'>, cities: LabelledCity[]): number {
-  const trials = THRESHOLDS.map((threshold) => new Trial(threshold));
-  for (const city of cities) {
-    for (let feed = 0; feed < options.feeds; feed++)
-      runTrials(trials, trees, city, { ...providerFor(feed), everyMin: 1 }, random);
-  }
-  const summaries = trials.map((trial) => trial.summary());
-  console.table(summaries);
-  return (summaries.find(({ falsePer100KmDay }) => falsePer100KmDay <= MAX_FALSE_PER_100_KM_DAY) ?? summaries.at(-1)!)
-    .threshold;
-}
-
 const cities = await simulateCities();
 const isHeldOut = (_: LabelledCity, index: number) => (index + 1) % HELD_OUT_EVERY === 0;
 const trees = fitModel(drawExamples(cities.filter((city, index) => !isHeldOut(city, index))), random);
 console.error('Fitted the trees');
-const threshold = chooseThreshold(trees, cities.filter(isHeldOut));
+const threshold = chooseThreshold(trees, cities.filter(isHeldOut), options.feeds, seededRandom(options.seed + 1));
 await writeFile(options.out, JSON.stringify({ threshold, ...trees } satisfies DetectorModel) + '\n');
 console.log(`Wrote ${options.out} with the threshold ${threshold}`);

@@ -27,7 +27,7 @@ export const INPUTS = 10;
 /** The weights for a city with no history: what is unusual now fades over the hour. */
 export function priorWeights(horizonMin: number): number[] {
   const lasting = Math.exp(-horizonMin / 45);
-  return [0.1 * lasting, 0.45 * lasting, 0.2, 0.1 * lasting, 0.1, 0, 0, 0, 0, 0];
+  return [0.2 * lasting, 0.65 * lasting, 0.3 - 0.25 * lasting, 0.1 * lasting, 0.1, 0, 0, 0, 0, 0];
 }
 export const priorFirmness = [...Array<number>(INPUTS - 1).fill(500), 10];
 
