@@ -39,6 +39,7 @@ async function cityWithSign(kind: 'speed_sign' | 'message_sign' = 'speed_sign') 
       );
       return {
         progress: () => devices.progressOf(owner.id)[0],
+        rerank: (to: number) => context.transaction((tx) => devices.rerankSigns(tx, owner.id, to)),
         release: () => context.transaction((tx) => devices.releaseSigns(tx, owner.id)),
       };
     },
@@ -70,6 +71,15 @@ describe('signs', () => {
     sign.link.dropOrder();
     await pass(7);
     expect(sign.text).toBe('KAZA VAR');
+  });
+
+  test('go back to the text of an incident that has become the worse', async () => {
+    const { sign, claim } = await cityWithSign('message_sign');
+    const first = await claim({ text: 'ACCIDENT' }, 2);
+    await claim({ text: 'ROAD WORKS' }, 3);
+    await expect.poll(() => sign.text).toBe('ROAD WORKS');
+    await first.rerank(4);
+    await expect.poll(() => sign.text).toBe('ACCIDENT');
   });
 
   test('a refusal is reported with its reason, and silence is not taken for a yes', async () => {

@@ -47,6 +47,7 @@ async function crossroads() {
       return {
         ownerId: owner.id,
         progress: () => signals.progressOf(owner.id)[0],
+        rerank: (to: number) => context.transaction((tx) => signals.rerank(tx, owner.id, to)),
         release: () => context.transaction((tx) => signals.release(tx, owner.id)),
       };
     },
@@ -77,6 +78,15 @@ test('each claim that ends hands the junction to the next in rank', async () => 
   await expect.poll(controller.read).toMatchObject({ inSync: true, revertPending: false });
   await pass(1);
   expect(controller.state!.following).toBe('own_plan');
+});
+
+test('a claim whose incident has become the worse takes the junction over', async () => {
+  const { claim, read } = await crossroads();
+  const [first, second] = [await claim(2, [20, 40]), await claim(3, [45, 15])];
+  expect((await read()).timing.greensSec).toEqual([45, 15]);
+  await first.rerank(4);
+  expect((await read()).timing.greensSec).toEqual([20, 40]);
+  expect([first.progress()!.overridden, second.progress()!.overridden]).toEqual([false, true]);
 });
 
 test('a junction with cameras stays adaptive under a strategy', async () => {

@@ -101,6 +101,7 @@ export async function startDevices(context: TenantContext, lower: Lower) {
 
     signs: signs.views,
     claimSigns: signs.claim,
+    rerankSigns: signs.rerank,
     releaseSigns: signs.release,
     progressOf: signs.progressOf,
 

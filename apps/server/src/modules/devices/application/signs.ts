@@ -88,6 +88,18 @@ export async function startSigns(context: TenantContext, fleet: Fleet) {
       });
     },
 
+    /** The owner's incident has got better or worse, which may change who has a sign. */
+    async rerank(tx: Tx, ownerId: string, severity: number): Promise<void> {
+      await tx.update(signClaims).set({ severity }).where(eq(signClaims.ownerId, ownerId));
+      tx.afterCommit(() => {
+        for (const claim of held.filter((claim) => claim.ownerId === ownerId)) {
+          claim.severity = severity;
+          show(claim.deviceId);
+          tellProgress(claim.deviceId);
+        }
+      });
+    },
+
     async release(tx: Tx, ownerId: string): Promise<void> {
       const rows = await tx.delete(signClaims).where(eq(signClaims.ownerId, ownerId)).returning();
       const deviceIds = rows.map(({ deviceId }) => deviceId);

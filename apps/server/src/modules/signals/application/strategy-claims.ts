@@ -107,6 +107,19 @@ export async function startStrategyClaims(
       tx.afterCommit(() => hold(rows));
     },
 
+    /** The owner's incident has got better or worse, which may change who has a junction. */
+    async rerank(tx: Tx, ownerId: string, severity: number): Promise<void> {
+      await tx.update(junctionClaims).set({ severity }).where(eq(junctionClaims.ownerId, ownerId));
+      tx.afterCommit(() => {
+        for (const junction of claimedBy.get(ownerId) ?? []) {
+          for (const claim of junction.strategies) if (claim.ownerId === ownerId) claim.severity = severity;
+          board.reconsider(junction);
+          tellProgress(junction);
+        }
+      });
+      tx.changed('junctions');
+    },
+
     async release(tx: Tx, ownerId: string): Promise<void> {
       const rows = await tx.delete(junctionClaims).where(eq(junctionClaims.ownerId, ownerId)).returning();
       await devices.expectReverts(
