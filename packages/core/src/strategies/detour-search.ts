@@ -10,6 +10,8 @@ const REACH = {
   street: { signsM: 1000, rejoinM: 800, longestSec: 900 },
   fastRoad: { signsM: 4000, rejoinM: 5000, longestSec: 1800 },
 };
+/** Of a longer queue, only this much at its tail end is searched for signs. */
+const SIGNED_QUEUE_M = 1000;
 const MOST_SEGMENTS_SEARCHED = 25_000;
 /** By road class: a minute on a side street counts as more than a minute on a main road. */
 const RELUCTANCE = [1, 1, 1, 1.05, 1.15, 1.4, 1.8, 3];
@@ -49,16 +51,23 @@ const signalSec = ({ graph }: Situation, segment: number) =>
 const costSecOf = (situation: Situation, segment: number) =>
   liveSec(situation, segment) * RELUCTANCE[situation.graph.roadClass[segment]!]! + signalSec(situation, segment);
 
-/** Each message sign, nearest first, with the segments from its own up to the head. */
-function signsBefore(situation: Situation, withinM: number) {
-  const head = headOf(situation);
-  const towardsHead = new Map<number, number>();
-  return walk(situation.graph, head, 'upstream', withinM).flatMap(({ segment, via }) => {
-    towardsHead.set(segment, via);
-    const signs = situation.signsOn(segment).filter(({ kind }) => kind === 'message_sign');
-    const way = signs.length > 0 ? [segment] : [];
-    while (way.length > 0 && way.at(-1) !== head) way.push(towardsHead.get(way.at(-1)!)!);
-    return signs.map((sign) => ({ sign, way }));
+/** The message signs that lead to the tail end of the queue, nearest first, each with the segments up to the head. */
+function signsBefore(situation: Situation, queue: number[], beyondTailM: number) {
+  const { graph } = situation;
+  let tailEndM = 0;
+  const tailEnd = queue.toReversed().filter((segment) => (tailEndM += graph.lengthM[segment]!) <= SIGNED_QUEUE_M);
+  const root = tailEnd.at(-1) ?? queue.at(-1)!;
+  const towardsHead = new Map(queue.slice(1).map((segment, index) => [segment, queue[index]!]));
+  const found = walk(graph, root, 'upstream', lengthOfM(graph, tailEnd) + beyondTailM, (at) => at !== queue[0]).flatMap(
+    ({ segment, via }) => {
+      if (!towardsHead.has(segment)) towardsHead.set(segment, via);
+      return situation.signsOn(segment).filter(({ kind }) => kind === 'message_sign');
+    },
+  );
+  return found.map((sign) => {
+    const way = [sign.segment];
+    while (way.at(-1) !== queue[0]) way.push(towardsHead.get(way.at(-1)!)!);
+    return { sign, way };
   });
 }
 
@@ -107,11 +116,11 @@ function searchBack(
 }
 
 export function findDetours(situation: Situation): DetourSearch {
-  const { graph, incident, obstructed } = situation;
+  const { incident, obstructed } = situation;
   const reach = isFastRoad(situation) ? REACH.fastRoad : REACH.street;
   const { queue, before } = wayIn(situation, reach.signsM);
   const mainWayIn = new Set([...queue, ...before]);
-  const signs = signsBefore(situation, lengthOfM(graph, queue) + reach.signsM);
+  const signs = signsBefore(situation, queue, reach.signsM);
   if (signs.length === 0) return { signCount: 0, detours: [] };
 
   const queued = new Set(incident.segments);
