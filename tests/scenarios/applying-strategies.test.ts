@@ -206,6 +206,19 @@ test('of two incidents that want one sign, the worse has it until it is resolved
   expect(await city.operator(incidentEndpoints.list)).toHaveLength(1);
 });
 
+test('an incident that gets worse takes its sign back', async () => {
+  const { city, town, desk, near, becomes } = await accident();
+  await desk.apply();
+  await becomes('active');
+  const first = near.text;
+  await (await town.raise({ severity: 3, type: 'roadworks', eastM: 525 })).apply();
+  await expect.poll(() => near.text).toContain('YOL ÇALIŞMASI');
+
+  const body = { version: await desk.version(), severity: 4 };
+  await city.operator(incidentEndpoints.correct, { params: desk.params, body });
+  await expect.poll(() => near.text).toBe(first);
+});
+
 test('an active strategy warns once of a device that drops out, and reminds each hour', async () => {
   const { city, desk, near, far, becomes, progress, alerts } = await accident();
   await desk.apply();

@@ -2,6 +2,7 @@
 import { APPLY_DEADLINE_SEC } from '@traffic/contract/strategies';
 import { strategyStateAfter, type StrategyStep } from '@traffic/core/incidents';
 import type { StrategyOrder } from '@traffic/core/strategies';
+import { HOUR_MS } from '@traffic/core/time';
 import { isoOf, type TenantContext } from '../../../platform';
 import type { SignClaim } from '../../devices';
 import { bySystem, type IncidentEdit } from '../../incidents';
@@ -11,7 +12,7 @@ import type { ActionRecord } from '../infrastructure/tables';
 import { messages } from '../messages';
 import type { ActionStore } from './action-store';
 
-export const REMINDER_EVERY_MS = 3_600_000;
+export const REMINDER_EVERY_MS = HOUR_MS;
 const RETRY_MS = 5_000;
 
 export function startRunning(context: TenantContext, store: ActionStore, { devices, signals, incidents }: Lower) {
@@ -96,6 +97,13 @@ export function startRunning(context: TenantContext, store: ActionStore, { devic
   }
   devices.events.on('progress', onProgress);
   signals.events.on('progress', onProgress);
+  incidents.onEdit(async ({ tx, incident }, before) => {
+    if (incident.severity === before.severity) return;
+    for (const { id } of store.liveFor(incident.id)) {
+      await devices.rerankSigns(tx, id, incident.severity);
+      await signals.rerank(tx, id, incident.severity);
+    }
+  });
   for (const action of store.live.values()) if (action.state === 'applying') watchDeadline(action);
 
   return {
