@@ -1,9 +1,8 @@
 import { sampleNetwork, sampleRoad, signalGrid } from '@traffic/core/sample-networks';
+import { MINUTE_MS } from '@traffic/core/time';
 import { importNetwork } from '../support/network';
 import { feedSpeeds } from '../support/readings';
 import { DESK, expect, expectRoads, mapCanvas, test } from './support';
-
-const MINUTE_MS = 60_000;
 
 const street = sampleNetwork([
   sampleRoad(

@@ -1,4 +1,5 @@
 // Adaptive control in a closed loop: simulated traffic, its sensors, the control and a cabinet.
+import { sum } from '@traffic/core/collections';
 import {
   isGreen,
   timingOf,
@@ -18,7 +19,6 @@ const both: Wiring = (report) => report;
 const loopsOnly: Wiring = ({ approach, loops }) => ({ approach, loops });
 const noDepartures: Wiring = ({ approach, vehicles }) => ({ approach, vehicles });
 const unwired: Wiring = () => [];
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 function run(
   wiring: Wiring,

@@ -1,12 +1,12 @@
 // The roads and colours of a map's view.
 import { useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { colourRunsOf, streetsOf, tilesOfView, type MapView, type Size } from '@traffic/core/map';
+import { MINUTE_MS } from '@traffic/core/time';
 import { useEffect, useMemo, useState } from 'react';
 import { KEEP_UNUSED_TILE_MS, loadTile, type LoadedTile, type MapLayer } from '@/services/api/map-tiles';
 import { loadSavedMap, saveMap } from '@/services/storage/saved-map';
 import { useNow } from './use-now';
 
-const MINUTE_MS = 60_000;
 // Just over a minute, so that the stream's news of the next minute comes first and saves a download.
 const REFRESH_MS = 62_000;
 const SAVE_AFTER_REST_MS = 3_000;

@@ -3,12 +3,11 @@ import { analysisEndpoints, isForecastStale } from '@traffic/contract/analysis';
 import type { Segment } from '@traffic/contract/network';
 import { trafficEndpoints, type SegmentReading } from '@traffic/contract/traffic';
 import { colourOfReading } from '@traffic/core/display';
+import { HOUR_MS, MINUTE_MS } from '@traffic/core/time';
 import type { ChartPoint } from '@/utils/chart-scale';
 import { useNow } from './use-now';
 import { useRead } from './use-read';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 /** The line bridges minutes without a probe, up to the pace of the slowest feeds. */
 const LONGEST_BRIDGE_MS = 5 * MINUTE_MS;
 

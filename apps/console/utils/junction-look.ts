@@ -1,6 +1,7 @@
 // How a junction's state, phases and approaches are put into words and colours.
 import type { JunctionDetail, JunctionState, JunctionSummary } from '@traffic/contract/junctions';
 import { greenGroupsOf, type SignalPlan } from '@traffic/core/plans';
+import { DAY_MS } from '@traffic/core/time';
 import { t } from 'i18next';
 import type { BadgeProps, IconName } from '@/components/shared';
 import type { Tone } from '@/constants/theme';
@@ -27,7 +28,7 @@ export function junctionBadge({ state, obstacle }: Condition): BadgeProps {
 
 export const contactLine = (lastSeenAt: string | null, format: Format, nowMs: number): string => {
   if (lastSeenAt === null) return t('junctions:neverSeen');
-  const isRecent = nowMs - Date.parse(lastSeenAt) < 86_400_000;
+  const isRecent = nowMs - Date.parse(lastSeenAt) < DAY_MS;
   return t('junctions:noContactSince', { time: isRecent ? format.time(lastSeenAt) : format.dateTime(lastSeenAt) });
 };
 

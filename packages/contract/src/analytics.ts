@@ -1,5 +1,6 @@
 // History for planning: a corridor or a segment over a range of days.
 import { languages, searchKey, type Language } from '@traffic/core/text';
+import { DAY_MS } from '@traffic/core/time';
 import { z } from 'zod';
 import { instantSchema, phraseSchema } from './common';
 import { endpoint } from './endpoint';
@@ -9,7 +10,7 @@ export const MAX_RANGE_DAYS = 90;
 export const BEFORE_STRATEGY_MIN = 15;
 export const AFTER_STRATEGY_MIN = 30;
 
-export const daysInRange = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / 86_400_000 + 1;
+export const daysInRange = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 
 const daySchema = z.iso.date().regex(/^20/);
 

@@ -1,5 +1,6 @@
 import { incidentEndpoints } from '@traffic/contract/incidents';
 import { trafficEndpoints } from '@traffic/contract/traffic';
+import { MINUTE_MS } from '@traffic/core/time';
 import { useTranslation } from 'react-i18next';
 import { IncidentList } from '@/components/incidents/incident-list';
 import { InForceNow } from '@/components/junctions/in-force-now';
@@ -9,8 +10,6 @@ import { useAccount, useMayCall } from '@/hooks/use-account';
 import { useFormat } from '@/hooks/use-format';
 import { useRead } from '@/hooks/use-read';
 import { useIsDesk } from '@/hooks/use-theme';
-
-const MINUTE_MS = 60_000;
 
 /** On the desk the map has a pane of its own, and this screen is the list beside it. */
 export function MapScreen() {

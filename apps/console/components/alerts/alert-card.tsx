@@ -1,10 +1,9 @@
 import type { OperatorAlert } from '@traffic/contract/alerts';
+import { DAY_MS } from '@traffic/core/time';
 import { useTranslation } from 'react-i18next';
 import { RecordCard, type IconName } from '@/components/shared';
 import type { Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 const looks: Record<OperatorAlert['kind'], { icon: IconName; tone: Tone }> = {
   incident_detected: { icon: 'warning', tone: 'danger' },

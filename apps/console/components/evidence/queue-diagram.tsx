@@ -1,6 +1,7 @@
 // A time-space picture: minutes run to the right and the road runs upwards, so a queue grows as a red wedge.
 import type { Evidence } from '@traffic/contract/analysis';
 import { colourOfSpeed } from '@traffic/core/display';
+import { MINUTE_MS } from '@traffic/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +11,6 @@ import { fonts, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-theme';
 
-const MINUTE_MS = 60_000;
 const HEIGHT = 140;
 const SWATCH = 12;
 const margin = { top: 4, bottom: 22, left: 48 };

@@ -1,4 +1,5 @@
 import { worksDraftSchema, worksEndpoints, type PlannedWorks } from '@traffic/contract/incidents';
+import { HOUR_MS } from '@traffic/core/time';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, DateField, NumberField, Sheet, TextField } from '@/components/shared';
@@ -8,7 +9,7 @@ import { useNow } from '@/hooks/use-now';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { PlaceField } from './place-field';
 
-const USUAL = { lengthM: 100, durationMs: 8 * 3_600_000 };
+const USUAL = { lengthM: 100, durationMs: 8 * HOUR_MS };
 /** The form holds the municipality's wall clock, and the server gets instants. */
 const schema = worksDraftSchema.extend({ startsAt: z.string().min(1), endsAt: z.string().min(1) });
 

@@ -1,7 +1,6 @@
 // How long a green lasts under a timing, including the gradual shift to a new offset.
+import { sum } from '@traffic/core/collections';
 import { modulo, phaseStartsSecOf, type SignalPlan, type Timing } from '@traffic/core/plans';
-
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 // With these shares of a cycle, the worst offset error is gone in two cycles where the plan's limits leave room.
 const SHORTEN_SHARE = 1 / 5;

@@ -8,3 +8,5 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   }
   return groups;
 }
+
+export const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);

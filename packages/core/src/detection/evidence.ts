@@ -1,10 +1,9 @@
 // What an operator is shown of a queue: the readings along its road, minute by minute, and one sentence.
-import { followRoad } from '../graph';
+import { followRoad, lengthOfM } from '../graph';
 import type { Phrase } from '../text';
 import type { Site } from './features';
 import { reasonFor } from './messages';
 import type { Scene } from './scene';
-import { lengthOfM } from './surroundings';
 
 const BEHIND_M = 500;
 const AHEAD_M = 200;

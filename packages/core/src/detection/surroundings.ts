@@ -3,6 +3,7 @@ import { angleBetweenDeg } from '../geo';
 import {
   bearingOf,
   followRoad,
+  lengthOfM,
   segmentsAfter,
   segmentsAt,
   segmentsBefore,
@@ -61,9 +62,6 @@ function countWithin(graph: RoadGraph, chain: number[], lengthM: number): number
   for (let passedM = 0; count < chain.length && passedM < lengthM; count++) passedM += graph.lengthM[chain[count]!]!;
   return count;
 }
-
-export const lengthOfM = (graph: RoadGraph, segments: readonly number[]): number =>
-  segments.reduce((sum, segment) => sum + graph.lengthM[segment]!, 0);
 
 export function surroundingsOf(graph: RoadGraph, segment: number): Surroundings {
   const chainOf = (direction: WalkDirection) => followRoad(graph, segment, direction, FAR_M);

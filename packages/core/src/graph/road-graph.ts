@@ -154,3 +154,6 @@ export const reverseOf = (graph: RoadGraph, segment: number): number | undefined
   segmentsAt(graph.leaving, graph.toNode[segment]!).find(
     (other) => other !== segment && isReverseOf(graph, segment, other),
   );
+
+export const lengthOfM = (graph: RoadGraph, segments: readonly number[]): number =>
+  segments.reduce((sum, segment) => sum + graph.lengthM[segment]!, 0);

@@ -1,9 +1,6 @@
 // The road that an incident or works cover.
-import { continuationOf, pointsOf, segmentsAfter, segmentsBefore, walk } from '../graph';
+import { continuationOf, lengthOfM, pointsOf, segmentsAfter, segmentsBefore, walk } from '../graph';
 import type { LonLat, RoadGraph, WalkDirection } from '../graph';
-
-export const lengthOfM = (graph: RoadGraph, segments: readonly number[]): number =>
-  segments.reduce((sum, segment) => sum + graph.lengthM[segment]!, 0);
 
 /** From the head to the furthest tail, since a queue branches into side roads. Stray segments are simply added. */
 export function queueLengthM(graph: RoadGraph, segments: readonly number[]): number {

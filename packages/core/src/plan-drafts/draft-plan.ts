@@ -1,4 +1,5 @@
 // A first signal plan from nothing but the approaches of a junction, for an engineer to check against the street.
+import { sum } from '../collections';
 import { angleBetweenDeg } from '../geo';
 import { refuseProblems, validatePlan, type Phase, type SignalGroup, type SignalPlan } from '../plans';
 
@@ -24,7 +25,6 @@ interface Axis {
   facing?: number;
 }
 
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const capacityOf = ({ lanes, limitKmh }: DraftApproach) => Math.sqrt(lanes * limitKmh);
 
 /** The biggest road comes first, so that the plan's offset is that road's green. */

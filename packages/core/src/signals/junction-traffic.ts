@@ -1,4 +1,5 @@
 // All the traffic of one junction: what its approaches see, what its neighbours announce, and what it tells them.
+import { sum } from '../collections';
 import { isGreen, type Lamp, type SensorReport } from '../plans';
 import type { JunctionLayout } from './control-types';
 import { ExpectedTraffic } from './expected-traffic';
@@ -8,7 +9,6 @@ import { inflowOf, Outflow, spillbackOf, tellRoom, type Feeder } from './platoon
 import type { Playout } from './playout';
 import type { Packet, QueueModel } from './queue-model';
 import { SensedApproach } from './sensed-approach';
-import { sum } from './sum';
 import { tuning } from './tuning';
 
 export class JunctionTraffic {

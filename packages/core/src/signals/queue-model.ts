@@ -1,7 +1,7 @@
 // The traffic that a junction has to serve: for each stop-line lane, packets of vehicles in order of arrival.
+import { sum } from '../collections';
 import type { Lamp } from '../plans';
 import type { JunctionModel } from './junction-model';
-import { sum } from './sum';
 import { tuning } from './tuning';
 
 /** One vehicle, the chance of one, or a few that are expected but not yet seen. */

@@ -1,8 +1,8 @@
 // Green splits and cycle length from measured load, for junctions that run timings.
+import { sum } from '../collections';
 import { clearancesSecOf, cycleSecOf, greenGroupsOf, timingOf, validateTiming } from '../plans';
 import type { SignalPlan, Timing } from '../plans';
 import type { JunctionLoad } from './control-types';
-import { sum } from './sum';
 
 export const combinedWeights = (weights: number[], more: number[] = []): number[] =>
   weights.map((weight, approach) => weight * (more[approach] ?? 1));

@@ -1,7 +1,7 @@
 // Works out why vehicles stand: behind another, for a turn that has red, or before a full exit.
+import { sum } from '../collections';
 import type { Lamp } from '../plans';
 import type { ApproachTraffic, Vehicle } from './approach-traffic';
-import { sum } from './sum';
 import { placeOf } from './turning-shares';
 
 export const STANDING_MS = 1;

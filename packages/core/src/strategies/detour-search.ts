@@ -1,8 +1,7 @@
 // Finds the way round an incident from each message sign before it. One search backwards from the road beyond the
 // incident serves every sign, and it is bounded, so the size of the city does not matter.
 import TinyQueue from 'tinyqueue';
-import { segmentsAfter, segmentsBefore, walk } from '../graph';
-import { lengthOfM } from '../incidents';
+import { lengthOfM, segmentsAfter, segmentsBefore, walk } from '../graph';
 import type { Detour, Situation, StrategySign } from './situation';
 import { freeFlowSec, headOf, isFastRoad, liveSec, queueKmh, wayIn, wayOut } from './surroundings';
 

@@ -1,5 +1,5 @@
 // Variable speed limit: limits that step down, sign by sign, towards the tail of the queue.
-import { lengthOfM } from '../incidents';
+import { lengthOfM } from '../graph';
 import { ASSUMED_REMAINING_MIN, FOLLOWING_A_LIMIT, judgeEffect, queueModelOf, TURNING_OFF } from './effect';
 import { messages } from './messages';
 import type { Planner, Situation } from './situation';

@@ -1,6 +1,6 @@
 // The road before and after an incident, and how long it takes to drive now.
-import { roadClasses } from '../graph';
-import { lengthOfM, mainWay } from '../incidents';
+import { lengthOfM, roadClasses } from '../graph';
+import { mainWay } from '../incidents';
 import type { Situation } from './situation';
 
 const SLOWEST_KMH = 4;

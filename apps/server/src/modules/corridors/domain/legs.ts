@@ -1,6 +1,6 @@
 // The road from one junction of a corridor to the next.
 import { angleBetweenDeg, bearingDeg, distanceM } from '@traffic/core/geo';
-import { hasFlag, roadClasses, startOf, walk, type JunctionSite, type RoadGraph } from '@traffic/core/graph';
+import { hasFlag, lengthOfM, roadClasses, startOf, walk, type JunctionSite, type RoadGraph } from '@traffic/core/graph';
 
 /** Further apart than this, platoons have dispersed and there is nothing to coordinate. */
 export const MAX_LEG_M = 5_000;
@@ -40,7 +40,7 @@ function shortestLeg(graph: RoadGraph, from: JunctionSite, to: JunctionSite, lea
     const segments: number[] = [];
     let segment = leavesFirst(stopLine) ? stopLine : steps.find((step) => leavesFirst(step.segment))?.segment;
     for (; segment !== undefined; segment = onward.get(segment)) segments.push(segment);
-    const lengthM = segments.reduce((total, part) => total + graph.lengthM[part]!, 0);
+    const lengthM = lengthOfM(graph, segments);
     return segments.length > 0 ? [{ segments, lengthM, arrival }] : [];
   });
   return legs.sort((one, other) => one.lengthM - other.lengthM)[0];

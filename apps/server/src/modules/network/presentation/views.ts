@@ -5,6 +5,7 @@ import {
   bearingOf,
   draftOf,
   hasFlag,
+  lengthOfM,
   levelOf,
   pointsOf,
   startOf,
@@ -40,7 +41,7 @@ export function wholeRoadView(graph: RoadGraph, start: number) {
   const { chain, segments } = wholeRoadOf(graph, start);
   return {
     segments: segments.length,
-    lengthM: chain.reduce((sum, segment) => sum + graph.lengthM[segment]!, 0),
+    lengthM: lengthOfM(graph, chain),
     line: [startOf(graph, chain[0]!), ...chain.flatMap((segment) => pointsOf(graph, segment).slice(1))],
   };
 }

@@ -5,12 +5,11 @@ import { startOf } from '@traffic/core/graph';
 import type { StrategyType } from '@traffic/core/incidents';
 import { deviceLookups, isPlan, propose } from '@traffic/core/strategies';
 import type { Situation, StrategyJunction, StrategyPlan, Unavailable } from '@traffic/core/strategies';
+import { MINUTE_MS } from '@traffic/core/time';
 import type { TenantContext } from '../../../platform';
 import type { IncidentRecord } from '../../incidents';
 import type { Lower } from '../domain/lower';
 import { proposalOf } from '../domain/proposal-view';
-
-const MINUTE_MS = 60_000;
 
 export interface Offer {
   plan: StrategyPlan;

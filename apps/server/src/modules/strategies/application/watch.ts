@@ -1,5 +1,6 @@
 // While a strategy is active: what it achieves, devices that drop out, and a reminder each hour.
 import { queueLengthM } from '@traffic/core/incidents';
+import { MINUTE_MS } from '@traffic/core/time';
 import { isoOf, type TenantContext } from '../../../platform';
 import { bySystem, type IncidentEdit, type IncidentRecord } from '../../incidents';
 import type { Lower } from '../domain/lower';
@@ -9,7 +10,6 @@ import { messages } from '../messages';
 import type { ActionStore } from './action-store';
 import { REMINDER_EVERY_MS } from './running';
 
-const MINUTE_MS = 60_000;
 const LOOK_EVERY_MS = 5_000;
 /** A device that reconnects within this time, as all do after a restart, is not worth an alert. */
 const DROPOUT_GRACE_MS = 20_000;
