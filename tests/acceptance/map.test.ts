@@ -124,3 +124,23 @@ test('without WebGL the roads are drawn on a plain background, and still open', 
   await plain.click();
   await expect(page.getByRole('heading', { name: 'Segment' })).toBeVisible();
 });
+
+test('a self-hosted style goes under the roads, and the roads show without it when it fails', async ({
+  page,
+  city,
+  signIn,
+}) => {
+  await importNetwork(city, street);
+  await feedSpeeds(city, 18);
+  // Its ground is the amber of a slow road, which the pixel count can then find.
+  const ground = { id: 'land', type: 'background', paint: { 'background-color': '#c77700' } };
+  let backdrop = { json: { version: 8, sources: {}, layers: [ground] } };
+  await page.route('**/map/settings', (route) => route.fulfill({ json: { styleUrl: `${city.url}/backdrop.json` } }));
+  await page.route('**/backdrop.json', (route) => route.fulfill(backdrop));
+  await signIn('operator');
+  await expectRoads(page, 'amber', 'red');
+
+  backdrop = { status: 500 };
+  await page.reload();
+  await expectRoads(page, 'red');
+});
