@@ -11,6 +11,8 @@ const MAX_SPREAD_SHARE = 0.3;
 const MAX_USUAL_CRAWL_SHARE = 0.05;
 /** Probes to a reading; a parked probe is alone in its readings, or shares them with cars that pass at speed. */
 const MIN_PROBES_TOGETHER = 2;
+/** Where fewer than this fit in a standing segment, the queue may go on ahead with no probe in it. */
+const MIN_PROBES_TO_SEE_EMPTY = 3;
 const OPEN_RATIO = 0.6;
 /** Traffic that has just got past is still speeding up. */
 const PULLING_AWAY_RATIO = 0.45;
@@ -24,7 +26,7 @@ export function standstillAt({
   scene,
   segment,
   place,
-  bands: { here, behind, ahead },
+  bands: { here, behind, ahead, beyond },
 }: Site): 'open' | 'empty' | undefined {
   const stands =
     here.readings(WINDOW_MIN) >= WINDOW_MIN - 1 &&
@@ -42,5 +44,6 @@ export function standstillAt({
   const queuesBehind = behind.speedRatio(3) !== MISSING && behind.speedRatio(3) < OPEN_RATIO;
   const flowsAhead = ahead.speedRatio(WINDOW_MIN) >= PULLING_AWAY_RATIO && ahead.crawlShare(WINDOW_MIN) === 0;
   if (queuesBehind && flowsAhead && ahead.readings(WINDOW_MIN) >= WINDOW_MIN) return 'open';
-  return ahead.probeRatio(WINDOW_MIN - 1) < EMPTY_RATIO ? 'empty' : undefined;
+  const emptied = ahead.probeRatio(WINDOW_MIN - 1) < EMPTY_RATIO && beyond.crawlShare(WINDOW_MIN) <= 0;
+  return emptied && here.probes(WINDOW_MIN) >= MIN_PROBES_TO_SEE_EMPTY * WINDOW_MIN ? 'empty' : undefined;
 }
