@@ -24,6 +24,7 @@ const HOPELESS_LOG_ODDS = -5;
 export interface Suspect {
   segment: number;
   logOdds: number;
+  standstill: ReturnType<typeof standstillAt>;
   slowdownMin: number;
 }
 
@@ -41,11 +42,9 @@ export class Tracker {
       .map(({ segment }) => {
         const site = this.siteAt(scene, segment);
         const logOdds = logOddsOf(this.model.incident, featuresOf(site, features), HOPELESS_LOG_ODDS);
-        const standstill = standstillAt(site);
-        const floor = standstill ? this.model.threshold + (standstill === 'open' ? NEAR_LOG_ODDS : 0) : -Infinity;
-        return { segment, logOdds: Math.max(floor, logOdds), slowdownMin: site.slowdownMin };
+        return { segment, logOdds, standstill: standstillAt(site), slowdownMin: site.slowdownMin };
       })
-      .filter(({ logOdds }) => logOdds >= this.model.threshold + MAX_EAGERNESS)
+      .filter(({ logOdds, standstill }) => standstill || logOdds >= this.model.threshold + MAX_EAGERNESS)
       .sort((a, b) => b.logOdds - a.logOdds || a.segment - b.segment);
   }
 
@@ -59,7 +58,9 @@ export class Tracker {
 
     let raised = 0;
     for (const suspect of suspects) {
-      const { segment, logOdds } = suspect;
+      const { segment, standstill } = suspect;
+      const floor = standstill ? this.model.threshold + (standstill === 'open' ? NEAR_LOG_ODDS : 0) : -Infinity;
+      const logOdds = Math.max(floor, suspect.logOdds);
       if (raised === MAX_RAISED_A_MINUTE) break;
       if (underWorks.has(segment) || logOdds < this.model.threshold + this.cautionFor(scene, suspect)) continue;
       const track = raisedTrack(this.siteAt(scene, segment), logOdds, this.model);

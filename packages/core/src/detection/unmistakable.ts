@@ -1,5 +1,6 @@
 // A floor under the model. Trees know only the traffic that they were trained on, and must not be able to stay quiet
 // about a standstill that no operator could miss.
+import { RECENT_MIN } from '../usual';
 import { MISSING } from './band';
 import type { Site } from './features';
 
@@ -16,6 +17,9 @@ const MIN_PROBES_TO_SEE_EMPTY = 3;
 const OPEN_RATIO = 0.6;
 /** Traffic that has just got past is still speeding up. */
 const PULLING_AWAY_RATIO = 0.45;
+/** Queues at merges also have an open road ahead, but they build up slowly. */
+const SUDDEN_MIN = 9;
+const FLOWED_RATIO = 0.85;
 const EMPTY_RATIO = 0.15;
 
 /**
@@ -26,6 +30,7 @@ export function standstillAt({
   scene,
   segment,
   place,
+  slowdownMin,
   bands: { here, behind, ahead, beyond },
 }: Site): 'open' | 'empty' | undefined {
   const stands =
@@ -43,7 +48,8 @@ export function standstillAt({
 
   const queuesBehind = behind.speedRatio(3) !== MISSING && behind.speedRatio(3) < OPEN_RATIO;
   const flowsAhead = ahead.speedRatio(WINDOW_MIN) >= PULLING_AWAY_RATIO && ahead.crawlShare(WINDOW_MIN) === 0;
-  if (queuesBehind && flowsAhead && ahead.readings(WINDOW_MIN) >= WINDOW_MIN) return 'open';
+  const sudden = slowdownMin <= SUDDEN_MIN && here.speedRatio(RECENT_MIN, slowdownMin) >= FLOWED_RATIO;
+  if (sudden && queuesBehind && flowsAhead && ahead.readings(WINDOW_MIN) >= WINDOW_MIN) return 'open';
   const emptied = ahead.probeRatio(WINDOW_MIN - 1) < EMPTY_RATIO && beyond.crawlShare(WINDOW_MIN) <= 0;
   return emptied && here.probes(WINDOW_MIN) >= MIN_PROBES_TO_SEE_EMPTY * WINDOW_MIN ? 'empty' : undefined;
 }
