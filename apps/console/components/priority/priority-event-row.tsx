@@ -24,7 +24,9 @@ export function PriorityEventRow({ event }: { event: PriorityEvent }) {
         icon={vehicleIcons[event.vehicleKind]}
         tone="priority"
         title={event.callSign}
-        subtitle={[`${format.date(requestedAt)} ${format.timeWithSeconds(requestedAt)}`, green].filter(Boolean).join(' · ')}
+        subtitle={[`${format.date(requestedAt)} ${format.timeWithSeconds(requestedAt)}`, green]
+          .filter(Boolean)
+          .join(' · ')}
         badge={{ label: t(`outcomes.${outcome}`), tone: outcomeTones[outcome] }}
       />
       <Text variant="secondary">{[format.phrase(event.approachLabel), ending].filter(Boolean).join(' · ')}</Text>

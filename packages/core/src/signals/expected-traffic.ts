@@ -157,7 +157,8 @@ export class ExpectedTraffic {
         moment += arriving * (sec + 0.5);
         if (vehicles > 0) spanSec++;
         const coarseness = sec < tuning.fineSec ? 1 : 2;
-        const enough = spanSec >= coarseness * tuning.packetSec ? NEGLIGIBLE_VEHICLES : coarseness * tuning.packetVehicles;
+        const enough =
+          spanSec >= coarseness * tuning.packetSec ? NEGLIGIBLE_VEHICLES : coarseness * tuning.packetVehicles;
         if (vehicles < enough) continue;
         byLane[stop.index]!.push({
           arrivalSec: moment / vehicles,

@@ -130,7 +130,7 @@ export class Playout {
     const opposedSec = this.opposedSec[at]!;
 
     const runsOn = this.model.runsOn[after]![phase]![lane];
- let readySec = Math.max(this.readySec[at]!, runsOn ? afterEndSec : opensSec);
+    let readySec = Math.max(this.readySec[at]!, runsOn ? afterEndSec : opensSec);
     let result = 0;
     let passing = 1;
     let passingBefore = 1;

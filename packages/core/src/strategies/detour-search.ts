@@ -3,7 +3,7 @@
 import TinyQueue from 'tinyqueue';
 import { lengthOfM, segmentsAfter, segmentsBefore, walk } from '../graph';
 import type { Detour, Situation, StrategySign } from './situation';
-import { freeFlowSec, headOf, isFastRoad, liveSec, queueKmh, wayIn, wayOut } from './surroundings';
+import { freeFlowSec, isFastRoad, liveSec, queueKmh, wayIn, wayOut } from './surroundings';
 
 const REACH = {
   street: { signsM: 1000, rejoinM: 800, longestSec: 900 },
