@@ -1,7 +1,7 @@
 // The live map and its controls: the phone's Map tab, and the middle of the desk.
 import { mapLevels, type MapLevel } from '@traffic/contract/map';
 import { networkEndpoints } from '@traffic/contract/network';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, IconButton, Segmented } from '@/components/shared';
@@ -49,7 +49,8 @@ export function LiveMap() {
   const offline = useOffline();
   const { simulated } = useAccount().tenant;
   const summary = useRead(networkEndpoints.summary).data;
-  const lent = useLentOverlay((state) => state.overlay);
+  // The record's panel is drawn first, and the map follows.
+  const lent = useDeferredValue(useLentOverlay((state) => state.overlay));
   const level = useLiveMapMemory((memory) => memory.level);
   const [horizonMin, setHorizonMin] = useState(0);
   const [searching, setSearching] = useState(false);

@@ -1,0 +1,2 @@
+export const consoleFolder: string;
+export function buildConsole(): Promise<void>;
