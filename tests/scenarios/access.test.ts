@@ -46,7 +46,7 @@ beforeAll(async () => {
       access: operation['x-access'],
     })),
   );
-}, 180_000);
+});
 afterAll(async () => {
   await stopDevices();
   await theirs.close();
