@@ -3,6 +3,7 @@ import { auditEndpoints, keyEndpoints, sessionEndpoints, userEndpoints } from '@
 import { junctionChannel } from '@traffic/contract/junctions';
 import { priorityChannel } from '@traffic/contract/priority';
 import { channelKey, STREAM_UNAUTHENTICATED } from '@traffic/contract/stream';
+import { resetAccount } from '@traffic/server/modules/identity';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { openStream } from '../support/stream';
 import { PASSWORD, startStandIn } from '../support/stand-in';
@@ -69,6 +70,15 @@ test('deactivation ends sessions and open streams at once', async () => {
   expect(await stream.closed).toBe(STREAM_UNAUTHENTICATED);
   await expect(city.operator(sessionEndpoints.account)).rejects.toMatchObject({ status: 401 });
   await expect(signIn(city.operator.email)).rejects.toMatchObject({ status: 403 });
+});
+
+test('a reset from the command line ends sessions and streams within a minute', async () => {
+  const stream = await openStream(city.url, city.supervisor.token);
+  const { context } = await city.inside();
+  await context.transaction((tx) => resetAccount(tx, city.supervisor.email, city.clock.now()));
+  await city.clock.advance(60_000);
+  expect(await stream.closed).toBe(STREAM_UNAUTHENTICATED);
+  await expect(city.supervisor(sessionEndpoints.account)).rejects.toMatchObject({ status: 401 });
 });
 
 test('a role change takes effect on the next call, and is audited', async () => {

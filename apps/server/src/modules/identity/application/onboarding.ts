@@ -39,7 +39,11 @@ export async function resetAccount(queries: Queries, email: string, nowMs: numbe
     .where(and(eq(users.email, email), users.active, isNotNull(users.tenantId)))
     .returning();
   if (!user) throw new Refusal('not_found', messages.noSuchAccount);
-  await queries.delete(sessions).where(eq(sessions.userId, user.id));
+  // Expired rather than deleted, so that a running server finds them and closes their streams.
+  await queries
+    .update(sessions)
+    .set({ expiresAt: isoOf(nowMs) })
+    .where(eq(sessions.userId, user.id));
   const summary = auditLines.codeIssued(user.displayName);
   await writeAuditEntry(queries, user.tenantId!, nowMs, { actor: null, action: 'user.code', refId: user.id, summary });
   return issued;

@@ -1,18 +1,17 @@
 // Who a bearer token belongs to. Every change to a user passes through this process, so its cache is never stale.
-import { and, eq, gt, lt, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { hashSecret, isoOf, type Actor, type TenantContext, type Tx } from '../../../platform';
 import { sessions, users } from '../infrastructure/tables';
 
-// Only so that a reset from the command line, which is another process, takes effect too.
-const RECHECK_MS = 60_000;
-const SWEEP_EVERY_MS = 10 * 60_000;
+// Also how soon a reset from the command line, which is another process, takes effect.
+const SWEEP_EVERY_MS = 60_000;
 
 export type Sessions = ReturnType<typeof sessionsOf>;
 
 export function sessionsOf(context: TenantContext) {
   const nowIso = () => isoOf(context.clock.now());
-  const actors = new LRUCache<string, Actor>({ max: 10_000, ttl: RECHECK_MS });
+  const actors = new LRUCache<string, Actor>({ max: 10_000 });
   let changes = 0;
 
   function forgetAll(tx: Tx): void {
@@ -29,7 +28,7 @@ export function sessionsOf(context: TenantContext) {
     tx.afterCommit(() => context.stream.signOut(({ sessionId }) => ended.some(({ id }) => id === sessionId)));
   }
 
-  context.every(SWEEP_EVERY_MS, () => context.transaction((tx) => end(tx, lt(sessions.expiresAt, nowIso()))));
+  context.every(SWEEP_EVERY_MS, () => context.transaction((tx) => end(tx, lte(sessions.expiresAt, nowIso()))));
 
   async function actorOf(token: string): Promise<Actor | undefined> {
     const tokenHash = hashSecret(token);
