@@ -29,8 +29,12 @@ export function openPostgres({ url, processId, size, queryPatienceMs, log }: Poo
   });
   // A dropped connection also fails its query, which is where it is handled.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  // An outage is logged once, and a database that was never reached is the command's to report.
+  let answering = false;
+  pool.on('connect', () => (answering = true));
   const away = (error: unknown) => {
-    log.warn({ err: error }, 'The database is not answering');
+    if (answering) log.warn({ err: error }, 'The database has stopped answering');
+    answering = false;
     return Object.assign(new Refusal('unavailable', messages.databaseAway), { cause: error });
   };
 
