@@ -4,6 +4,7 @@ import { incidentEndpoints } from '@traffic/contract/incidents';
 import { trafficEndpoints } from '@traffic/contract/traffic';
 import { seededRandom } from '@traffic/core/random';
 import { minuteAt, minuteToIso } from '@traffic/core/time';
+import { SimulatedSign } from '@traffic/simulator/field';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, test } from 'vitest';
 import { createTenantByCommand, scratchFolder, serve } from '../support/command';
@@ -47,14 +48,21 @@ test.concurrent.for(['embedded', 'PostgreSQL'])(
     onTestFinished(city.stop);
 
     const { holdEndsAt } = await city.setMode({ mode: 'manual', phase: 1, minutes: 30 });
-    // This sign never connects, so the strategy can only end by its deadline.
-    await city.supervisor(deviceEndpoints.create, {
+    // This sign never answers, so the strategy can only end by its deadline.
+    const { device, credential } = await city.supervisor(deviceEndpoints.create, {
       body: { kind: 'speed_sign', name: 'Silent', segmentId: city.segments[2].id },
     });
+    const { link } = new SimulatedSign({ brokerUrl: server.mqttUrl, credential }, 'speed_sign');
+    link.conduct = 'ignore';
+    await link.connect();
+    onTestFinished(() => link.disconnect());
+    await expect
+      .poll(() => city.operator(deviceEndpoints.get, { params: { id: device.id } }))
+      .toMatchObject({ link: 'online' });
     const body = { type: 'accident', severity: 1, segmentIds: [city.segments[9].id] };
     const desk = deskOf(city.operator, (await city.detector(incidentEndpoints.detect, { body })).id);
     await desk.apply();
-    expect((await desk.latest()).state).toBe('applying');
+    expect(await desk.latest()).toMatchObject({ type: 'vsl', state: 'applying' });
 
     const firstMinute = minuteAt(Date.now()) - 1;
     const addNote = async (n) => {

@@ -89,6 +89,12 @@ test('a killed owner is replaced, and its hold goes on', async () => {
   await owner.stop('SIGKILL');
   const read = () => city.readJunction(via(other, city.operator));
   await expect(read()).rejects.toMatchObject({ status: 503 });
+  // An upload that could not be passed on must not leave its connection blocked for the next.
+  for (let tries = 0; tries < 3; tries++) {
+    const upload = { file: Buffer.alloc(2 ** 20, 'x') };
+    const options = { signal: AbortSignal.timeout(30_000) };
+    await expect(via(other, city.feed)(feedEndpoints.deliver, upload, options)).rejects.toHaveProperty('status');
+  }
   await expect
     .poll(read, { timeout: 40_000 })
     .toMatchObject({ mode: 'manual', holdEndsAt, controller: { confirmed: true } });

@@ -2,6 +2,7 @@
 import { API_PREFIX, type Endpoint } from '@traffic/contract/endpoint';
 import { Refusal } from '@traffic/core/text';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import { PassThrough } from 'node:stream';
 import { messages } from '../messages';
 import type { ProcessServices } from '../tenancy/tenant-context';
 import { admit, FORWARDED_HEADER, type Admission, type Gate } from './gate';
@@ -45,7 +46,14 @@ function answer(declared: Endpoint, reply: FastifyReply, result: unknown): Fasti
 }
 
 function forward(request: FastifyRequest, reply: FastifyReply, ownerUrl: string): FastifyReply {
-  if (request.method !== 'GET' && request.method !== 'HEAD') request.body = request.raw;
+  const { raw } = request;
+  // The proxy destroys the stream that it is given when the owner fails or answers early. Were that the request
+  // itself, the rest of its body would stay unread and block the client's next request on the connection.
+  if (request.method !== 'GET' && request.method !== 'HEAD') {
+    request.body = raw.pipe(new PassThrough().on('error', () => {}));
+    reply.raw.on('close', () => raw.unpipe().resume());
+    raw.on('error', (error) => (request.body as PassThrough).destroy(error));
+  }
   return reply.from(ownerUrl + request.url, {
     rewriteRequestHeaders: (_request, headers) => ({ ...headers, [FORWARDED_HEADER]: '1' }),
     onError: () => sendProblem(new Refusal('unavailable', messages.changingOwner), request, reply),
