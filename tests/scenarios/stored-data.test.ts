@@ -15,7 +15,9 @@ import { PASSWORD, startStandIn } from '../support/stand-in';
 
 const DAY = '2026-10-06';
 const FIXTURES = join(import.meta.dirname, '../fixtures/stored');
-const migrations = readdirSync(join(import.meta.dirname, '../../apps/server/migrations')).filter((name) => name.endsWith('.sql'));
+const migrations = readdirSync(join(import.meta.dirname, '../../apps/server/migrations')).filter((name) =>
+  name.endsWith('.sql'),
+);
 const currentFormat = `format-${migrations.length}`;
 const scratch = scratchFolder();
 const locationOf = (name) => ({ dataDir: join(scratch.path, name), environment: {} });
@@ -31,25 +33,40 @@ async function writeFixture(folder) {
   await city.close();
   mkdirSync(folder, { recursive: true });
   await backUp(location, join(folder, 'city.backup'));
-  const facts = { nowMs: city.clock.now(), postgres: postgresVersionIn(location), email: city.supervisor.email, ids, shown };
+  const facts = {
+    nowMs: city.clock.now(),
+    postgres: postgresVersionIn(location),
+    email: city.supervisor.email,
+    ids,
+    shown,
+  };
   writeFileSync(join(folder, 'expected.json.gz'), gzipSync(JSON.stringify(facts)));
 }
-if (process.env.WRITE_STORED_FIXTURE && !existsSync(join(FIXTURES, currentFormat))) await writeFixture(join(FIXTURES, currentFormat));
+if (process.env.WRITE_STORED_FIXTURE && !existsSync(join(FIXTURES, currentFormat)))
+  await writeFixture(join(FIXTURES, currentFormat));
 
 test('the current format has a fixture', () => {
   expect(readdirSync(FIXTURES)).toContain(currentFormat);
 });
 
 test.each(readdirSync(FIXTURES))('%s opens whole', async (format) => {
-  const { nowMs, postgres, email, ids, shown } = JSON.parse(gunzipSync(readFileSync(join(FIXTURES, format, 'expected.json.gz'))));
+  const { nowMs, postgres, email, ids, shown } = JSON.parse(
+    gunzipSync(readFileSync(join(FIXTURES, format, 'expected.json.gz'))),
+  );
   const location = locationOf(format);
   await restore(location, join(FIXTURES, format, 'city.backup'));
   // Another major version could not open the data folders of that release.
   expect(postgresVersionIn(location)).toBe(postgres);
 
-  const server = await startServer({ purpose: 'real', dataDir: location.dataDir, clock: settableClock({ startMs: nowMs }) });
+  const server = await startServer({
+    purpose: 'real',
+    dataDir: location.dataDir,
+    clock: settableClock({ startMs: nowMs }),
+  });
   onTestFinished(server.close);
-  const { token } = await callerFor({ serverUrl: server.url })(sessionEndpoints.signIn, { body: { email, password: PASSWORD } });
+  const { token } = await callerFor({ serverUrl: server.url })(sessionEndpoints.signIn, {
+    body: { email, password: PASSWORD },
+  });
   const stored = await readStored(callerFor({ serverUrl: server.url, token }), ids, DAY);
   expect(stored.audit.items.shift()).toMatchObject({ action: 'user.signed_in' });
   expect(stored).toMatchObject(shown);
