@@ -19,7 +19,10 @@ async function townWithSigns(city: TestCity) {
 }
 
 async function slideToApply(page: Page) {
-  const { x, y, width, height } = (await button(page, /Confirm and apply/).boundingBox())!;
+  const track = button(page, /Confirm and apply/);
+  // A trial click waits until the track is enabled, uncovered and at rest.
+  await track.click({ trial: true });
+  const { x, y, width, height } = (await track.boundingBox())!;
   await page.mouse.move(x + height / 2, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width - 2, y + height / 2, { steps: 10 });

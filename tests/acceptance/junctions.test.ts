@@ -96,15 +96,21 @@ test.describe('on the desk', () => {
     await expect(row(3, east)).toBeVisible();
     await expectAccessible(page, 'Corridor set-up');
 
-    const [top, dragged] = [await row(1, middle).boundingBox(), await row(2, west).boundingBox()];
-    const handleX = top.x - 22;
-    await page.mouse.move(handleX, dragged.y + 10);
-    await page.mouse.down();
+    const handle = ({ id }) => page.getByTestId(`handle-${id}`);
+    const topOf = async (junction) => (await handle(junction).boundingBox()).y;
+    // The rows are numbered at once, and take their places a frame or more later.
+    await expect.poll(async () => (await topOf(middle)) < (await topOf(west))).toBe(true);
+    await expect.poll(async () => (await topOf(west)) < (await topOf(east))).toBe(true);
+    await handle(west).hover();
+    const top = await handle(middle).boundingBox();
+    const handleX = top.x + top.width / 2;
+    // Sent together, so the pointer has left the handle before the next frame, as a quick hand's does.
+    await Promise.all([page.mouse.down(), page.mouse.move(handleX, top.y + top.height)]);
     await expect(async () => {
-      await page.mouse.move(handleX, top.y + 10, { steps: 10 });
-      await page.mouse.move(handleX, top.y - 5, { steps: 3 });
-      expect((await row(1, middle).boundingBox()).y).toBeGreaterThan(top.y + 30);
-    }).toPass();
+      await page.mouse.move(handleX, top.y + 20, { steps: 10 });
+      await page.mouse.move(handleX, top.y + 5, { steps: 3 });
+      expect(await topOf(middle)).toBeGreaterThan(top.y + 30);
+    }).toPass({ timeout: 30_000 });
     await page.mouse.up();
     await expect(row(1, west)).toBeVisible();
     await page.getByRole('button', { name: 'Save' }).click();

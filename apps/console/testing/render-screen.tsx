@@ -84,6 +84,7 @@ export function renderScreen(screen: ReactElement, { role = 'operator', answers 
   useSession.setState({ restored: true, serverUrl: 'http://server.test', token: 'token', account });
   useConnection.setState({ networkUp: !offline, serverAnswers: true, streamOpen: false });
   const dispatch = jest.spyOn(navigator, 'dispatch').mockImplementation(() => {});
+  jest.spyOn(navigator, 'canGoBack').mockReturnValue(false);
   const opened = () =>
     dispatch.mock.calls.map(([{ payload }]) =>
       payload.params?.screen ? [payload.params.screen, payload.params.params] : [payload.name, payload.params],

@@ -29,13 +29,15 @@ export function MemberList({ members, onChange }: MemberListProps) {
       rowGap={space.small}
       customHandle
       dragActivationDelay={0}
+      // A drag starts on the frame after the press. By default it is dropped if a quick hand has moved by then.
+      dragActivationFailOffset={Infinity}
       activeItemScale={1.02}
       data={members}
       onDragEnd={({ data }) => onChange(data.map(({ id }) => id))}
       renderItem={({ item: { id, name } }) => (
         <Row gap={space.tight} style={styles.member}>
           <Sortable.Handle>
-            <View style={styles.handle}>
+            <View style={styles.handle} testID={`handle-${id}`}>
               <Icon name="reorder-three-outline" tone="quiet" />
             </View>
           </Sortable.Handle>
