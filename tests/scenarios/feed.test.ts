@@ -1,3 +1,4 @@
+import { speedKmhOf } from '@traffic/core/readings';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -69,7 +70,7 @@ test('each stored minute is announced whole, and only a recent one is fresh or l
   const city = await cityWithRoad(standIn);
   const { traffic } = await modulesOf(city);
   const heard = [];
-  traffic.events.on('stored', ({ readings, fresh }) => heard.push([[...readings.speedKmh], fresh]));
+  traffic.events.on('stored', ({ readings, fresh }) => heard.push([Array.from(readings.values, speedKmhOf), fresh]));
   await feedReadings(city, [{ segment: 1, speedKmh: 20 }]);
   await feedReadings(city, [
     { segment: 0, speedKmh: 10 },

@@ -3,9 +3,9 @@
 import { MINUTE_MS } from '../time';
 import type { LearnedPart, MinuteFrame, TrafficMemory } from '../usual';
 import { horizonsMin, type CityForecast, type ForecastLayer } from './city-forecast';
-import { MedianRegression } from './median-regression';
+import { INPUTS, MedianRegression } from './median-regression';
 import { RecentLevels } from './recent-levels';
-import { BATCH, INPUTS, priorFirmness, priorWeights, REGIMES, Situations, SPREAD_CLASSES } from './situations';
+import { BATCH, priorFirmness, priorWeights, REGIMES, Situations, SPREAD_CLASSES } from './situations';
 
 /** Confidence is the chance of being this close. */
 const CLOSE_KMH = 10;
@@ -47,7 +47,6 @@ export class Forecaster {
   );
   private readonly checkCounts = new Float64Array(CASES * SPREAD_CLASSES).fill(PRIOR_CHECKS);
   private waiting: Checks[] = [];
-  private readonly offsetsKmh = new Float32Array(BATCH);
   private newestMinute = 0;
   private batchesChecked = 0;
 
@@ -114,14 +113,13 @@ export class Forecaster {
     horizon: number,
   ): void {
     const { count, inputs, regimes, spreadClasses, usualThenKmh } = situations;
-    const { offsetsKmh, confidence } = this;
+    const { regression, confidence } = this;
     const firstCase = horizon * REGIMES;
-    this.regression.predictInto(offsetsKmh, firstCase, regimes, inputs, count);
     for (let row = 0; row < count; row++) {
-      const kmh = usualThenKmh[row]! + offsetsKmh[row]!;
+      const regressionCase = firstCase + regimes[row]!;
+      const kmh = usualThenKmh[row]! + regression.predict(regressionCase, inputs, row);
       speedKmh[at + row] = kmh < 0 ? 0 : kmh > MAX_KMH ? MAX_KMH : kmh;
-      confidencePct[at + row] =
-        (100 * confidence[(firstCase + regimes[row]!) * SPREAD_CLASSES + spreadClasses[row]!]! + 0.5) | 0;
+      confidencePct[at + row] = (100 * confidence[regressionCase * SPREAD_CLASSES + spreadClasses[row]!]! + 0.5) | 0;
     }
   }
 

@@ -2,6 +2,7 @@
 // batch, since a million objects a minute would cost far more than the arithmetic.
 import type { RoadGraph } from '../graph';
 import type { UsualView } from '../usual';
+import { INPUTS } from './median-regression';
 import type { RecentLevels } from './recent-levels';
 
 export const BATCH = 512;
@@ -22,7 +23,6 @@ const USUAL_FALL = 6;
 const BELOW_MEDIAN = 7;
 const SPREAD_THEN = 8;
 const CONSTANT = 9;
-export const INPUTS = 10;
 
 /** The weights for a city with no history: what is unusual now fades over the hour. */
 export function priorWeights(horizonMin: number): number[] {
@@ -33,17 +33,17 @@ export const priorFirmness = [...Array<number>(INPUTS - 1).fill(500), 10];
 
 export class Situations {
   /** Row by row. */
-  readonly inputs = new Float32Array(BATCH * INPUTS);
+  readonly inputs = new Float64Array(BATCH * INPUTS);
   readonly regimes = new Uint8Array(BATCH);
   /** How widely each segment's readings scatter. */
   readonly spreadClasses = new Uint8Array(BATCH);
-  readonly usualThenKmh = new Float32Array(BATCH);
+  readonly usualThenKmh = new Float64Array(BATCH);
   /** The batch is `count` segments, `stride` apart. */
   first = 0;
   stride = 1;
   count = 0;
-  private readonly usualNowKmh = new Float32Array(BATCH);
-  private readonly spreadsKmh = new Float32Array(BATCH);
+  private readonly usualNowKmh = new Float64Array(BATCH);
+  private readonly spreadsKmh = new Float64Array(BATCH);
   private readonly regimesNow = new Uint8Array(BATCH);
 
   constructor(
@@ -76,8 +76,8 @@ export class Situations {
       const level = (usualNowKmh[row]! + (lastKmh + quickKmh) / 2) / medianKmh[segment]!;
       const weight = levels.quick.weight(segment, ageMin);
       regimesNow[row] =
-        9 * ((level > 0.5 ? 1 : 0) + (level > 0.75 ? 1 : 0) + (level > 0.92 ? 1 : 0) + (level > 1.1 ? 1 : 0)) +
-        3 * ((weight > 0.7 ? 1 : 0) + (weight > 2.5 ? 1 : 0));
+        9 * (+(level > 0.5) + +(level > 0.75) + +(level > 0.92) + +(level > 1.1)) +
+        3 * (+(weight > 0.7) + +(weight > 2.5));
     }
     this.poolNeighbours();
   }
@@ -95,7 +95,7 @@ export class Situations {
       inputs[row * INPUTS + BELOW_MEDIAN] = dayKmh - thenKmh;
       // Speeds are skewed, so their median lies off the usual mean by some share of the spread.
       inputs[row * INPUTS + SPREAD_THEN] = spreadsKmh[row]!;
-      regimes[row] = regimesNow[row]! + (thenKmh > 0.75 * dayKmh ? 1 : 0) + (thenKmh > 0.94 * dayKmh ? 1 : 0);
+      regimes[row] = regimesNow[row]! + +(thenKmh > 0.75 * dayKmh) + +(thenKmh > 0.94 * dayKmh);
       spreadClasses[row] = Math.min(SPREAD_CLASSES - 1, (spreadsKmh[row]! / SPREAD_CLASS_KMH) | 0);
     }
   }

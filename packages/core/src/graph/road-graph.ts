@@ -90,13 +90,21 @@ export const hasFlag = (graph: RoadGraph, segment: number, flag: keyof typeof se
 const isReverseOf = (graph: RoadGraph, segment: number, other: number): boolean =>
   graph.fromNode[segment] === graph.toNode[other] && graph.toNode[segment] === graph.fromNode[other];
 
+function neighboursOf(graph: RoadGraph, segment: number, { start, segments }: Adjacency, node: number): number[] {
+  const neighbours: number[] = [];
+  for (let at = start[node]!; at < start[node + 1]!; at++) {
+    if (!isReverseOf(graph, segment, segments[at]!)) neighbours.push(segments[at]!);
+  }
+  return neighbours;
+}
+
 /** Where traffic can go next, U-turns left out. */
 export const segmentsAfter = (graph: RoadGraph, segment: number): number[] =>
-  [...segmentsAt(graph.leaving, graph.toNode[segment]!)].filter((next) => !isReverseOf(graph, segment, next));
+  neighboursOf(graph, segment, graph.leaving, graph.toNode[segment]!);
 
 /** Where traffic comes from, U-turns left out. */
 export const segmentsBefore = (graph: RoadGraph, segment: number): number[] =>
-  [...segmentsAt(graph.entering, graph.fromNode[segment]!)].filter((before) => !isReverseOf(graph, segment, before));
+  neighboursOf(graph, segment, graph.entering, graph.fromNode[segment]!);
 
 export const roadNameOf = (graph: RoadGraph, segment: number): string => graph.names[graph.nameIndex[segment]!]!;
 

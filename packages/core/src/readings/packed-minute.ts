@@ -5,6 +5,7 @@ import type { MinuteReadings } from './minute-readings';
 export const MAX_SPEED_KMH = 250;
 
 const NO_SPEED = 0xfff;
+const PAST_ALL_SEGMENTS = 2 ** 30 - 1;
 
 /** One minute in ascending segment order, with a packed reading for each segment. */
 export interface PackedMinute {
@@ -64,8 +65,8 @@ export function mergeMinutes(older: PackedMinute, newer: PackedMinute): PackedMi
   const values = new Uint32Array(segments.length);
   let count = 0;
   for (let olderRow = 0, newerRow = 0; olderRow + newerRow < segments.length; count++) {
-    const olderSegment = older.segments[olderRow] ?? Infinity;
-    const newerSegment = newer.segments[newerRow] ?? Infinity;
+    const olderSegment = olderRow < older.segments.length ? older.segments[olderRow]! : PAST_ALL_SEGMENTS;
+    const newerSegment = newerRow < newer.segments.length ? newer.segments[newerRow]! : PAST_ALL_SEGMENTS;
     segments[count] = Math.min(olderSegment, newerSegment);
     values[count] = newerSegment <= olderSegment ? newer.values[newerRow++]! : older.values[olderRow]!;
     if (olderSegment <= newerSegment) olderRow++;

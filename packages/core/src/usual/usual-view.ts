@@ -36,8 +36,8 @@ export class UsualView {
   /** The speeds and spreads of `count` segments, `stride` apart, at a fraction of the cost of asking for each. */
   readInto(
     batch: { first: number; stride: number; count: number },
-    speedsKmh: Float32Array,
-    spreadsKmh: Float32Array,
+    speedsKmh: Float64Array,
+    spreadsKmh: Float64Array,
   ): void {
     const { first, stride, count } = batch;
     const { earlier, later, laterShare } = this;

@@ -2,12 +2,13 @@
 import { EventEmitter } from 'node:events';
 import type { Track, TrackedQueue } from '@traffic/core/detection';
 import type { CityForecast } from '@traffic/core/forecasting';
-import { isFresh, type MinuteReadings } from '@traffic/core/readings';
+import { isFresh, type PackedMinute } from '@traffic/core/readings';
 import { minuteAt } from '@traffic/core/time';
 import type { TenantContext } from '../../../platform';
 import type { NetworkView } from '../../network';
 import type { StoredMinute, Traffic } from '../../traffic';
 import type { Analysis, AnalysisEvents } from '../domain/analysis-types';
+import { Backlog } from '../domain/backlog';
 import { analyserThread, type RemoteAnalyser } from '../infrastructure/analyser-thread';
 import { analysisStore } from '../infrastructure/analysis-store';
 
@@ -46,7 +47,7 @@ export async function startAnalysis(
 
   async function analyse(analyser: RemoteAnalyser, delivery: StoredMinute[]): Promise<void> {
     const startedMs = performance.now();
-    let unsent: MinuteReadings[] = [];
+    let unsent: PackedMinute[] = [];
     let judgedAny = false;
     for (const { readings, fresh } of delivery) {
       unsent.push(readings);
@@ -70,12 +71,11 @@ export async function startAnalysis(
     await publish(analyser);
   }
 
-  let arrived: StoredMinute[] = [];
-  lower.traffic.events.on('stored', (stored) => arrived.push(stored));
+  const backlog = new Backlog();
+  lower.traffic.events.on('stored', (stored) => backlog.add(stored));
   lower.traffic.events.on('delivered', () => {
-    const delivery = arrived;
-    arrived = [];
-    if (delivery.length > 0) context.inBackground(() => thread.run((analyser) => analyse(analyser, delivery)));
+    backlog.endDelivery();
+    context.inBackground(() => thread.run((analyser) => analyse(analyser, backlog.take())));
   });
   if (thread.hadHistory) {
     const latestMinute = minuteAt(Date.parse(lower.traffic.health().latestMinute ?? ''));

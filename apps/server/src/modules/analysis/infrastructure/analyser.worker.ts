@@ -2,7 +2,7 @@
 import { Analyser } from '@traffic/core/analysis';
 import type { KnownCause, Lesson, Track, Verdict } from '@traffic/core/detection';
 import type { RoadGraph } from '@traffic/core/graph';
-import type { MinuteReadings } from '@traffic/core/readings';
+import { unpackMinute, type MinuteReadings, type PackedMinute } from '@traffic/core/readings';
 import type { LearnedPart } from '@traffic/core/usual';
 import { transfer } from 'comlink';
 import { serveFromWorker } from '../../../platform/workers';
@@ -19,7 +19,7 @@ const api = {
   },
   restore: (part: LearnedPart) => analyser.restore(part),
   recall: (readings: MinuteReadings) => analyser.recall(readings),
-  add: (minutes: MinuteReadings[]) => minutes.forEach((readings) => analyser.add(readings)),
+  add: (minutes: PackedMinute[]) => minutes.forEach((packed) => analyser.add(unpackMinute(packed))),
   setGraph: (graph: RoadGraph) => analyser.memory.setGraph(graph),
   setKnownCauses: (source: string, causes: KnownCause[]) => analyser.knownCauses.set(source, causes),
   tracks: () => [...analyser.tracker.tracks.values()],

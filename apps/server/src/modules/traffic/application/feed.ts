@@ -3,7 +3,7 @@ import type { EventEmitter } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MAX_FEED_BYTES, type FeedReceipt } from '@traffic/contract/feed';
 import type { FeedHealth } from '@traffic/contract/traffic';
-import { isFresh, unpackMinute, type PackedMinute } from '@traffic/core/readings';
+import { isFresh, type PackedMinute } from '@traffic/core/readings';
 import { Refusal } from '@traffic/core/text';
 import { MINUTE_MS, minuteAt, MINUTES_PER_DAY, minuteToIso } from '@traffic/core/time';
 import { Mutex } from 'async-mutex';
@@ -18,7 +18,7 @@ import { messages } from '../messages';
 
 const MAX_WAITING_BYTES = 2 * MAX_FEED_BYTES;
 const MAX_MINUTES_PER_DELIVERY = 150_000;
-const LONGEST_TURN_MS = 10;
+const LONGEST_TURN_MS = 3;
 
 interface FeedParts {
   network: NetworkView;
@@ -49,7 +49,7 @@ export async function openFeed(context: TenantContext, { network, live, events, 
   async function announce(minutes: PackedMinute[], receivedAtMs: number) {
     let turnStartedAt = performance.now();
     for (const delivered of minutes) {
-      const readings = unpackMinute(live.add(delivered, minuteAt(clock.now())));
+      const readings = live.add(delivered, minuteAt(clock.now()));
       latestMinute = Math.max(latestMinute ?? 0, delivered.minute);
       context.inBackground(() => events.emit('stored', { readings, fresh: isFresh(delivered.minute, receivedAtMs) }));
       if (performance.now() - turnStartedAt < LONGEST_TURN_MS) continue;

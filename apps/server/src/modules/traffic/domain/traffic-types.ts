@@ -2,7 +2,7 @@
 import type { EventEmitter } from 'node:events';
 import type { FeedReceipt } from '@traffic/contract/feed';
 import type { FeedHealth, SegmentReading } from '@traffic/contract/traffic';
-import type { MinuteReadings } from '@traffic/core/readings';
+import type { MinuteReadings, PackedMinute } from '@traffic/core/readings';
 
 /** The newest reading of every segment, by segment number. Replaced when the network grows, so do not keep it. */
 export interface LatestReadings {
@@ -26,7 +26,7 @@ export interface TravelTime {
 
 export interface StoredMinute {
   /** Within the last hour, everything known of that minute; before it, what this delivery held. */
-  readings: MinuteReadings;
+  readings: PackedMinute;
   /** At most 3 minutes old. Any other minute is history, and raises no alert by itself. */
   fresh: boolean;
 }

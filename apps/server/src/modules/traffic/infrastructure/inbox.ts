@@ -7,8 +7,20 @@ import type { ChunkQuery } from '../domain/history/history-store';
 import { inBatches, matching } from './sql-history';
 import { feedProgress, readingInbox } from './tables';
 
+/** The database cuts the rows out of one value. A parameter for each would hold up signal control while it was built. */
+function insertJoined(tx: Queries, chunks: Chunk[]) {
+  const column = (read: (chunk: Chunk) => number) => sql`${sql.param(chunks.map(read))}::int[]`;
+  let end = 1;
+  const starts = column(({ data }) => (end += data.length) - data.length);
+  return tx.execute(sql`
+    insert into ${readingInbox} (period, part, data)
+    select period, part, substring(${Buffer.concat(chunks.map(({ data }) => data))}::bytea from start for size)
+    from unnest(${column(({ period }) => period)}, ${column(({ part }) => part)}, ${starts}, ${column(({ data }) => data.length)})
+      as chunk (period, part, start, size)`);
+}
+
 export async function appendToInbox(tx: Queries, chunks: readonly Chunk[], latestMinute: number): Promise<void> {
-  for (const batch of inBatches(chunks)) await tx.insert(readingInbox).values(batch);
+  for (const batch of inBatches(chunks)) await insertJoined(tx, batch);
   await tx
     .insert(feedProgress)
     .values({ latestMinute })

@@ -40,10 +40,18 @@ function inSegmentOrder(minute: number, { segments, values }: MinuteRows): Packe
   if (segments.every((segment, row) => row === 0 || segments[row - 1]! < segment)) {
     return { minute, segments: new Uint32Array(segments), values: new Uint32Array(values) };
   }
-  const keys = new Float64Array(segments).map((segment, row) => segment * count + row).sort();
-  const rows = new Uint32Array(keys.map((key) => key % count));
-  const kept = rows.filter((row, at) => at === count - 1 || segments[rows[at + 1]!] !== segments[row]);
-  return { minute, segments: kept.map((row) => segments[row]!), values: kept.map((row) => values[row]!) };
+  const keys = new Float64Array(count);
+  for (let row = 0; row < count; row++) keys[row] = segments[row]! * count + row;
+  keys.sort();
+  const sorted = { segments: new Uint32Array(count), values: new Uint32Array(count) };
+  let last = -1;
+  for (let at = 0; at < count; at++) {
+    const segment = Math.floor(keys[at]! / count);
+    if (last < 0 || sorted.segments[last] !== segment) last++;
+    sorted.segments[last] = segment;
+    sorted.values[last] = values[keys[at]! - segment * count]!;
+  }
+  return { minute, segments: sorted.segments.slice(0, last + 1), values: sorted.values.slice(0, last + 1) };
 }
 
 export class RowCollector {
