@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { corridorEndpoints } from '@traffic/contract/corridors';
 import { signalGrid } from '@traffic/core/sample-networks';
 import { SimulatedController } from '@traffic/simulator/field';
@@ -74,6 +75,20 @@ test('a supervisor attaches a controller and confirms its plan with no terminal'
   await controller.link.disconnect();
 });
 
+/** As for a quick hand or a busy machine, the pointer will have left the place it pressed before the next frame. */
+const holdFramesUntilDragged = (page: Page) =>
+  page.evaluate(() => {
+    const requestFrame = window.requestAnimationFrame;
+    const held: FrameRequestCallback[] = [];
+    window.requestAnimationFrame = (callback) => -held.push(callback);
+    addEventListener('pointermove', function release({ buttons }) {
+      if (!buttons) return;
+      removeEventListener('pointermove', release);
+      window.requestAnimationFrame = requestFrame;
+      for (const callback of held) requestAnimationFrame(callback);
+    });
+  });
+
 test.describe('on the desk', () => {
   test.use({ viewport: DESK });
 
@@ -104,8 +119,9 @@ test.describe('on the desk', () => {
     await handle(west).hover();
     const top = await handle(middle).boundingBox();
     const handleX = top.x + top.width / 2;
-    // Sent together, so the pointer has left the handle before the next frame, as a quick hand's does.
-    await Promise.all([page.mouse.down(), page.mouse.move(handleX, top.y + top.height)]);
+    await holdFramesUntilDragged(page);
+    await page.mouse.down();
+    await page.mouse.move(handleX, (await topOf(west)) + 5);
     await expect(async () => {
       await page.mouse.move(handleX, top.y + 20, { steps: 10 });
       await page.mouse.move(handleX, top.y + 5, { steps: 3 });
