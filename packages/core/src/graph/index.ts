@@ -3,4 +3,5 @@ export * from './labels';
 export * from './road-graph';
 export * from './segment-id';
 export * from './segment-search';
+export * from './turns';
 export * from './walk';

@@ -24,6 +24,12 @@ export const segmentFlags = {
   link: 4,
   /** The same road also has a chain in the other direction. */
   twoWay: 8,
+  /** Bans at the segment's end. */
+  noLeftTurn: 16,
+  noStraightOn: 32,
+  noRightTurn: 64,
+  /** Private, or for buses or residents only. */
+  noThroughTraffic: 128,
 } as const;
 
 /** Segments by node: those of node n are `segments[start[n]]` up to `segments[start[n + 1]]`. */

@@ -7,6 +7,7 @@ import { junctionsFromSignals } from './join-signals';
 import { networkLimits } from './limits';
 import { refusalMessages } from './messages';
 import { NodeTable } from './node-table';
+import { banTurns } from './restrictions';
 import type { ImportedNetwork, ProgressListener, Survey, SurveyedRoad } from './survey';
 
 const MAX_SIGNALS_PER_JUNCTION = 8;
@@ -123,6 +124,7 @@ export function assembleNetwork(survey: Survey, onProgress?: ProgressListener): 
   onProgress?.(0.7);
   const graph = buildGraph([...drafts.values()]);
   markTwoWay(graph, providerCount);
+  banTurns(graph, survey.turns, nodes);
   onProgress?.(0.9);
   const junctions = junctionsFromSignals(graph, survey, nodes);
   if (junctions.length > networkLimits.junctions) throw new Refusal('too_large', refusalMessages.tooManySignals);

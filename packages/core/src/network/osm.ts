@@ -1,4 +1,4 @@
-// Gathers OpenStreetMap nodes and ways, in any order and from any of its formats, into a network.
+// Gathers OpenStreetMap nodes, ways and turn restrictions, in any order and from any of its formats, into a network.
 import type { LonLat } from '../geo';
 import { Refusal } from '../text';
 import { assembleNetwork } from './assemble';
@@ -6,6 +6,7 @@ import { networkLimits } from './limits';
 import { refusalMessages, sources } from './messages';
 import { onGrid, readPosition, withoutRepeats } from './position';
 import { isRecord, tagsOf, type Tags } from './properties';
+import { restrictionIn, turnsOf, type Restriction } from './restrictions';
 import { isSignal, roadClassIn, RoadTags } from './road-tags';
 import { Survey, type ImportedNetwork, type ProgressListener } from './survey';
 
@@ -16,6 +17,7 @@ export class OsmExtract {
   private readonly lats: number[] = [];
   private readonly signals = new Map<number, LonLat>();
   private readonly ways = new Map<number, { nodeIds: number[]; tags: Tags }>();
+  private readonly restrictions: Restriction[] = [];
 
   addNode(id: number, lon: unknown, lat: unknown, tags?: unknown): void {
     if (this.nodeIds.length >= networkLimits.osmNodes) throw new Refusal('too_large', refusalMessages.tooManyNodes);
@@ -31,6 +33,11 @@ export class OsmExtract {
     if (!isRecord(givenTags) || !givenTags.highway) return;
     const tags = tagsOf(givenTags);
     if (roadClassIn(tags)) this.ways.set(id, { nodeIds, tags });
+  }
+
+  addRelation(members: unknown, tags: unknown): void {
+    const restriction = Array.isArray(members) && restrictionIn(members, tagsOf(tags));
+    if (restriction) this.restrictions.push(restriction);
   }
 
   toNetwork(onProgress?: ProgressListener): ImportedNetwork {
@@ -55,6 +62,12 @@ export class OsmExtract {
     for (const [id, location] of [...this.signals].sort(([a], [b]) => a - b)) {
       if (locations.has(id)) survey.signals.push({ source: sources.node(id), location });
       else survey.warnings.add('signalOffRoad', sources.node(id));
+    }
+    for (const restriction of this.restrictions) {
+      for (const turn of turnsOf(restriction, (way) => this.ways.get(way)?.nodeIds)) {
+        const [before, at, after] = turn.map((id) => locations.get(id));
+        if (before && at && after) survey.turns.push({ before, at, after, only: restriction.only });
+      }
     }
     return assembleNetwork(survey, onProgress);
   }

@@ -28,9 +28,10 @@ export function networkFromOverpass(
   refuseFailedQuery(remark);
   const extract = new OsmExtract();
   let spareId = Number.MIN_SAFE_INTEGER;
-  for (const { type: givenType, id, lon, lat, tags, nodes, geometry } of elements.filter(isRecord)) {
+  for (const { type: givenType, id, lon, lat, tags, nodes, geometry, members } of elements.filter(isRecord)) {
     const type = typeof givenType === 'string' ? givenType.trim().toLowerCase() : undefined;
     if (type === 'node' && (lon !== undefined || lat !== undefined)) extract.addNode(idOf(id), lon, lat, tags);
+    if (type === 'relation') extract.addRelation(members, tags);
     if (type !== 'way') continue;
     const points: unknown[] = Array.isArray(geometry) ? geometry : [];
     const nodeIds = Array.isArray(nodes) ? nodes.map(idOf) : points.map(() => spareId++);

@@ -1,5 +1,5 @@
 // What a road's tags mean: its class, directions, limit and lanes.
-import { roadClasses, segmentFlags, type RoadClass } from '../graph';
+import { roadClasses, segmentFlags, turnBans, turnSides, type RoadClass } from '../graph';
 import type { Phrase } from '../text';
 import { networkLimits } from './limits';
 import { withTag } from './messages';
@@ -56,6 +56,12 @@ export function roadClassIn(tags: Tags): RoadClass | undefined {
   return tags.get('area') === 'yes' ? undefined : roadClasses.find((roadClass) => roadClass === highway);
 }
 
+/** The most specific tag decides. */
+function closedToThroughTraffic(tags: Tags): boolean {
+  const access = ['motorcar', 'motor_vehicle', 'vehicle', 'access'].map((key) => tags.get(key)).find(Boolean);
+  return /^(no|private|destination|delivery|customers|permit|military|agricultural|forestry|psv|bus)\b/i.test(access ?? '');
+}
+
 export const isSignal = (tags: Tags): boolean => highwayIn(tags) === 'traffic_signals';
 
 /** Reads one road's tags, and warns of each value that makes no sense. */
@@ -71,7 +77,7 @@ export class RoadTags {
     this.roadClass = roadClassIn(tags) ?? 'unclassified';
     const roundabout = /^(roundabout|circular)$/i.test(tags.get('junction') ?? '');
     this.flags =
-      (highwayIn(tags).endsWith('_link') ? segmentFlags.link : 0) | (roundabout ? segmentFlags.roundabout : 0);
+      (highwayIn(tags).endsWith('_link') ? segmentFlags.link : 0) | (roundabout ? segmentFlags.roundabout : 0) | (closedToThroughTraffic(tags) ? segmentFlags.noThroughTraffic : 0);
   }
 
   /** A line that is a whole road, where `lanes` counts both directions. */
@@ -98,7 +104,10 @@ export class RoadTags {
 
   /** A line that is one direction already. */
   directed(): Carriageway {
-    return this.carriageway(this.speed('maxspeed'), this.speed('free_flow_kmh'), this.lanes('lanes'));
+    const carriageway = this.carriageway(this.speed('maxspeed'), this.speed('free_flow_kmh'), this.lanes('lanes'));
+    const banned = this.tags.get('banned_turns')?.toLowerCase() ?? '';
+    for (const side of turnSides) if (banned.includes(side)) carriageway.flags |= segmentFlags[turnBans[side]];
+    return carriageway;
   }
 
   private carriageway(postedKmh?: number, freeFlowKmh?: number, lanes?: number): Carriageway {

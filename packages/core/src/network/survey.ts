@@ -40,10 +40,19 @@ export interface SurveyedSignal {
   nodeNames?: string[];
 }
 
+/** A turn that is banned, or the only one allowed, by three points on its way. */
+export interface SurveyedTurn {
+  before: LonLat;
+  at: LonLat;
+  after: LonLat;
+  only: boolean;
+}
+
 export class Survey {
   readonly roads: SurveyedRoad[] = [];
   readonly segments: ProviderSegment[] = [];
   readonly signals: SurveyedSignal[] = [];
+  readonly turns: SurveyedTurn[] = [];
   readonly warnings = new Warnings();
 }
 

@@ -10,11 +10,11 @@ const CHUNK_BYTES = 2 ** 18;
 type PbfElement =
   | { type: 'node'; id: number; lon: number; lat: number; tags?: object }
   | { type: 'way'; id: number; refs: number[]; tags?: object }
-  | { type?: 'relation' };
+  | { type?: 'relation'; members?: unknown; tags?: object };
 
 export async function readOsmPbf(file: Buffer, onProgress: ProgressListener): Promise<OsmExtract> {
   const extract = new OsmExtract();
-  const parser = new OSMTransform({ withTags: { node: ['highway'], way: true, relation: false } });
+  const parser = new OSMTransform({ withTags: { node: ['highway'], way: true, relation: true } });
   try {
     // The parser throws from `write` on bad data, which a pipe would turn into an uncaught exception.
     for (let at = 0; at < file.length; at += CHUNK_BYTES) {
@@ -24,6 +24,7 @@ export async function readOsmPbf(file: Buffer, onProgress: ProgressListener): Pr
         for (const element of batch) {
           if (element.type === 'node') extract.addNode(element.id, element.lon, element.lat, element.tags);
           if (element.type === 'way') extract.addWay(element.id, element.refs, element.tags);
+          if (element.type === 'relation') extract.addRelation(element.members, element.tags);
         }
       }
     }

@@ -14,14 +14,16 @@ export function readOsmXml(text: string, onProgress: ProgressListener): OsmExtra
   let depth = 0;
   let tags: Record<string, string | undefined> = {};
   let nodeIds: number[] = [];
+  let members: object[] = [];
 
   parser.on('error', () => {
     throw corrupt();
   });
-  parser.on('opentag', ({ name, attributes: { k, v, ref, lon, lat } }) => {
+  parser.on('opentag', ({ name, attributes: { k, v, ref, lon, lat, type, role } }) => {
     if (++depth > MAX_DEPTH) throw corrupt();
     if (depth === 1 && name !== 'osm') throw new Refusal('invalid', fileMessages.notOsm(name.slice(0, 40)));
-    if (depth === 2) [tags, nodeIds] = [{}, []];
+    if (depth === 2) [tags, nodeIds, members] = [{}, [], []];
+    if (name === 'member') members.push({ type, ref, role });
     if (name === 'tag' && k) tags[k] = v;
     if (name !== 'nd' || depth !== 3) return;
     nodeIds.push(Number(ref));
@@ -36,6 +38,7 @@ export function readOsmXml(text: string, onProgress: ProgressListener): OsmExtra
     if (depth-- !== 2 || action === 'delete' || visible === 'false') return;
     if (name === 'node' && (lon ?? lat) !== undefined) extract.addNode(Number(id), lon, lat, tags);
     if (name === 'way') extract.addWay(Number(id), nodeIds, tags);
+    if (name === 'relation') extract.addRelation(members, tags);
   });
 
   const body = text.trimStart();

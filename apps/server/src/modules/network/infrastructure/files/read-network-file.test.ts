@@ -1,4 +1,5 @@
 import { deflateSync, gzipSync } from 'node:zlib';
+import { segmentFlags } from '@traffic/core/graph';
 import { totalsOf } from '@traffic/core/network';
 import { straightRoad } from '@traffic/core/sample-networks';
 import { Refusal } from '@traffic/core/text';
@@ -72,6 +73,18 @@ test.each([
   const network = await read(file);
   expect(network).toEqual(await read(overpass([...nodes, way])));
   expect([totalsOf(network.graph).lengthKm, network.junctions[0].name]).toEqual([0.336, 'Çarşı & Liman']);
+});
+
+test('a turn restriction in XML bans the turn', async () => {
+  const member = (type, ref, role) => `<member type='${type}' ref='${ref}' role='${role}'/>`;
+  const side = (id, lat) =>
+    `<node id='${id}' lon='29.002' lat='${lat}'/><way id='${id}'><nd ref='-3'/><nd ref='${id}'/><tag k='highway' v='primary'/></way>`;
+  const { graph } = await read(
+    xml(`${side(4, 41.001)}${side(5, 40.999)}
+      <relation id='1'>${member('way', 9, 'from')}${member('node', -3, 'via')}${member('way', 4, 'to')}
+        <tag k='restriction' v='no_left_turn'/></relation>`),
+  );
+  expect([...graph.flags].filter((flags) => flags & segmentFlags.noLeftTurn)).toHaveLength(1);
 });
 
 test('an extract cut at a boundary keeps what it has, bridges no gap, and warns', async () => {
