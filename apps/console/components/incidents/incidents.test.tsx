@@ -114,6 +114,24 @@ test('Change strategy gives the reason for one that cannot work, and sends only 
   );
 });
 
+test('an offer that will not help points to the strategy that will', async () => {
+  const helpful = { ...proposal, type: 'bottleneck', params: {} };
+  helpful.effect = { verdict: 'helps', delaySavedVehMin: 240, summary: phrase('Less delay.') };
+  const options = [...board.options, { type: 'bottleneck', proposal: helpful, edits: {}, unavailable: null }];
+  const { sent } = renderScreen(<IncidentScreen id={id} />, {
+    answers: [
+      [incidentEndpoints.get, incident],
+      [strategyEndpoints.board, { ...board, options }],
+      [incidentEndpoints.acknowledge, incident],
+      [strategyEndpoints.change, board],
+    ],
+  });
+  expect(await screen.findByText(/^Bottleneck management should do better: about 240 /)).toBeOnTheScreen();
+  await press('Compare');
+  await press('Use this strategy');
+  await waitFor(() => expect(sent(strategyEndpoints.change)[0]?.body).toMatchObject({ type: 'bottleneck' }));
+});
+
 test('a planner sees no action and acknowledges nothing', async () => {
   const { sent } = openIncident({ role: 'planner' });
   await screen.findByText('Send traffic round by Sahil Yolu.');

@@ -18,7 +18,9 @@ interface ApplySheetProps extends IncidentSheetProps {
 
 export function ApplySheet({ proposal, latest, replacing, onShowLatest, ...sheet }: ApplySheetProps) {
   const { t } = useTranslation('incidents');
-  const { type, devices, leftOut, effect, fingerprint } = proposal;
+  const { type, devices, leftOut, fingerprint } = proposal;
+  // The same orders can come to do harm while the sheet is open.
+  const { effect } = latest?.fingerprint === fingerprint ? latest : proposal;
   const strategy = t(`strategy.names.${type}`).toLocaleLowerCase(useLanguage());
   const apply = useIncidentAction(strategyEndpoints.apply, sheet, { onDone: awaitOutcome });
   const outdated = latest !== undefined && latest.fingerprint !== fingerprint && !apply.pending;

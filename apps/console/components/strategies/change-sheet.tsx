@@ -19,10 +19,16 @@ function limitsBetween({ min, max }: { min: number; max: number }): number[] {
   return Array.from({ length: (max - min) / step + 1 }, (_, index) => min + index * step);
 }
 
-export function ChangeSheet({ board, ...sheet }: IncidentSheetProps & { board: StrategyBoard }) {
+interface ChangeSheetProps extends IncidentSheetProps {
+  board: StrategyBoard;
+  /** Selected when the sheet opens, in place of the one on offer. */
+  first?: StrategyOption['type'];
+}
+
+export function ChangeSheet({ board, first, ...sheet }: ChangeSheetProps) {
   const { t } = useTranslation('incidents');
   const Options = useIsDesk() ? Row : Column;
-  const [type, setType] = useState(board.offered ?? board.actions.find(({ endedAt }) => !endedAt)?.type);
+  const [type, setType] = useState(first ?? board.offered ?? board.actions.find(({ endedAt }) => !endedAt)?.type);
   const { proposal, edits } = board.options.find((option) => option.type === type) ?? {};
   const form = useZodForm(strategyParamsSchema, proposal?.params ?? {});
   const { dirtyFields, isDirty } = form.formState;

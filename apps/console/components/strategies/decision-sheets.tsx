@@ -6,7 +6,7 @@ import { ConfirmSheet, ReasonSheet } from '@/components/shared';
 import { useLanguage } from '@/hooks/use-format';
 import { useIncidentAction, type IncidentSheetProps } from '@/hooks/use-incident';
 
-export type StrategySheet = 'apply' | 'reject' | 'change' | 'end';
+export type StrategySheet = 'apply' | 'reject' | 'change' | 'compare' | 'end';
 
 const rejectReasons = ['police', 'clearing', 'harm', 'unsuitable'] as const;
 

@@ -3,6 +3,7 @@ import type { Proposal, StrategyBoard } from '@traffic/contract/strategies';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice, Row, Text } from '@/components/shared';
 import { useFormat } from '@/hooks/use-format';
+import { betterThanOffer } from '@/utils/better-strategy';
 import type { StrategySheet } from './decision-sheets';
 import { EffectNote } from './effect-note';
 
@@ -24,6 +25,7 @@ export function OfferCard({ board, proposal, replacing, onOpen }: OfferCardProps
   const label = chosenBy
     ? t('strategy.chosen', { name: chosenBy })
     : t(replacing ? 'strategy.update' : obstacle && proposal ? 'strategy.instead' : 'strategy.suggested');
+  const better = !chosenBy && !replacing && betterThanOffer(board);
   const change = onOpen && (
     <Button variant="link" label={t('strategy.change')} needsServer onPress={() => onOpen('change')} />
   );
@@ -54,6 +56,20 @@ export function OfferCard({ board, proposal, replacing, onOpen }: OfferCardProps
           <Text>{format.phrase(proposal.sentence)}</Text>
           {proposal.params.signText ? <Text variant="control">{`“${proposal.params.signText}”`}</Text> : null}
           <EffectNote effect={proposal.effect} />
+          {better && (
+            <Notice
+              tone="info"
+              icon="trending-down"
+              text={t('strategy.better', {
+                strategy: t(`strategy.names.${better.type}`),
+                saved: better.effect.delaySavedVehMin,
+              })}
+            >
+              {onOpen && (
+                <Button variant="link" label={t('strategy.compare')} needsServer onPress={() => onOpen('compare')} />
+              )}
+            </Notice>
+          )}
           {onOpen && (
             <Row>
               <Button

@@ -1,6 +1,7 @@
 // An incident's strategies: the one in force, the one on offer, and the sheets that act on them.
 import type { StrategyAction, StrategyBoard } from '@traffic/contract/strategies';
 import { useState } from 'react';
+import { betterThanOffer } from '@/utils/better-strategy';
 import { ApplySheet } from './apply-sheet';
 import { ChangeSheet } from './change-sheet';
 import { EndSheet, RejectSheet, type StrategySheet } from './decision-sheets';
@@ -49,6 +50,7 @@ export function StrategySection({ id, version, board, canAct }: StrategySectionP
       )}
       {opened?.sheet === 'reject' && opened.proposal && <RejectSheet {...sheet} type={opened.proposal.type} />}
       {opened?.sheet === 'change' && <ChangeSheet {...sheet} board={board} />}
+      {opened?.sheet === 'compare' && <ChangeSheet {...sheet} board={board} first={betterThanOffer(board)?.type} />}
       {opened?.sheet === 'end' && <EndSheet {...sheet} />}
     </>
   );

@@ -90,6 +90,8 @@ export const incidents = {
     instead: 'Next best strategy',
     update: 'Proposed update',
     cannotWork: '{{strategy}} is suggested, but cannot work here. {{reason}}',
+    better: '{{strategy}} should do better: about {{saved}} vehicle-minutes less delay.',
+    compare: 'Compare',
     noneWorks: 'No other strategy can work here either.',
     rejectedBy: '{{strategy}} was rejected by {{name}}: “{{reason}}”. A proposal returns if the severity changes.',
     estimate: 'Estimate: {{summary}}',

@@ -93,6 +93,8 @@ export const incidents: Translation<typeof english> = {
     instead: 'Sıradaki strateji',
     update: 'Önerilen güncelleme',
     cannotWork: '{{strategy}} öneriliyor ama burada uygulanamaz. {{reason}}',
+    better: '{{strategy}} daha etkili görünüyor: yaklaşık {{saved}} araç-dakika daha az gecikme.',
+    compare: 'Karşılaştır',
     noneWorks: 'Burada başka bir strateji de uygulanamıyor.',
     rejectedBy: '{{strategy}}, {{name}} tarafından reddedildi: “{{reason}}”. Şiddet değişirse yeniden öneri gelir.',
     estimate: 'Tahmin: {{summary}}',
