@@ -47,8 +47,9 @@ test.each([
 
 test('the most specific access tag says whether a road is closed to through traffic', () => {
   const closed = (tags: object) => hasFlag(townWith([], {}, tags).graph, 0, 'noThroughTraffic');
-  expect([{}, { access: 'private' }, { access: 'no', motorcar: 'yes' }, { motor_vehicle: 'destination' }].map(closed))
-    .toEqual([false, true, false, true]);
+  expect(
+    [{}, { access: 'private' }, { access: 'no', motorcar: 'yes' }, { motor_vehicle: 'destination' }].map(closed),
+  ).toEqual([false, true, false, true]);
 });
 
 test('an export keeps bans and access', () => {

@@ -27,7 +27,13 @@ export function restrictionIn(members: unknown[], tags: Tags): Restriction | und
   const refs = (role: string, type: string) =>
     members.flatMap((one) => (isRecord(one) && one.role === role && one.type === type ? [Number(one.ref)] : []));
   const [viaNode] = refs('via', 'node');
-  return { only: kind === 'only', from: refs('from', 'way'), viaNode, viaWays: refs('via', 'way'), to: refs('to', 'way') };
+  return {
+    only: kind === 'only',
+    from: refs('from', 'way'),
+    viaNode,
+    viaWays: refs('via', 'way'),
+    to: refs('to', 'way'),
+  };
 }
 
 /** Each end of a way, with the node next to it. */
@@ -44,7 +50,9 @@ export function turnsOf(restriction: Restriction, nodesOf: (way: number) => numb
     if (!only && step < viaWays.length) return [];
     return run[step]!.flatMap(([at, before]) =>
       onto.flatMap(([start, after]) =>
-        before !== undefined && after !== undefined && at === start && at === (viaNode ?? at) ? [[before, at!, after]] : [],
+        before !== undefined && after !== undefined && at === start && at === (viaNode ?? at)
+          ? [[before, at!, after]]
+          : [],
       ),
     );
   });

@@ -59,7 +59,9 @@ export function roadClassIn(tags: Tags): RoadClass | undefined {
 /** The most specific tag decides. */
 function closedToThroughTraffic(tags: Tags): boolean {
   const access = ['motorcar', 'motor_vehicle', 'vehicle', 'access'].map((key) => tags.get(key)).find(Boolean);
-  return /^(no|private|destination|delivery|customers|permit|military|agricultural|forestry|psv|bus)\b/i.test(access ?? '');
+  return /^(no|private|destination|delivery|customers|permit|military|agricultural|forestry|psv|bus)\b/i.test(
+    access ?? '',
+  );
 }
 
 export const isSignal = (tags: Tags): boolean => highwayIn(tags) === 'traffic_signals';
@@ -77,7 +79,9 @@ export class RoadTags {
     this.roadClass = roadClassIn(tags) ?? 'unclassified';
     const roundabout = /^(roundabout|circular)$/i.test(tags.get('junction') ?? '');
     this.flags =
-      (highwayIn(tags).endsWith('_link') ? segmentFlags.link : 0) | (roundabout ? segmentFlags.roundabout : 0) | (closedToThroughTraffic(tags) ? segmentFlags.noThroughTraffic : 0);
+      (highwayIn(tags).endsWith('_link') ? segmentFlags.link : 0) |
+      (roundabout ? segmentFlags.roundabout : 0) |
+      (closedToThroughTraffic(tags) ? segmentFlags.noThroughTraffic : 0);
   }
 
   /** A line that is a whole road, where `lanes` counts both directions. */

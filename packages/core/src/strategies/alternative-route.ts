@@ -1,18 +1,15 @@
 // Alternative route: text on the signs before the turn-off, and more green along the detour.
 import { roadNameOf, type RoadGraph } from '../graph';
 import { findDetours, type FoundDetour } from './detour-search';
-import { ASSUMED_REMAINING_MIN, FOLLOWING_A_DETOUR, judgeEffect, queueDelayVehMin, queueModelOf } from './effect';
-import { signalDelayVehMin } from './effect';
+import { chooseDetours, savedByDivertingVehMin } from './diversion';
+import { judgeEffect, queueModelOf, signalDelayVehMin } from './effect';
 import { shiftGreen } from './green-shift';
 import { messages } from './messages';
-import type { Planner, SignalOrder, Situation } from './situation';
+import type { SignalOrder, Situation, Steps, StrategyOutcome, StrategySettings } from './situation';
 import { headOf } from './surroundings';
 
 const SIGN_TEXT_LENGTH = 72;
 const DETOUR_SHIFT_SEC = 6;
-/** Of the traffic bound for the incident, the share that sees a sign in time, by where the signs stand. */
-const PASSING_A_SIGN = { mainWay: 0.6, sideRoads: 0.3 };
-const MOST_SIGNS = 8;
 const MOST_JUNCTIONS = 4;
 
 /** The named road that carries most of the detour; empty when none has a name. */
@@ -35,15 +32,17 @@ function greenAlong(situation: Situation, { segments }: FoundDetour, shiftSec: n
   return [...orders.values()].slice(0, MOST_JUNCTIONS);
 }
 
-export const planAlternativeRoute: Planner = (situation, { signText, greenShiftSec = DETOUR_SHIFT_SEC }) => {
+export function* planAlternativeRoute(situation: Situation, settings: StrategySettings): Steps<StrategyOutcome> {
+  const { signText, greenShiftSec = DETOUR_SHIFT_SEC } = settings;
   const { graph, incident, signLanguage } = situation;
-  const search = findDetours(situation);
+  const model = queueModelOf(situation);
+  const search = yield* findDetours(situation, model);
   if (search.signCount === 0) return { unavailable: messages.noMessageSign };
-  // The main way first, then busier roads; within each, nearest first.
-  const rank = ({ onMainWay, sign }: FoundDetour) => (onMainWay ? -1 : graph.roadClass[sign.segment]!);
-  const detours = search.detours.toSorted((a, b) => rank(a) - rank(b)).slice(0, MOST_SIGNS);
-  const [principal] = detours;
+  const chosen = yield* chooseDetours(graph, model, search.detours);
+  const [principal] = chosen;
   if (!principal) return { unavailable: messages.noDetour };
+  // Nearest first: unlike their merit, that order does not waver with the traffic.
+  const detours = chosen.toSorted((a, b) => a.way.length - b.way.length || a.sign.segment - b.sign.segment);
 
   const blockedRoad = roadNameOf(graph, headOf(situation));
   const textFor = (detour: FoundDetour) =>
@@ -51,13 +50,8 @@ export const planAlternativeRoute: Planner = (situation, { signText, greenShiftS
     messages.signText(incident.type, mainRoadOf(graph, detour, blockedRoad))[signLanguage].slice(0, SIGN_TEXT_LENGTH);
   const signals = greenAlong(situation, principal, greenShiftSec);
 
-  const model = queueModelOf(situation);
-  const diverted =
-    model.arriving * FOLLOWING_A_DETOUR * (principal.onMainWay ? PASSING_A_SIGN.mainWay : PASSING_A_SIGN.sideRoads);
   const savedVehMin =
-    queueDelayVehMin(model) -
-    queueDelayVehMin({ ...model, arriving: model.arriving - diverted }) -
-    (diverted * ASSUMED_REMAINING_MIN * Math.max(0, principal.extraSec)) / 60 -
+    savedByDivertingVehMin(graph, model, detours) -
     signals.reduce((sum, order) => sum + signalDelayVehMin(graph, order, 1), 0);
   const extraMin = Math.round(principal.extraSec / 60);
   return {
@@ -67,7 +61,7 @@ export const planAlternativeRoute: Planner = (situation, { signText, greenShiftS
       ...detours.map((detour) => ({ kind: 'text' as const, device: detour.sign, text: textFor(detour) })),
       ...signals,
     ],
-    detours: detours.map(({ deviceId, turnOff, segments }) => ({ deviceId, turnOff, segments })),
+    detours: detours.map(({ sign, turnOff, segments }) => ({ deviceId: sign.deviceId, turnOff, segments })),
     effect: judgeEffect(model, savedVehMin),
   };
-};
+}

@@ -1,157 +1,116 @@
-// Finds the way round an incident from each message sign before it. One search backwards from the road beyond the
-// incident serves every sign, and it is bounded, so the size of the city does not matter.
-import TinyQueue from 'tinyqueue';
-import { lengthOfM, segmentsAfter, segmentsBefore, walk } from '../graph';
-import type { Detour, Situation, StrategySign } from './situation';
-import { freeFlowSec, isFastRoad, liveSec, queueKmh, wayIn, wayOut } from './surroundings';
+// Finds the way round an incident from each message sign that its traffic passes.
+import { hasFlag } from '../graph';
+import { drivingSec } from './driving';
+import { FOLLOWING_A_DETOUR, queueWaitSec, spareFlow, type QueueModel } from './effect';
+import { exposureOf } from './queue-growth';
+import type { Situation, Steps, StrategySign } from './situation';
+import { freeFlowSec, isFastRoad, liveSec, wayIn, wayOut } from './surroundings';
+import { trafficSpread, wayToHead, type Branch } from './traffic-spread';
+import { waysRound, type Costs, type End, type WayRound } from './way-round';
 
 const REACH = {
-  street: { signsM: 1000, rejoinM: 800, longestSec: 900 },
-  fastRoad: { signsM: 4000, rejoinM: 5000, longestSec: 1800 },
+  street: { signsM: 1500, rejoinM: 800, longestSec: 1500 },
+  fastRoad: { signsM: 4000, rejoinM: 5000, longestSec: 2400 },
 };
-/** Of a longer queue, only this much at its tail end is searched for signs. */
-const SIGNED_QUEUE_M = 1000;
-const MOST_SEGMENTS_SEARCHED = 25_000;
+const MOST_SIGNS_TRIED = 24;
 /** By road class: a minute on a side street counts as more than a minute on a main road. */
 const RELUCTANCE = [1, 1, 1, 1.05, 1.15, 1.4, 1.8, 3];
-const SIGNAL_WAIT_SEC = 10;
-/** Road left to drive after rejoining counts half, because an early return serves more destinations. */
-const AFTER_REJOINING = 0.5;
-/** Off the main road, a sign is used only where the incident's road is normally about the quickest way on. */
-const USUAL_ROUTE_SLACK = 1.15;
+/** And so many times more again on a road with no room for the diverted traffic. */
+const CROWDED = 2;
+/** Off the main way, a detour ends only on a road that this share of the traffic was making for. */
+const LEAST_REJOINING_SHARE = 0.2;
+/** What it costs the others to find their own way from there, besides driving back. */
+const ASTRAY_SEC = 120;
+/** A sign that less of the traffic passes is used only where the incident's road is about the quickest way on. */
+const SURE_SHARE = 0.5;
+const USUAL_ROUTE_SLACK = 1.3;
 
-export interface FoundDetour extends Detour {
+export interface FoundDetour extends WayRound {
   sign: StrategySign;
-  /** Whether the sign stands on the main way into the queue. */
-  onMainWay: boolean;
+  /** From the sign to the head of the incident. */
+  way: number[];
+  /** Of the traffic bound for the incident, the share that passes the sign. */
+  share: number;
   /** Against the usual way on a clear road. */
   extraSec: number;
 }
 
-export type DetourSearch = { signCount: number; detours: FoundDetour[] };
-
-interface Label {
-  segment: number;
-  /** From the start of this segment on. */
-  costSec: number;
-  next: number | null;
+export interface DetourSearch {
+  signCount: number;
+  detours: FoundDetour[];
 }
 
-interface Exit {
-  turnOff: number;
-  first: number;
-  /** From the sign to the turn-off. */
-  costSec: number;
+/** The busiest first, but the signs of a long queue must not crowd out those before its tail. */
+function signsAmong({ signsOn, incident }: Situation, sources: Map<number, Branch>) {
+  const queued = new Set(incident.segments);
+  return [...sources.values()]
+    .flatMap((branch) => (branch.next ? signsOn(branch.segment).map((sign) => ({ sign, branch })) : []))
+    .filter(({ sign }) => sign.kind === 'message_sign')
+    .sort((a, b) => Number(queued.has(a.sign.segment)) - Number(queued.has(b.sign.segment)))
+    .slice(0, MOST_SIGNS_TRIED)
+    .map(({ sign, branch }) => ({ sign, share: branch.share, way: wayToHead(branch) }));
 }
 
-const signalSec = ({ graph }: Situation, segment: number) =>
-  graph.signalled[graph.toNode[segment]!] && !graph.signalled[graph.fromNode[segment]!] ? SIGNAL_WAIT_SEC : 0;
+function detourSecOf(situation: Situation, { arriving }: QueueModel): Costs['detourSec'] {
+  const { graph, incident, obstructed } = situation;
+  const queued = new Set(incident.segments);
+  return (at) => {
+    if (queued.has(at) || obstructed.has(at) || hasFlag(graph, at, 'noThroughTraffic')) return Infinity;
+    const crowding = arriving * FOLLOWING_A_DETOUR > spareFlow(graph, at) ? CROWDED : 1;
+    return liveSec(situation, at) * RELUCTANCE[graph.roadClass[at]!]! * crowding;
+  };
+}
 
-const costSecOf = (situation: Situation, segment: number) =>
-  liveSec(situation, segment) * RELUCTANCE[situation.graph.roadClass[segment]!]! + signalSec(situation, segment);
+/** Where a detour may end. Road already covered is a gain for the drivers bound that way, and a loss for the rest. */
+function endsAmong(situation: Situation, destinations: Map<number, Branch>, onward: number[], { detourSec }: Costs) {
+  // Rejoining before another obstruction would only lead into the next queue.
+  const clearFrom = onward.findLastIndex((at) => detourSec(at) === Infinity) + 1;
+  const onMainWay = new Map(onward.map((segment, index) => [segment, index >= clearFrom]));
+  const beyondSec = new Map<Branch | null, number>();
+  return [...destinations.values()].flatMap((branch): End[] => {
+    const { segment, next, share } = branch;
+    const passedSec = beyondSec.get(next) ?? 0;
+    beyondSec.set(branch, passedSec + freeFlowSec(situation, segment));
+    if (!(onMainWay.get(segment) ?? share >= LEAST_REJOINING_SHARE) || detourSec(segment) === Infinity) return [];
+    return [{ segment, costSec: (1 - 2 * share) * passedSec + (1 - share) * ASTRAY_SEC }];
+  });
+}
 
-/** The message signs that lead to the tail end of the queue, nearest first, each with the segments up to the head. */
-function signsBefore(situation: Situation, queue: number[], beyondTailM: number) {
+export function* findDetours(situation: Situation, model: QueueModel): Steps<DetourSearch> {
   const { graph } = situation;
-  let tailEndM = 0;
-  const tailEnd = queue.toReversed().filter((segment) => (tailEndM += graph.lengthM[segment]!) <= SIGNED_QUEUE_M);
-  const root = tailEnd.at(-1) ?? queue.at(-1)!;
-  const towardsHead = new Map(queue.slice(1).map((segment, index) => [segment, queue[index]!]));
-  const found = walk(graph, root, 'upstream', lengthOfM(graph, tailEnd) + beyondTailM, (at) => at !== queue[0]).flatMap(
-    ({ segment, via }) => {
-      if (!towardsHead.has(segment)) towardsHead.set(segment, via);
-      return situation.signsOn(segment).filter(({ kind }) => kind === 'message_sign');
-    },
-  );
-  return found.map((sign) => {
-    const way = [sign.segment];
-    while (way.at(-1) !== queue[0]) way.push(towardsHead.get(way.at(-1)!)!);
-    return { sign, way };
-  });
-}
-
-/** Drivers already in the queue can still leave it at the next corner, but it is slow getting there. */
-function exitsAlong(situation: Situation, way: number[], queued: Set<number>): Exit[] {
-  const crawlKmh = Math.max(2, queueKmh(situation));
-  let costSec = 0;
-  return way.slice(0, -1).flatMap((turnOff, index) => {
-    costSec += queued.has(turnOff) ? (3.6 * situation.graph.lengthM[turnOff]!) / crawlKmh : liveSec(situation, turnOff);
-    const others = segmentsAfter(situation.graph, turnOff).filter((first) => first !== way[index + 1]);
-    return others.map((first) => ({ turnOff, first, costSec }));
-  });
-}
-
-/** Dijkstra's search against the traffic. It stops once no unsettled exit could beat each sign's best. */
-function searchBack(
-  situation: Situation,
-  seeds: Label[],
-  barred: (at: number) => boolean,
-  exitsBySign: Exit[][],
-  longestSec: number,
-) {
-  const signsByExit = new Map<number, { sign: number; costSec: number }[]>();
-  exitsBySign.forEach((exits, sign) => {
-    for (const { first, costSec } of exits)
-      signsByExit.set(first, [...(signsByExit.get(first) ?? []), { sign, costSec }]);
-  });
-  const bestSec = exitsBySign.map((exits) => (exits.length > 0 ? longestSec : 0));
-  let enoughSec = Math.max(...bestSec);
-
-  const settled = new Map<number, Label>();
-  const open = new TinyQueue(seeds, (a, b) => a.costSec - b.costSec || a.segment - b.segment);
-  for (let label = open.pop(); label && label.costSec < enoughSec; label = open.pop()) {
-    if (settled.has(label.segment)) continue;
-    if (settled.set(label.segment, label).size >= MOST_SEGMENTS_SEARCHED) break;
-    for (const { sign, costSec } of signsByExit.get(label.segment) ?? []) {
-      bestSec[sign] = Math.min(bestSec[sign]!, costSec + label.costSec);
-      enoughSec = Math.max(...bestSec);
-    }
-    for (const segment of segmentsBefore(situation.graph, label.segment)) {
-      if (settled.has(segment) || barred(segment)) continue;
-      open.push({ segment, costSec: label.costSec + costSecOf(situation, segment), next: label.segment });
-    }
-  }
-  return settled;
-}
-
-export function findDetours(situation: Situation): DetourSearch {
-  const { incident, obstructed } = situation;
-  const reach = isFastRoad(situation) ? REACH.fastRoad : REACH.street;
-  const { queue, before } = wayIn(situation, reach.signsM);
-  const mainWayIn = new Set([...queue, ...before]);
-  const signs = signsBefore(situation, queue, reach.signsM);
+  const { signsM, rejoinM, longestSec } = isFastRoad(situation) ? REACH.fastRoad : REACH.street;
+  const { queue, before } = wayIn(situation, signsM);
+  const sources = trafficSpread(situation, 'upstream', signsM, [...queue, ...before]);
+  yield;
+  const signs = signsAmong(situation, sources);
   if (signs.length === 0) return { signCount: 0, detours: [] };
 
-  const queued = new Set(incident.segments);
-  const barred = (segment: number) => queued.has(segment) || obstructed.has(segment);
-  const onward = wayOut(situation, reach.rejoinM).slice(1);
-  const usualSec = (segments: number[]) =>
-    segments.reduce((sum, segment) => sum + freeFlowSec(situation, segment) + signalSec(situation, segment), 0);
-  // Rejoining before another obstruction would only lead into the next queue.
-  const seeds = onward
-    .map((segment, index) => ({ segment, costSec: AFTER_REJOINING * usualSec(onward.slice(index)), next: null }))
-    .slice(onward.findLastIndex(barred) + 1);
-  const exitsBySign = signs.map(({ way }) => exitsAlong(situation, way, queued));
-  const labels = searchBack(situation, seeds, barred, exitsBySign, reach.longestSec);
+  const costs: Costs = {
+    approachSec: (at) => freeFlowSec(situation, at),
+    detourSec: detourSecOf(situation, model),
+    exposure: exposureOf(situation, model, sources),
+    queueSec: queueWaitSec(model),
+    longestSec,
+  };
+  yield;
+  const onward = wayOut(situation, rejoinM);
+  const destinations = trafficSpread(situation, 'downstream', rejoinM, onward);
+  const ways = signs.map(({ way }) => way);
+  const rounds = yield* waysRound(graph, costs, ways, endsAmong(situation, destinations, onward, costs));
 
-  const detours = signs.flatMap(({ sign, way }, index): FoundDetour[] => {
-    const totalSec = (exit: Exit) => exit.costSec + labels.get(exit.first)!.costSec;
-    const [exit] = exitsBySign[index]!.filter(({ first }) => labels.has(first)).sort(
-      (a, b) => totalSec(a) - totalSec(b),
-    );
-    if (!exit) return [];
-    const segments = [exit.first];
-    for (let next = labels.get(exit.first)!.next; next !== null; next = labels.get(next)!.next) segments.push(next);
-
-    const bypassed = [
-      ...way.slice(way.indexOf(exit.turnOff) + 1),
-      ...onward.slice(0, onward.indexOf(segments.at(-1)!) + 1),
-    ];
-    const onMainWay = mainWayIn.has(sign.segment);
-    if (!onMainWay && usualSec(bypassed) > USUAL_ROUTE_SLACK * usualSec(segments)) return [];
-    const detourSec = segments.reduce((sum, at) => sum + liveSec(situation, at) + signalSec(situation, at), 0);
-    const extraSec = detourSec - usualSec(bypassed);
-    return [{ deviceId: sign.deviceId, sign, turnOff: exit.turnOff, segments, onMainWay, extraSec }];
-  });
+  const usualSec = (route: number[]) => drivingSec(graph, route, costs.approachSec);
+  const detours: FoundDetour[] = [];
+  for (const [index, found] of signs.entries()) {
+    const round = rounds[index];
+    if (!round) continue;
+    yield;
+    const { turnOff, segments } = round;
+    const beyond = wayToHead(destinations.get(segments.at(-1)!)!).reverse();
+    const throughSec = usualSec([...found.way.slice(found.way.indexOf(turnOff), -1), ...beyond]);
+    const route = [turnOff, ...segments];
+    if (found.share < SURE_SHARE && throughSec > USUAL_ROUTE_SLACK * usualSec(route)) continue;
+    const roundSec = drivingSec(graph, route, (at) => (at === turnOff ? freeFlowSec : liveSec)(situation, at));
+    detours.push({ ...found, ...round, extraSec: roundSec - throughSec });
+  }
   return { signCount: signs.length, detours };
 }

@@ -16,16 +16,18 @@ export const FOLLOWING_A_LIMIT = 0.7;
 /** Of the traffic on the road before a queue, the share that turns off before reaching it. */
 export const TURNING_OFF = 0.3;
 
-const JAM_VEHICLES_PER_KM = 135;
+export const JAM_VEHICLES_PER_KM = 135;
 const BACKWARD_WAVE_KMH = 18;
 /** Floating car data has no flows, so these stand in; vehicles a minute in a lane, by road class. */
 const USUAL_FLOWS = [22, 18, 7, 6, 4, 3, 1.5, 0.5];
+/** What a lane of each class can carry through its junctions. */
+const MOST_FLOWS = [32, 30, 14, 13, 11, 9, 6, 2];
 const CAPACITY = { fastRoad: 32, street: 16 };
 /** A queue must be this old before its growth says anything about the traffic arriving. */
 const GROWTH_KNOWN_AFTER_MIN = 3;
 /** Adaptive control already follows the traffic, so a weight moves it less than a new timing moves a fixed plan. */
 const SENSED_RESPONSE = 0.3;
-const NEGLIGIBLE = { vehicleMin: 10, share: 0.05 };
+const NEGLIGIBLE = { vehicleMin: 10, share: 0.02 };
 
 /** Flows are in vehicles a minute. */
 export interface QueueModel {
@@ -38,6 +40,9 @@ export interface QueueModel {
 
 export const usualFlow = (graph: RoadGraph, segment: number): number =>
   USUAL_FLOWS[graph.roadClass[segment]!]! * graph.lanes[segment]!;
+
+export const spareFlow = (graph: RoadGraph, segment: number): number =>
+  MOST_FLOWS[graph.roadClass[segment]!]! * graph.lanes[segment]! - usualFlow(graph, segment);
 
 /** Vehicles in a kilometre of lane at a speed, on the congested side of a triangular flow-density curve. */
 const densityAt = (kmh: number) => (JAM_VEHICLES_PER_KM * BACKWARD_WAVE_KMH) / (kmh + BACKWARD_WAVE_KMH);
@@ -71,6 +76,12 @@ export function queueDelayVehMin({ queued, arriving, passing, draining }: QueueM
     areaVehMin(queued, arriving - passing, ASSUMED_REMAINING_MIN) +
     areaVehMin(atClearing, arriving - draining, COUNTED_DRAINING_MIN)
   );
+}
+
+/** What joining the queue costs one more driver. */
+export function queueWaitSec({ queued, arriving, passing }: QueueModel): number {
+  const meanQueue = Math.max(0, queued + ((arriving - passing) * ASSUMED_REMAINING_MIN) / 2);
+  return 60 * Math.min(meanQueue / Math.max(passing, 0.1), (ASSUMED_REMAINING_MIN + COUNTED_DRAINING_MIN) / 2);
 }
 
 /** How much an order raises or lowers the green of its approach: 1 is no change. */

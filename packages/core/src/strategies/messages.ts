@@ -108,6 +108,10 @@ export const messages = {
     en: `Drivers meet the queue at ${limitKmh} km/h, not ${postedKmh}.`,
     tr: `Sürücüler kuyruğa ${postedKmh} yerine ${limitKmh} km/sa hızla yaklaşır.`,
   }),
+  roadClosed: {
+    en: 'Almost nothing gets past, so signals can move the queue but not shorten it until the road reopens.',
+    tr: 'Neredeyse hiç araç geçemediği için sinyaller, yol açılana kadar kuyruğu kısaltamaz; yalnızca yerini değiştirir.',
+  },
   effect: {
     helps: (vehicleMin: number): Phrase => ({
       en: `About ${vehicleMin} vehicle-minutes less delay than doing nothing.`,

@@ -36,6 +36,15 @@ test('a bottleneck holds traffic before the queue and releases it after', () => 
   expect(describeOrder(graph, plan.orders[2]!).en).toMatch(/^Eastbound green \d+ s to \d+ s$/);
 });
 
+test('the estimate says why green cannot help a closed road', () => {
+  const { situation } = accidentAt(1475, 200);
+  const summaryAt = (kmh: number) =>
+    (propose({ ...situation, speedKmh: (at) => situation.speedKmh(at) && kmh }, 'bottleneck') as StrategyPlan).effect
+      .summary.en;
+  expect(summaryAt(0.1)).toContain('Almost nothing gets past');
+  expect(summaryAt(5)).not.toContain('Almost nothing gets past');
+});
+
 test('traffic is not held inside the queue, nor where the approach is already full', () => {
   const { situation, changes, junctions } = accidentAt(1475, 400);
   junctions[2]!.queues.fill(200);

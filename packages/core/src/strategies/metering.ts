@@ -12,6 +12,8 @@ const LEAST_ROOM_M = 80;
 const LONGEST_STORAGE_M = 400;
 const VEHICLE_SPACING_M = 7;
 const JAMMED_RATIO = 0.4;
+/** With less than this share of its capacity getting past, a road is as good as closed. */
+const CLOSED_SHARE = 0.1;
 
 interface Crossing extends StopLine {
   segment: number;
@@ -62,7 +64,12 @@ function effectOf(situation: Situation, holding: SignalOrder[], releasing: Signa
     ...holding.map((order) => signalDelayVehMin(situation.graph, order, TURNING_OFF)),
     ...releasing.map((order) => signalDelayVehMin(situation.graph, order, model.passing / model.draining)),
   ].reduce((sum, added) => sum + added, 0);
-  return judgeEffect(model, queueDelayVehMin(model) - queueDelayVehMin({ ...model, draining }) - waitingVehMin);
+  const savedVehMin = queueDelayVehMin(model) - queueDelayVehMin({ ...model, draining }) - waitingVehMin;
+  return judgeEffect(
+    model,
+    savedVehMin,
+    model.passing < CLOSED_SHARE * model.draining ? messages.roadClosed : undefined,
+  );
 }
 
 export const planBottleneck: Planner = (situation, { greenShiftSec = DEFAULT_SHIFT_SEC }) => {

@@ -3,15 +3,18 @@ import type { StrategyType } from '../incidents';
 import { planAlternativeRoute } from './alternative-route';
 import { messages } from './messages';
 import { planBottleneck, planCorridor } from './metering';
-import { isPlan, type Planner, type Situation, type StrategyOutcome, type StrategySettings } from './situation';
+import { isPlan } from './situation';
+import type { Situation, Steps, StrategyOutcome, StrategySettings } from './situation';
 import { planSpeedLimit } from './speed-limit';
 
-const planners: Record<StrategyType, Planner> = {
-  vsl: planSpeedLimit,
-  alt_route: planAlternativeRoute,
-  bottleneck: planBottleneck,
-  corridor: planCorridor,
-};
+const quickPlanners = { vsl: planSpeedLimit, bottleneck: planBottleneck, corridor: planCorridor };
+
+function* plan(situation: Situation, type: StrategyType, settings: StrategySettings): Steps<StrategyOutcome> {
+  yield;
+  return type === 'alt_route'
+    ? yield* planAlternativeRoute(situation, settings)
+    : quickPlanners[type](situation, settings);
+}
 
 const withUsableDevices = (situation: Situation): Situation => ({
   ...situation,
@@ -22,13 +25,25 @@ const withUsableDevices = (situation: Situation): Situation => ({
   },
 });
 
-export function propose(situation: Situation, type: StrategyType, settings: StrategySettings = {}): StrategyOutcome {
-  const ideal = planners[type](situation, settings);
+export function* proposeInSteps(
+  situation: Situation,
+  type: StrategyType,
+  settings: StrategySettings = {},
+): Steps<StrategyOutcome> {
+  const ideal = yield* plan(situation, type, settings);
   const leftOut = isPlan(ideal) ? ideal.orders.filter(({ device }) => !device.usable) : [];
   if (leftOut.length === 0) return ideal;
 
   // One dead sign would otherwise fail every Apply until it is repaired.
-  const possible = planners[type](withUsableDevices(situation), settings);
+  const possible = yield* plan(withUsableDevices(situation), type, settings);
   if (isPlan(possible)) return { ...possible, leftOut };
   return { unavailable: messages.devicesOut(leftOut.map(({ device }) => device.name)) };
+}
+
+export function propose(...question: Parameters<typeof proposeInSteps>): StrategyOutcome {
+  const steps = proposeInSteps(...question);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
 }

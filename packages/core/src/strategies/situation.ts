@@ -1,6 +1,6 @@
 // What a proposal is made from, and what it is.
 import type { Approach, LonLat, RoadGraph } from '../graph';
-import type { IncidentType, StrategyType } from '../incidents';
+import type { IncidentType } from '../incidents';
 import type { SignalPlan, Timing } from '../plans';
 import type { Language, Phrase } from '../text';
 
@@ -117,9 +117,21 @@ export interface StrategyPlan {
 export type Unavailable = { unavailable: Phrase };
 export type StrategyOutcome = StrategyPlan | Unavailable;
 export type Planner = (situation: Situation, settings: StrategySettings) => StrategyOutcome;
-export type StrategyOutcomes = Record<StrategyType, StrategyOutcome>;
+/** Work that pauses every millisecond or so, to let its caller attend to other things. */
+export type Steps<Result> = Generator<void, Result, void>;
 
 export const isPlan = (outcome: StrategyOutcome): outcome is StrategyPlan => !('unavailable' in outcome);
+
+/** By the segment that ends at each. */
+export function stopLinesOf<Junction extends { approaches: Approach[] }>(junctions: readonly Junction[]) {
+  const stopLines = new Map<number, { junction: Junction; approach: number }>();
+  for (const junction of junctions) {
+    junction.approaches.forEach(({ segments: [stopLine] }, approach) => {
+      if (stopLine !== undefined) stopLines.set(stopLine, { junction, approach });
+    });
+  }
+  return stopLines;
+}
 
 /** The look-ups of a situation, from lists of devices. */
 export function deviceLookups(
@@ -128,11 +140,6 @@ export function deviceLookups(
 ): Pick<Situation, 'signsOn' | 'stopLineOf'> {
   const signsBySegment = new Map<number, StrategySign[]>();
   for (const sign of signs) signsBySegment.set(sign.segment, [...(signsBySegment.get(sign.segment) ?? []), sign]);
-  const stopLines = new Map<number, StopLine>();
-  for (const junction of junctions) {
-    junction.approaches.forEach(({ segments: [stopLine] }, approach) => {
-      if (stopLine !== undefined) stopLines.set(stopLine, { junction, approach });
-    });
-  }
+  const stopLines = stopLinesOf(junctions);
   return { signsOn: (segment) => signsBySegment.get(segment) ?? [], stopLineOf: (segment) => stopLines.get(segment) };
 }

@@ -99,7 +99,7 @@ export async function startDevices(context: TenantContext, lower: Lower) {
     /** Every device with what alerts call it, for the list of what is in force. */
     conditions: () => fleet.all().map((device) => ({ id: device.record.id, ...subjectOf(device), ...device.health })),
 
-    signs: signs.views,
+    signsOn: signs.viewsOn,
     claimSigns: signs.claim,
     rerankSigns: signs.rerank,
     releaseSigns: signs.release,

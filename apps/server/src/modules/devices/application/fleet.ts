@@ -15,6 +15,7 @@ export type Fleet = ReturnType<typeof startFleet>;
 export function startFleet(context: TenantContext, commandLog: CommandLog) {
   const { clock, epoch } = context;
   const byId = new Map<string, FieldDevice>();
+  const bySegment = new Map<number | null, Set<FieldDevice>>();
   const controllers = new Map<string, Controller>();
   const events = new EventEmitter<DeviceEvents>();
   const drivers = startDrivers(context, inboxFor);
@@ -115,12 +116,15 @@ export function startFleet(context: TenantContext, commandLog: CommandLog) {
     disconnect,
     get: (deviceId: string) => byId.get(deviceId),
     all: () => [...byId.values()],
+    on: (segment: number) => [...(bySegment.get(segment) ?? [])],
     controllerAt: (junctionId: string) => controllers.get(junctionId),
 
     /** Adds a device, or takes on its changed record. */
     put(record: DeviceRecord, memory: DeviceMemory = { lastSeenMs: null, alerted: null, revertPending: false }) {
       const device = byId.get(record.id) ?? new FieldDevice(record, memory, openChannel(record.id));
       if (device.record.junctionId !== record.junctionId) leaveJunction(device);
+      bySegment.get(device.record.segment)?.delete(device);
+      bySegment.set(record.segment, (bySegment.get(record.segment) ?? new Set<FieldDevice>()).add(device));
       device.record = record;
       byId.set(record.id, device);
       drivers[record.protocol].attach?.(record);
@@ -134,6 +138,7 @@ export function startFleet(context: TenantContext, commandLog: CommandLog) {
       leaveJunction(device);
       drivers[protocol].detach?.(id);
       byId.delete(id);
+      bySegment.get(device.record.segment)?.delete(device);
     },
   };
 }

@@ -64,10 +64,10 @@ export async function startSigns(context: TenantContext, fleet: Fleet) {
     show,
     isClaimed: (deviceId: string) => claimsOn(deviceId).length > 0,
 
-    views: (): SignView[] =>
-      fleet.all().flatMap(({ record, health }) => {
-        const { kind, segment } = record;
-        if ((kind !== 'speed_sign' && kind !== 'message_sign') || segment === null) return [];
+    viewsOn: (segment: number): SignView[] =>
+      fleet.on(segment).flatMap(({ record, health }) => {
+        const { kind } = record;
+        if (kind !== 'speed_sign' && kind !== 'message_sign') return [];
         return [{ ...record, ...health, ...showingOn(record.id), kind, segment }];
       }),
 

@@ -24,29 +24,36 @@ interface Parts {
 export function openDecisions(context: TenantContext, { store, proposals, running }: Parts, lower: Lower) {
   const { incidents, network, analysis } = lower;
 
-  function editsOf({ id }: IncidentRecord, type: StrategyType): StrategyParams {
-    const { chosen } = store.choiceFor(id);
-    return chosen?.type === type ? chosen.params : {};
-  }
-  const optionOf = (incident: IncidentRecord, type: StrategyType) =>
-    proposals.of(incident, type, editsOf(incident, type));
+  /** Taken in one go, since other changes can come in while a proposal is worked out. */
+  const standingOf = (incident: IncidentRecord) => ({
+    incident,
+    ...store.choiceFor(incident.id),
+    inForce: store.liveFor(incident.id),
+    suggested: incidents.suggestionFor(incident),
+  });
+  type Standing = ReturnType<typeof standingOf>;
+
+  const editsOf = ({ chosen }: Standing, type: StrategyType): StrategyParams =>
+    chosen?.type === type ? chosen.params : {};
+  const optionOf = (standing: Standing, type: StrategyType) =>
+    proposals.of(standing.incident, type, editsOf(standing, type));
 
   /** The operator's choice, else the suggestion, else the next that can work; and never what is in force already. */
-  function offerFor(incident: IncidentRecord): Offer | undefined {
-    const { chosen, rejection } = store.choiceFor(incident.id);
-    const inForce = store.liveFor(incident.id);
+  async function offerFor(standing: Standing, optionFor = (type: StrategyType) => optionOf(standing, type)) {
+    const { incident, chosen, rejection, inForce, suggested } = standing;
     if (incident.closedAt || rejection || inForce.some(({ state }) => state === 'applying')) return undefined;
-    for (const type of [...(chosen ? [chosen.type] : []), ...fallbackOrder(incidents.suggestionFor(incident))]) {
-      const option = optionOf(incident, type);
+    for (const type of [...(chosen ? [chosen.type] : []), ...fallbackOrder(suggested)]) {
+      const option = await optionFor(type);
       if ('plan' in option) return option.proposal.fingerprint === inForce[0]?.fingerprint ? undefined : option;
     }
     return undefined;
   }
 
-  function requireOffer(incident: IncidentRecord): Offer {
-    const applying = store.liveFor(incident.id).find(({ state }) => state === 'applying');
+  async function requireOffer(incident: IncidentRecord): Promise<Offer> {
+    const standing = standingOf(incident);
+    const applying = standing.inForce.find(({ state }) => state === 'applying');
     if (applying) throw new Refusal('conflict', messages.stillApplying(applying.userName));
-    const offer = offerFor(incident);
+    const offer = await offerFor(standing);
     if (!offer) throw new Refusal('conflict', messages.nothingOnOffer);
     return offer;
   }
@@ -81,21 +88,24 @@ export function openDecisions(context: TenantContext, { store, proposals, runnin
   return {
     async boardOf(incidentId: string): Promise<StrategyBoard> {
       // Read in turn with changes, so that the version, the offer and the actions agree with one another.
-      const { incident, history } = await incidents.edit(incidentId, { actor: null }, async ({ tx, incident }) => ({
-        incident,
+      const { standing, history } = await incidents.edit(incidentId, { actor: null }, async ({ tx, incident }) => ({
+        standing: standingOf(incident),
         history: await store.historyOf(tx, incidentId),
       }));
-      const { chosen, rejection } = store.choiceFor(incidentId);
-      const offered = offerFor(incident)?.proposal.type ?? null;
-      const options = (incident.closedAt ? [] : strategyTypes).map((type) => {
-        const option = optionOf(incident, type);
-        const outcome =
-          'plan' in option ? { proposal: option.proposal, unavailable: null } : { proposal: null, ...option };
-        return { type, edits: editsOf(incident, type), ...outcome };
-      });
+      const { incident, chosen, rejection, suggested } = standing;
+      const asked = new Map((incident.closedAt ? [] : strategyTypes).map((type) => [type, optionOf(standing, type)]));
+      const options = await Promise.all(
+        [...asked].map(async ([type, answer]) => {
+          const option = await answer;
+          const outcome =
+            'plan' in option ? { proposal: option.proposal, unavailable: null } : { proposal: null, ...option };
+          return { type, edits: editsOf(standing, type), ...outcome };
+        }),
+      );
+      const offered = (await offerFor(standing, (type) => asked.get(type)!))?.proposal.type ?? null;
       return {
         version: incident.version,
-        suggested: incidents.suggestionFor(incident),
+        suggested,
         offered,
         chosenBy: chosen && chosen.type === offered ? chosen.userName : null,
         rejection,
@@ -110,7 +120,7 @@ export function openDecisions(context: TenantContext, { store, proposals, runnin
       { version, type, params }: { version: number; type: StrategyType; params: StrategyParams },
     ) =>
       incidents.edit(id, { actor, version }, async (edit) => {
-        const option = proposals.of(edit.incident, type, params);
+        const option = await proposals.of(edit.incident, type, params);
         if (!('plan' in option)) throw new Refusal('conflict', option.unavailable, 'type');
         const range = option.plan.limitRangeKmh;
         if (range && params.limitKmh !== undefined && (params.limitKmh < range.min || params.limitKmh > range.max)) {
@@ -123,7 +133,7 @@ export function openDecisions(context: TenantContext, { store, proposals, runnin
     apply: (id: string, actor: Actor, { version, fingerprint }: { version: number; fingerprint: string }) =>
       incidents.edit(id, { actor, version }, async (edit) => {
         const { tx, incident } = edit;
-        const offer = requireOffer(incident);
+        const offer = await requireOffer(incident);
         if (offer.proposal.fingerprint !== fingerprint) throw new Refusal('conflict', messages.proposalChanged);
         const { orders } = offer.plan;
         const record = recordOf(incident, actor, offer, 'apply');
@@ -144,7 +154,7 @@ export function openDecisions(context: TenantContext, { store, proposals, runnin
 
     reject: (id: string, actor: Actor, { version, reason }: { version: number; reason: string }) =>
       incidents.edit(id, { actor, version }, async (edit) => {
-        const record = recordOf(edit.incident, actor, requireOffer(edit.incident), 'reject');
+        const record = recordOf(edit.incident, actor, await requireOffer(edit.incident), 'reject');
         const { type, userName } = await store.add(edit.tx, { ...record, reason, endedAt: isoOf(context.clock.now()) });
         await store.choose(edit.tx, id, { chosen: null, rejection: { type, userName, reason } });
         edit.step('acknowledge');
