@@ -24,15 +24,16 @@ const withMinutes = <Result>(result: Result, minutes: PackedMinute[]) =>
   minutes.length <= MAX_MINUTES_HANDED_OVER ? transfer(result, memoryOf(minutes)) : result;
 
 const api = {
-  /** The ids come joined, because one long string crosses far faster than a million short ones. */
-  useSegments(tenantId: string, joinedIds: string, flags: Uint8Array) {
-    const byProviderId = joinedIdFinder(joinedIds, flags);
+  /** The ids come joined in pieces, which cross far faster than a million strings. */
+  useSegments(tenantId: string, joinedIds: Uint8Array[], flags: Uint8Array) {
+    const byProviderId = joinedIdFinder(Buffer.concat(joinedIds), flags);
     const byPublicId = (id: string) => {
       const segment = id.length === tenantId.length ? segmentNumberOf(tenantId, id) : undefined;
       const inUse = segment !== undefined && segment < flags.length && !(flags[segment]! & segmentFlags.archived);
       return inUse ? segment : undefined;
     };
-    segmentOf = (text, start, end) => byProviderId(text, start, end) ?? byPublicId(text.slice(start, end));
+    segmentOf = (bytes, start, end) =>
+      byProviderId(bytes, start, end) ?? byPublicId(bytes.toString('utf8', start, end));
   },
 
   parse(file: Uint8Array, rules: Omit<RowRules, 'segmentOf'>) {

@@ -4,17 +4,17 @@ import { minuteAt, minutesShowing } from '@traffic/core/time';
 const ZERO = '0'.charCodeAt(0);
 const POINT = '.'.charCodeAt(0);
 const COMMA = ','.charCodeAt(0);
-const SCIENTIFIC = /^\+?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
+const NUMBER = /^\+?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 
 /**
  * Digits with a decimal point or comma; otherwise NaN. No column goes up to a thousand, so neither mark can be
  * grouping digits.
  */
-export function readDecimal(text: string, start: number, end: number): number {
+export function readDecimal(bytes: Uint8Array, start: number, end: number): number {
   let digits = 0;
   let scale = 0;
   for (let at = start; at < end; at++) {
-    const code = text.charCodeAt(at);
+    const code = bytes[at]!;
     if (code >= ZERO && code <= ZERO + 9) {
       digits = digits * 10 + (code - ZERO);
       scale *= 10;
@@ -25,10 +25,7 @@ export function readDecimal(text: string, start: number, end: number): number {
 }
 
 /** Also as a spreadsheet may write a number, such as `1E-02`. */
-export function readNumber(text: string): number {
-  const decimal = readDecimal(text, 0, text.length);
-  return Number.isNaN(decimal) && SCIENTIFIC.test(text) ? Number(text.replace(',', '.')) : decimal;
-}
+export const readNumber = (text: string): number => (NUMBER.test(text) ? Number(text.replace(',', '.')) : NaN);
 
 /** A share from 0 to 1, or a percentage with its sign at either end. */
 export function readShare(text: string): number {

@@ -157,7 +157,9 @@ test('finds every id, and nothing else', () => {
     fc.property(fc.uniqueArray(id, { maxLength: 100 }), id, (providerIds, other) => {
       const find = segmentFinder({ providerIds, flags: new Uint8Array(providerIds.length) });
       for (const wanted of [...providerIds, other]) {
-        expect(find(`,${wanted},`, 1, wanted.length + 1) ?? -1).toBe(providerIds.indexOf(wanted));
+        expect(find(Buffer.from(`,${wanted},`), 1, Buffer.byteLength(wanted) + 1) ?? -1).toBe(
+          providerIds.indexOf(wanted),
+        );
       }
     }),
     { seed: 1 },
@@ -168,7 +170,7 @@ test('the quick path for plain rows agrees with csv-parse', () => {
   const cell = (...usual) =>
     fc.oneof(
       { arbitrary: fc.constantFrom(...usual), weight: 5 },
-      fc.constantFrom('', ' ', '.', '1.2.3', ' 7', '300', '1e1', '5%'),
+      fc.constantFrom('', ' ', '.', '1.2.3', ' 7', '300', '1e1', '5%', '"1"', '""', '"0,5"', '1"', '"a41"'),
     );
   const row = fc.tuple(
     cell('a41', 'a42', 'gone'),
@@ -183,8 +185,9 @@ test('the quick path for plain rows agrees with csv-parse', () => {
       const body = list
         .map(([cells, width]) => [...cells, '1'].slice(0, width === 8 ? 6 : Math.min(width, 5)).join() + lineEnd)
         .join('');
-      const endingWith = (id) => parse(`${HEADER}${lineEnd}${body}${id},${AT},1,1,1`);
-      expect(endingWith('a41')).toEqual(endingWith('"a41"'));
+      // A space before a quotation mark hands the rest of the file to csv-parse.
+      const startingWith = (id) => parse(`${HEADER}${lineEnd}${id},${AT},1,1,1${lineEnd}${body}`);
+      expect(startingWith('"a41"')).toEqual(startingWith(' "a41"'));
     }),
     { seed: 1, numRuns: 300 },
   );

@@ -7,6 +7,7 @@ import { readJson } from './read-json';
 import { RowCollector, type CollectedRows, type RowRules } from './row-collector';
 
 const MEGABYTE = 1024 * 1024;
+const OPENING_BYTES = 64 * 1024;
 /** Just under the longest string that Node can hold. */
 const MAX_TEXT_BYTES = 500 * MEGABYTE;
 
@@ -15,10 +16,10 @@ export interface ParseOptions extends RowRules {
   maxBytes?: number;
 }
 
-function unpack(file: Uint8Array, maxBytes: number): Uint8Array {
+function unpack(file: Uint8Array, maxBytes: number): Buffer {
   const tooLarge = () => new Refusal('too_large', fileMessages.tooLarge(Math.floor(maxBytes / MEGABYTE)));
   if (file.length > maxBytes) throw tooLarge();
-  if (file[0] !== 0x1f || file[1] !== 0x8b) return file;
+  if (file[0] !== 0x1f || file[1] !== 0x8b) return Buffer.from(file.buffer, file.byteOffset, file.length);
   try {
     return gunzipSync(file, { maxOutputLength: maxBytes, chunkSize: MEGABYTE });
   } catch (error) {
@@ -28,12 +29,13 @@ function unpack(file: Uint8Array, maxBytes: number): Uint8Array {
 
 /** Keeps the good rows and reports the others. Throws a Refusal when nothing in the file can be used. */
 export function parseReadings(file: Uint8Array, { maxBytes = MAX_TEXT_BYTES, ...rules }: ParseOptions): CollectedRows {
-  const text = new TextDecoder().decode(unpack(file, maxBytes));
-  if (!/\S/.test(text)) throw new Refusal('invalid', fileMessages.empty);
+  const bytes = unpack(file, maxBytes);
+  const opening = new TextDecoder().decode(bytes.subarray(0, OPENING_BYTES));
+  if (!/\S/.test(opening)) throw new Refusal('invalid', fileMessages.empty);
 
-  const isJson = /^\s*(\{|\[\s*[[\]{"\d])/.test(text);
+  const isJson = /^\s*(\{|\[\s*[[\]{"\d])/.test(opening);
   const rows = new RowCollector(rules, isJson ? places.json : places.csv);
-  (isJson ? readJson : readCsv)(text, rows);
+  (isJson ? readJson : readCsv)(bytes, rows);
 
   const collected = rows.finish();
   const [firstProblem] = collected.problems;

@@ -3,15 +3,16 @@ import { Refusal } from '@traffic/core/text';
 import { CsvError, parse } from 'csv-parse/sync';
 import { columnNamed, positionsIn, requiredColumns, type ColumnName } from './columns';
 import { fileMessages, rowMessages } from './messages';
+import { PlainRows } from './plain-rows';
 import { MAX_MALFORMED_ROWS, type RowCollector } from './row-collector';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const HEADER_WITHIN_CHARS = 64 * 1024;
+const HEADER_WITHIN_BYTES = 64 * 1024;
 const MAX_ROW_CHARS = 64 * 1024;
 
 interface Header {
   line: number;
-  /** Where the line after it begins in the text. */
+  /** Where the line after it begins in the file. */
   end: number;
   lineBreak: string;
   separator: string;
@@ -20,14 +21,16 @@ interface Header {
 
 type RowHandler = (line: number, cells: string[]) => void;
 
-function findHeader(text: string): Header {
+function findHeader(file: Buffer): Header {
   let line = 0;
   let nearest: Refusal | undefined;
-  for (const match of text.slice(0, HEADER_WITHIN_CHARS).matchAll(/([^\r\n]*)(\r{0,2}\n|\r|$)/g)) {
+  // As Latin-1, a character is a byte, so a match's index is its place in the file.
+  for (const match of file.toString('latin1', 0, HEADER_WITHIN_BYTES).matchAll(/([^\r\n]*)(\r{0,2}\n|\r|$)/g)) {
     line++;
+    const text = new TextDecoder().decode(file.subarray(match.index, match.index + match[1]!.length));
     for (const separator of SEPARATORS) {
       // A quoted heading may hold the separator, which must not shift the columns after it.
-      const headings = match[1]!.replace(/"[^"]*"/g, (quoted) => quoted.replaceAll(separator, ' ')).split(separator);
+      const headings = text.replace(/"[^"]*"/g, (quoted) => quoted.replaceAll(separator, ' ')).split(separator);
       const columns = headings.map(columnNamed);
       const missing = requiredColumns.filter((name) => !columns.includes(name));
       if (missing.length > 0) {
@@ -42,30 +45,6 @@ function findHeader(text: string): Header {
   throw nearest ?? new Refusal('invalid', fileMessages.noHeader);
 }
 
-/** With no quotation marks, CSV is only lines and separators. A feed's is, and this reads it several times faster. */
-function splitPlainRows(text: string, header: Header, rows: RowCollector, onRow: RowHandler) {
-  const { separator, lineBreak, columns } = header;
-  const positions = positionsIn(columns);
-  const starts = new Uint32Array(columns.length + 1);
-  // Not found is -1, which becomes a position past the end.
-  const find = (mark: string, from: number) => text.indexOf(mark, from) >>> 0;
-  let nextSeparator = 0;
-  for (let start = header.end, line = header.line + 1; start < text.length; line++) {
-    const breakAt = Math.min(find(lineBreak, start), text.length);
-    const end = text[breakAt - 1] === '\r' ? breakAt - 1 : breakAt;
-    if (nextSeparator < start) nextSeparator = find(separator, start);
-    let cellCount = 1;
-    for (starts[0] = start; nextSeparator < end && cellCount < columns.length; cellCount++) {
-      starts[cellCount] = nextSeparator + 1;
-      nextSeparator = find(separator, nextSeparator + 1);
-    }
-    starts[cellCount] = end + 1;
-    const kept = cellCount === columns.length && nextSeparator > end && rows.addIfPlain(text, starts, positions);
-    if (!kept && end > start) onRow(line, text.slice(start, end).split(separator, MAX_ROW_CHARS));
-    start = breakAt + 1;
-  }
-}
-
 /** csv-parse's own limit does not count separators, and a line of millions would fill memory with empty cells. */
 function refuseLongLines(body: string, { lineBreak }: Header) {
   for (let start = 0; start + MAX_ROW_CHARS < body.length;) {
@@ -76,12 +55,11 @@ function refuseLongLines(body: string, { lineBreak }: Header) {
 }
 
 /** Returns the line from which a quotation mark was left open, if any. */
-function splitQuotedRows(text: string, header: Header, onRow: RowHandler): number | undefined {
+function splitQuotedRows(body: string, linesBefore: number, header: Header, onRow: RowHandler): number | undefined {
   // csv-parse is slow on each row whose width differs from the first one's, so an empty header goes first.
   const firstRow = header.separator.repeat(header.columns.length - 1);
-  const body = text.slice(header.end);
   refuseLongLines(body, header);
-  let lastLine = header.line;
+  let lastLine = linesBefore;
   try {
     parse(`${firstRow}\n${body}`, {
       delimiter: header.separator,
@@ -93,7 +71,7 @@ function splitQuotedRows(text: string, header: Header, onRow: RowHandler): numbe
       max_record_size: MAX_ROW_CHARS,
       on_record: (cells: string[], { lines, invalid_field_length }) => {
         if (invalid_field_length > MAX_MALFORMED_ROWS) throw new Refusal('invalid', fileMessages.tooUneven);
-        lastLine = header.line + lines - 1;
+        lastLine = linesBefore + lines - 1;
         onRow(lastLine, cells);
         return null;
       },
@@ -106,11 +84,12 @@ function splitQuotedRows(text: string, header: Header, onRow: RowHandler): numbe
 
 const isEmpty = (cell: string) => cell.trim() === '';
 
-export function readCsv(text: string, rows: RowCollector): void {
-  const header = findHeader(text);
+export function readCsv(file: Buffer, rows: RowCollector): void {
+  const header = findHeader(file);
   const width = header.columns.length;
   const lastUsed = header.columns.findLastIndex(Boolean);
-  const { id, minute, speed, coverage, samples } = positionsIn(header.columns);
+  const positions = positionsIn(header.columns);
+  const { id, minute, speed, coverage, samples } = positions;
 
   const onRow: RowHandler = (line, cells) => {
     if (cells.every(isEmpty)) return;
@@ -129,7 +108,14 @@ export function readCsv(text: string, rows: RowCollector): void {
     );
   };
 
-  if (!text.includes('"', header.end)) return splitPlainRows(text, header, rows, onRow);
-  const openOnLine = splitQuotedRows(text, header, onRow);
+  const plain = new PlainRows(file, header.end, header.separator, width);
+  let { line } = header;
+  while (plain.next()) {
+    line++;
+    const kept = plain.cellCount === width && rows.addIfPlain(plain, positions);
+    if (!kept && !plain.isEmpty) onRow(line, plain.cells(MAX_ROW_CHARS));
+  }
+  if (plain.at >= file.length) return;
+  const openOnLine = splitQuotedRows(file.toString('utf8', plain.at), line, header, onRow);
   if (openOnLine) rows.reject(openOnLine, 'malformed_row', () => rowMessages.openQuote);
 }

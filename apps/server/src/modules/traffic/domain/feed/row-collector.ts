@@ -5,6 +5,8 @@ import { Refusal, type Phrase } from '@traffic/core/text';
 import { isBlank, readDecimal, readMinute, readNumber, readShare } from './cell-values';
 import { columnNamed, type ColumnPositions } from './columns';
 import { fileMessages, rowMessages } from './messages';
+import { MinuteRows } from './minute-rows';
+import type { PlainRows } from './plain-rows';
 import type { SegmentFinder } from './segment-finder';
 
 const PROBLEMS_SHOWN_PER_FAULT = 20;
@@ -27,32 +29,7 @@ export interface CollectedRows {
   problems: RowProblem[];
 }
 
-interface MinuteRows {
-  segments: number[];
-  values: number[];
-}
-
 type CellFault = Exclude<RowFault, 'malformed_row'>;
-
-/** Sorts by segment. Of rows for the same segment, the last one counts. */
-function inSegmentOrder(minute: number, { segments, values }: MinuteRows): PackedMinute {
-  const count = segments.length;
-  if (segments.every((segment, row) => row === 0 || segments[row - 1]! < segment)) {
-    return { minute, segments: new Uint32Array(segments), values: new Uint32Array(values) };
-  }
-  const keys = new Float64Array(count);
-  for (let row = 0; row < count; row++) keys[row] = segments[row]! * count + row;
-  keys.sort();
-  const sorted = { segments: new Uint32Array(count), values: new Uint32Array(count) };
-  let last = -1;
-  for (let at = 0; at < count; at++) {
-    const segment = Math.floor(keys[at]! / count);
-    if (last < 0 || sorted.segments[last] !== segment) last++;
-    sorted.segments[last] = segment;
-    sorted.values[last] = values[keys[at]! - segment * count]!;
-  }
-  return { minute, segments: sorted.segments.slice(0, last + 1), values: sorted.values.slice(0, last + 1) };
-}
 
 export class RowCollector {
   private readonly byMinute = new Map<number, MinuteRows>();
@@ -60,8 +37,7 @@ export class RowCollector {
   private readonly faultCounts = new Map<RowFault, number>();
   private readonly problems: RowProblem[] = [];
   private rejected = 0;
-  private lastMinuteText = '';
-  private lastMinute: MinuteRows | CellFault = 'bad_minute';
+  private last = { start: 0, end: 0, rows: 'bad_minute' as MinuteRows | CellFault };
 
   constructor(
     private readonly rules: RowRules,
@@ -69,7 +45,7 @@ export class RowCollector {
   ) {}
 
   add(line: number, id: string, minuteText: string, speedText: string, coverageText: string, samplesText: string) {
-    const segment = this.rules.segmentOf(id);
+    const segment = this.rules.segmentOf(Buffer.from(id));
     if (segment === undefined) {
       // Files joined end to end repeat their header.
       if (minuteText.length === 'minute'.length && columnNamed(minuteText)) return;
@@ -85,25 +61,20 @@ export class RowCollector {
     if (!Number.isInteger(sampleCount) && !isBlank(samplesText)) {
       return this.rejectCell(line, 'bad_sample_count', samplesText);
     }
-    rows.segments.push(segment);
-    rows.values.push(packReading(speedKmh, coverage, sampleCount || 0));
+    rows.add(segment, packReading(speedKmh, coverage, sampleCount || 0));
   }
 
-  /**
-   * The quick way in for a row with nothing unusual about it, read where it lies in the text. Cell n runs from
-   * `starts[n]` to just before `starts[n + 1] - 1`. Returns false, having kept nothing, if the row needs `add`.
-   */
-  addIfPlain(text: string, starts: Uint32Array, { id, minute, speed, coverage, samples }: ColumnPositions): boolean {
-    const segment = this.rules.segmentOf(text, starts[id], starts[id + 1]! - 1);
-    const speedKmh = readDecimal(text, starts[speed]!, starts[speed + 1]! - 1);
-    const share = readDecimal(text, starts[coverage]!, starts[coverage + 1]! - 1);
-    const sampleCount = samples < 0 ? 0 : readDecimal(text, starts[samples]!, starts[samples + 1]! - 1);
+  /** The quick way in for a row with nothing unusual about it. Returns false, having kept nothing, if it needs `add`. */
+  addIfPlain({ bytes, starts, ends }: PlainRows, { id, minute, speed, coverage, samples }: ColumnPositions): boolean {
+    const segment = this.rules.segmentOf(bytes, starts[id], ends[id]);
+    const speedKmh = readDecimal(bytes, starts[speed]!, ends[speed]!);
+    const share = readDecimal(bytes, starts[coverage]!, ends[coverage]!);
+    const sampleCount = samples < 0 ? 0 : readDecimal(bytes, starts[samples]!, ends[samples]!);
     if (segment === undefined || !(speedKmh <= MAX_SPEED_KMH && share <= 1 && Number.isInteger(sampleCount)))
       return false;
-    const rows = this.minuteFor(text.slice(starts[minute], starts[minute + 1]! - 1));
+    const rows = this.minuteAt(bytes, starts[minute]!, ends[minute]!);
     if (typeof rows === 'string') return false;
-    rows.segments.push(segment);
-    rows.values.push(packReading(speedKmh, share, sampleCount));
+    rows.add(segment, packReading(speedKmh, share, sampleCount));
     return true;
   }
 
@@ -125,8 +96,8 @@ export class RowCollector {
 
   finish(): CollectedRows {
     const minutes = [...this.byMinute]
-      .filter(([, rows]) => rows.segments.length > 0)
-      .map(([minute, rows]) => inSegmentOrder(minute, rows))
+      .filter(([, rows]) => rows.count > 0)
+      .map(([minute, rows]) => ({ minute, ...rows.inSegmentOrder() }))
       .sort((a, b) => a.minute - b.minute);
     return { minutes, rejected: this.rejected, problems: this.problems };
   }
@@ -136,11 +107,17 @@ export class RowCollector {
   }
 
   private minuteFor(text: string): MinuteRows | CellFault {
-    if (text !== this.lastMinuteText) {
-      this.lastMinuteText = text;
-      this.lastMinute = this.byMinuteText.get(text) ?? this.openMinute(text);
-    }
-    return this.lastMinute;
+    return this.byMinuteText.get(text) ?? this.openMinute(text);
+  }
+
+  /** Nearly every row has the same minute as the one before, which needs no string to tell. */
+  private minuteAt(bytes: Buffer, start: number, end: number): MinuteRows | CellFault {
+    const { last } = this;
+    let at = start;
+    if (end - start === last.end - last.start) while (at < end && bytes[at] === bytes[last.start + at - start]) at++;
+    if (at === end && end > start) return last.rows;
+    this.last = { start, end, rows: this.minuteFor(bytes.toString('utf8', start, end)) };
+    return this.last.rows;
   }
 
   private openMinute(text: string): MinuteRows | CellFault {
@@ -155,7 +132,7 @@ export class RowCollector {
     if (typeof minute === 'string') return minute;
     if (minute > latestMinute) return 'future_minute';
     if (minute < earliestMinute) return 'expired_minute';
-    if (!this.byMinute.has(minute)) this.byMinute.set(minute, { segments: [], values: [] });
+    if (!this.byMinute.has(minute)) this.byMinute.set(minute, new MinuteRows());
     if (this.byMinute.size > maxMinutes) throw new Refusal('too_large', fileMessages.tooManyMinutes(maxMinutes));
     return this.byMinute.get(minute)!;
   }

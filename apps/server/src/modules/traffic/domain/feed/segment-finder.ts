@@ -4,54 +4,60 @@ import { segmentFlags, type RoadGraph } from '@traffic/core/graph';
 
 const LOOK_AHEAD = 16;
 
-/** The segment number for the id in a text, or in a part of it. */
-export type SegmentFinder = (text: string, start?: number, end?: number) => number | undefined;
+/** The segment number for the id in some UTF-8, or in a part of it. */
+export type SegmentFinder = (bytes: Buffer, start?: number, end?: number) => number | undefined;
 
 /** No id can hold a NUL, since the database cannot store one. */
-export const joinIds = (providerIds: readonly string[]): string => `${providerIds.join('\0')}\0`;
+export const joinIds = (providerIds: readonly string[]): Uint8Array =>
+  new TextEncoder().encode(`${providerIds.join('\0')}\0`);
 
 /** FNV-1a. */
-function hashOf(text: string, start: number, end: number): number {
+function hashOf(bytes: Uint8Array, start: number, end: number): number {
   let hash = 0x811c9dc5;
-  for (let at = start; at < end; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  // Never 0, which marks an archived segment.
+  for (let at = start; at < end; at++) hash = Math.imul(hash ^ bytes[at]!, 0x01000193);
+  // Never 0, which marks an archived segment or an empty slot.
   return (hash ^ (hash >>> 15)) | (1 << 29);
 }
 
 /** An open-addressing hash table over the joined ids. Archived segments are left out. */
-export function joinedIdFinder(ids: string, flags: Uint8Array): SegmentFinder {
+export function joinedIdFinder(ids: Uint8Array, flags: Uint8Array): SegmentFinder {
   const starts = new Uint32Array(flags.length + 1);
   const hashes = new Int32Array(flags.length);
-  const slots = new Int32Array(2 ** Math.ceil(Math.log2(2 * flags.length + 1))).fill(-1);
-  const mask = slots.length - 1;
+  const slotCount = Math.ceil(1.5 * flags.length) + 1;
+  // A slot is a hash, a segment and where its id starts, side by side: fetching from memory is most of a look-up's cost.
+  const slots = new Int32Array(3 * slotCount);
+  const firstSlot = (hash: number) => 3 * ((hash >>> 0) % slotCount);
+  const slotAfter = (slot: number) => (slot + 3 < slots.length ? slot + 3 : 0);
   for (let segment = 0; segment < flags.length; segment++) {
-    const end = ids.indexOf('\0', starts[segment]);
+    const end = ids.indexOf(0, starts[segment]);
     starts[segment + 1] = end + 1;
     if (flags[segment]! & segmentFlags.archived) continue;
-    hashes[segment] = hashOf(ids, starts[segment]!, end);
-    let slot = hashes[segment]! & mask;
-    while (slots[slot] !== -1) slot = (slot + 1) & mask;
-    slots[slot] = segment;
+    const hash = (hashes[segment] = hashOf(ids, starts[segment]!, end));
+    let slot = firstSlot(hash);
+    while (slots[slot] !== 0) slot = slotAfter(slot);
+    slots[slot] = hash;
+    slots[slot + 1] = segment;
+    slots[slot + 2] = starts[segment]!;
   }
 
-  function isIdOf(segment: number, text: string, start: number, end: number): boolean {
-    let at = starts[segment]!;
-    if (starts[segment + 1]! - at - 1 !== end - start) return false;
-    while (start < end) if (text.charCodeAt(start++) !== ids.charCodeAt(at++)) return false;
-    return true;
+  function isIdAt(at: number, bytes: Uint8Array, start: number, end: number): boolean {
+    for (; start < end; start++, at++) if (ids[at] === 0 || bytes[start] !== ids[at]) return false;
+    return ids[at] === 0;
   }
 
   let lastFound = -1;
-  return (text, start = 0, end = text.length) => {
-    const hash = hashOf(text, start, end);
+  let seemsInOrder = true;
+  return (bytes, start = 0, end = bytes.length) => {
+    const hash = hashOf(bytes, start, end);
     // Files mostly follow the order of the network export, and the next few hashes are already in the processor's cache.
-    const lookAheadEnd = Math.min(lastFound + LOOK_AHEAD, hashes.length);
+    const lookAheadEnd = seemsInOrder ? Math.min(lastFound + LOOK_AHEAD, hashes.length) : 0;
     for (let segment = lastFound + 1; segment < lookAheadEnd; segment++) {
-      if (hashes[segment] === hash && isIdOf(segment, text, start, end)) return (lastFound = segment);
+      if (hashes[segment] === hash && isIdAt(starts[segment]!, bytes, start, end)) return (lastFound = segment);
     }
-    for (let slot = hash & mask; slots[slot] !== -1; slot = (slot + 1) & mask) {
-      const segment = slots[slot]!;
-      if (hashes[segment] === hash && isIdOf(segment, text, start, end)) return (lastFound = segment);
+    for (let slot = firstSlot(hash); slots[slot] !== 0; slot = slotAfter(slot)) {
+      if (slots[slot] !== hash || !isIdAt(slots[slot + 2]!, bytes, start, end)) continue;
+      seemsInOrder = Math.abs(slots[slot + 1]! - lastFound) < LOOK_AHEAD * LOOK_AHEAD;
+      return (lastFound = slots[slot + 1]!);
     }
   };
 }
