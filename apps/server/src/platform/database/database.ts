@@ -23,6 +23,8 @@ export interface TenantScope {
   epoch: number;
   /** Skips row-level security, for the rare change that crosses tenants. */
   acrossTenants?: boolean;
+  /** The connection was lost during the commit of a change, which may or may not have been stored. */
+  onDoubt?(): void;
 }
 
 export type Database = ReturnType<typeof databaseOn>;
@@ -32,7 +34,7 @@ const DISK_FULL = '53100';
 const READ_ONLY = '25006';
 const LEASE_LOST = 'TL001';
 
-export const queriesOn = (connection: SqlConnection): Queries =>
+export const queriesOn = (connection: Pick<SqlConnection, 'query'>): Queries =>
   drizzle(
     async (text, params, method) => ({
       rows: await connection.query(text, params, method === 'all' ? 'arrays' : 'objects'),
@@ -50,12 +52,24 @@ function explain(error: unknown, { embedded }: Driver): unknown {
 }
 
 export function databaseOn(driver: Driver) {
-  const transact = <Result>(begin: string, commit: string, work: (queries: Queries) => Promise<Result>) =>
+  const transact = <Result>(
+    { begin = 'BEGIN', commit = 'COMMIT', onDoubt }: { begin?: string; commit?: string } & Pick<TenantScope, 'onDoubt'>,
+    work: (queries: Queries) => Promise<Result>,
+  ) =>
     driver.withConnection(async (connection) => {
+      let wrote = false;
+      const query: SqlConnection['query'] = (text, params, rowsAs) => {
+        wrote ||= !text.startsWith('select');
+        return connection.query(text, params, rowsAs);
+      };
       try {
         await connection.run(begin);
-        const result = await work(queriesOn(connection));
-        await connection.run(commit);
+        const result = await work(queriesOn({ query }));
+        await connection.run(commit).catch((error: unknown) => {
+          // A driver refuses only when it has lost the connection. Any other error is the database's own answer.
+          if (wrote && error instanceof Refusal) onDoubt?.();
+          throw error;
+        });
         return result;
       } catch (error) {
         // On a lost connection this fails too, and the first error says more.
@@ -67,17 +81,18 @@ export function databaseOn(driver: Driver) {
   return {
     driver,
     /** Sees every tenant. For signing in and running the installation only. */
-    asSystem: <Result>(work: (queries: Queries) => Promise<Result>) => transact('BEGIN', 'COMMIT', work),
+    asSystem: <Result>(work: (queries: Queries) => Promise<Result>) => transact({}, work),
 
-    asTenant<Result>({ tenantId, epoch, acrossTenants }: TenantScope, work: (queries: Queries) => Promise<Result>) {
+    asTenant<Result>(
+      { tenantId, epoch, acrossTenants, onDoubt }: TenantScope,
+      work: (queries: Queries) => Promise<Result>,
+    ) {
       // Written into the script to save round trips, so checked first.
       const tenant = `'${z.uuid().parse(tenantId)}'`;
       const role = acrossTenants ? '' : 'SET LOCAL ROLE traffic_tenant;';
-      return transact(
-        `BEGIN; ${role} SET LOCAL traffic.tenant = ${tenant}`,
-        `RESET ROLE; SELECT require_lease(${tenant}, ${epoch}); COMMIT`,
-        work,
-      );
+      const begin = `BEGIN; ${role} SET LOCAL traffic.tenant = ${tenant}`;
+      const commit = `RESET ROLE; SELECT require_lease(${tenant}, ${epoch}); COMMIT`;
+      return transact({ begin, commit, onDoubt }, work);
     },
   };
 }

@@ -23,6 +23,7 @@ export function sharedOwnership<City>({ database, cities, processId, peerUrl, lo
   const oneRoundAtATime = new Mutex();
   const changing = new Map<string, Promise<void>>();
   const epochs = new Map<string, number>();
+  const inDoubt = new Set<string>();
   let ownerUrls = new Map<string, string | null>();
   let confirmedAtMs = -Infinity;
   let alone = false;
@@ -53,7 +54,8 @@ export function sharedOwnership<City>({ database, cities, processId, peerUrl, lo
     epochs.set(tenant.id, epoch);
     // With no peer to take over, a slow database need not stop ambulances; a newcomer's higher epoch still wins.
     const isHeld = () => epochs.get(tenant.id) === epoch && (alone || isConfirmed());
-    change(tenant.id, () => cities.start({ tenant, epoch, isHeld }));
+    inDoubt.delete(tenant.id);
+    change(tenant.id, () => cities.start({ tenant, epoch, isHeld, onDoubt: () => inDoubt.add(tenant.id) }));
   }
 
   async function round(): Promise<void> {
@@ -74,6 +76,13 @@ export function sharedOwnership<City>({ database, cities, processId, peerUrl, lo
       leases.map(({ tenant, holder }) => [tenant.id, holder && holder.id !== processId ? holder.url : null]),
     );
     if (leaving) return;
+
+    // A stopped tenant whose lease is still held is started again below, from its tables.
+    for (const id of inDoubt) {
+      if (!cities.get(id) || changing.has(id)) continue;
+      log.warn({ tenant: id }, 'The answer to a commit was lost, so this tenant is being read again');
+      change(id, () => cities.stop(id));
+    }
 
     const fairShare = Math.ceil(leases.length / Math.max(living.length, 1));
     for (const lease of leases) {

@@ -50,11 +50,13 @@ export interface Lease {
   tenant: Tenant;
   epoch: number;
   isHeld(): boolean;
+  /** Memory may no longer match the tables. */
+  onDoubt?(): void;
 }
 
 const STOP_PATIENCE_MS = 5_000;
 
-export async function openTenantContext(services: ProcessServices, { tenant, epoch, isHeld }: Lease) {
+export async function openTenantContext(services: ProcessServices, { tenant, epoch, isHeld, onDoubt }: Lease) {
   const { settings, clock, database } = services;
   const log = services.log.child({ tenant: tenant.id });
   const stream = tenantStream();
@@ -133,7 +135,7 @@ export async function openTenantContext(services: ProcessServices, { tenant, epo
         afterCommit: (task) => followUps.push(task),
         changed: (...topics) => followUps.push(() => stream.changed(...topics)),
       };
-      const result = await database.asTenant({ tenantId: tenant.id, epoch, ...options }, (queries) =>
+      const result = await database.asTenant({ tenantId: tenant.id, epoch, onDoubt, ...options }, (queries) =>
         work(Object.assign(queries, additions)),
       );
       for (const task of followUps) void track(task);
