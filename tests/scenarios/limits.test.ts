@@ -1,4 +1,5 @@
 // Input past the stated limits is refused quickly, and disturbs nobody else.
+import { publicationEndpoints } from '@traffic/contract/publication';
 import { feedEndpoints } from '@traffic/contract/feed';
 import { sessionEndpoints, userEndpoints } from '@traffic/contract/identity';
 import { straightRoad } from '@traffic/core/sample-networks';
@@ -83,6 +84,12 @@ test('a stranger who announces a huge MQTT packet is cut off', async () => {
   }
   expect(socket.bytesWritten).toBeLessThan(32 * 2 ** 20);
   await closed;
+});
+
+test('a flood on a public page is turned away', async () => {
+  const params = { tenantId: city.tenant.id };
+  for (let read = 0; read < 600; read++) await city.anyone(publicationEndpoints.publicPage, { params });
+  await expect(city.anyone(publicationEndpoints.publicPage, { params })).rejects.toMatchObject({ status: 429 });
 });
 
 test('a flood of sign-ins is turned away', async () => {

@@ -15,6 +15,10 @@ import { shareAnswers } from './shared-answers';
 
 // Per address. A control room shares one, and hashing a password is slow on purpose.
 const SIGN_INS_PER_MINUTE = 120;
+// Per address and page. These need no account, and are served by the process that controls the signals.
+const PUBLIC_READS_PER_MINUTE = 600;
+
+const perMinute = (max: number) => ({ rateLimit: { max, timeWindow: 60_000 } });
 
 type AnyHandler = (call: never) => unknown;
 
@@ -84,6 +88,7 @@ export function routesOn<City>(app: FastifyInstance, services: ProcessServices, 
     handle(declared: Endpoint, handler: AnyHandler, options?: { sameForAll: boolean }) {
       const shared = options?.sameForAll && shareAnswers(declared.topic);
       add(declared, {
+        config: declared.access === 'public' ? perMinute(PUBLIC_READS_PER_MINUTE) : {},
         async onRequest(request, reply) {
           const admission = await admit(gate, declared, request);
           if (typeof admission === 'string') return forward(request, reply, admission);
@@ -106,7 +111,7 @@ export function routesOn<City>(app: FastifyInstance, services: ProcessServices, 
     handleWithoutTenant(declared: Endpoint, handler: AnyHandler) {
       const { database, clock } = services;
       add(declared, {
-        config: { rateLimit: { max: SIGN_INS_PER_MINUTE, timeWindow: 60_000 } },
+        config: perMinute(SIGN_INS_PER_MINUTE),
         async handler(request, reply) {
           const call = { ...inputOf(declared, request), database, clock, clientAddress: request.ip };
           return answer(declared, reply, await handler(call as never));

@@ -18,7 +18,7 @@ export function publicationRoutes(routes: Routes<{ publication: Publication }>):
 
   routes.handle(publicationEndpoints.publicJson, ({ city }) => published(city.publication).estimate);
 
-  // Anyone may ask for this at any rate, and it can be a megabyte, so it is written once for each publication.
+  // Anyone may ask for this, and it can be a megabyte, so it is written once for each publication.
   const geoJsonOf = new WeakMap<object, Buffer>();
   routes.handle(publicationEndpoints.publicGeoJson, ({ city }) => {
     const { estimate, stretches } = published(city.publication);
