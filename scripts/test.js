@@ -6,7 +6,8 @@ import { runTool } from './checkout.js';
 
 const suites = {
   unit: (filters) => runTool(['vitest', 'run', '--project', 'unit', ...filters], { stdout: 1 }),
-  services: (filters) => runTool(['vitest', 'run', '--project', 'services', ...filters], { stdout: 1 }),
+  services: (filters) =>
+    runTool(['vitest', 'run', '--project', 'services', '--project', 'postgres', ...filters], { stdout: 1 }),
   native: (filters) => runTool(['jest', ...filters], { cwd: consoleFolder, env: expoEnv, stdout: 1 }),
   acceptance(filters) {
     installBrowser();

@@ -4,6 +4,7 @@ import { keyEndpoints, sessionEndpoints, userEndpoints } from '@traffic/contract
 import { startServer, type RunningServer, type ServerOptions } from '@traffic/server';
 import { settableClock } from '@traffic/server/platform';
 import { randomUUID } from 'node:crypto';
+import { startPostgres } from './postgres';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -60,13 +61,15 @@ export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
  */
 export async function startStandIn({ startMs, flowing, environment, ...options }: StandInOptions = {}) {
   const clock = settableClock({ startMs, flowing });
+  const postgres = process.env.TRAFFIC_TEST_ON_POSTGRES ? await startPostgres() : undefined;
+  const database = postgres && { DATABASE_URL: await postgres.newDatabase() };
   const launch = (more: Partial<ServerOptions>) =>
     startServer({
       purpose: 'real',
       ...options,
       ...more,
       clock,
-      environment: { TRAFFIC_LOG_LEVEL: 'error', ...environment, ...more.environment },
+      environment: { TRAFFIC_LOG_LEVEL: 'error', ...database, ...environment, ...more.environment },
     });
   let server = await launch({});
   const { url, mqttUrl, rsmpPort } = server;
@@ -90,7 +93,7 @@ export async function startStandIn({ startMs, flowing, environment, ...options }
         environment: { TRAFFIC_MQTT_PORT: new URL(mqttUrl).port, TRAFFIC_RSMP_PORT: rsmpPort?.toString() },
       });
     },
-    close: () => server.close(),
+    close: () => server.close().finally(postgres?.stop),
   };
 }
 
