@@ -27,13 +27,15 @@ export function loopPlacesOf({ edge, lanes }: ApproachZone): LoopPlace[] {
       if (!way) break;
       lane = way.from;
     }
-    const distanceM = Math.floor(Math.min(ADVANCE_M, lanes.get(lane)!.startM - ENTRY_MARGIN_M));
-    while (lanes.get(lane)!.startM - lane.lengthM > distanceM && lane !== stopLane) {
+    const wantedM = Math.min(ADVANCE_M, lanes.get(lane)!.startM - ENTRY_MARGIN_M);
+    // A loop lies wholly on one lane, and never inside a side junction.
+    while (lane !== stopLane && (lane.edge.kind === 'internal' || lanes.get(lane)!.startM - lane.lengthM > wantedM)) {
       const ways = lane.outgoing.filter(({ next }) => (lanes.get(next)?.startM ?? Infinity) < lanes.get(lane)!.startM);
       const way = ways.find(({ turn }) => turn === 's') ?? ways[0];
       if (!way) break;
       lane = way.next;
     }
+    const distanceM = Math.floor(Math.min(wantedM, lanes.get(lane)!.startM - LOOP_LENGTH_M));
     const both = [
       { lane: lanes.get(stopLane)!.lane, distanceM: 0 },
       { lane: lanes.get(lane)!.lane, distanceM },
