@@ -57,6 +57,12 @@ test('a plan has the program’s own greens and clearances', async () => {
   expect(lettersOf(['red', 'yellow', 'yellow'])).toBe('ryr');
 });
 
+test('a protected green keeps its right of way through a yellow that it shares with a give-way turn', async () => {
+  const { lettersOf } = (await modelWith('Ggr:30 yyr:3 rGG:20 ryr:3')).signals[0]!;
+  lettersOf(['protected', 'permissive', 'red']);
+  expect(lettersOf(['yellow', 'yellow', 'red'])).toBe('Yyr');
+});
+
 test('a program in an additional file wins, and one with no phases only moves the offset', async () => {
   expect((await modelWith(usual, program('Grr:9 yrr:4 rGG:11 ryr:4'))).signals[0]!.plan.phases[0]!.greenSec).toBe(9);
   const { plan } = (await modelWith(usual, '<tlLogic id="J" offset="-6"/>')).signals[0]!;

@@ -1,5 +1,5 @@
 // A model's signals as junctions: a plan, approaches, and the way back from lamps to SUMO's letters.
-import { validatePlan, type Lamp, type SignalGroup, type SignalPlan } from '@traffic/core/plans';
+import { isGreen, validatePlan, type Lamp, type SignalGroup, type SignalPlan } from '@traffic/core/plans';
 import { zoneOf, type ApproachZone } from './approach-zone';
 import type { SumoLink, SumoModel, SumoProgram } from './model';
 import { planOf, showsGreen } from './program-plan';
@@ -10,6 +10,7 @@ export interface SumoSignal {
   approaches: ApproachZone[];
   /** By group, the turns that it controls. */
   links: SumoLink[][];
+  /** Call it with each second's lamps in turn. */
   lettersOf(lamps: Lamp[]): string;
 }
 
@@ -51,6 +52,8 @@ function signalOf(id: string, program: SumoProgram, allLinks: SumoLink[]): SumoS
       program.steps.some(({ lamps }) => lamps[index] === 's'),
   );
 
+  const lastGreen: Lamp[] = [];
+
   return {
     id,
     plan: planOf(program, groups, linkIndexes),
@@ -64,9 +67,14 @@ function signalOf(id: string, program: SumoProgram, allLinks: SumoLink[]): SumoS
     links,
     lettersOf(lamps) {
       const shown = [...program.steps[0]!.lamps].map((letter): string => (/o/i.test(letter) ? letter : 'r'));
+      // Under two plain yellows SUMO gives way to whoever is faster, and a turner may run into oncoming traffic.
+      const turnersClear = lamps.some((lamp, group) => lamp === 'yellow' && lastGreen[group] === 'permissive');
       lamps.forEach((lamp, group) => {
+        if (isGreen(lamp)) lastGreen[group] = lamp;
         const walkEnded = lamp === 'yellow' && groups[group]!.kind === 'pedestrian';
-        shown[linkIndexes[group]!] = walkEnded ? 'r' : lamp === 'permissive' && stopsFirst[group] ? 's' : letters[lamp];
+        const keepsWay = lamp === 'yellow' && turnersClear && lastGreen[group] === 'protected';
+        const stops = lamp === 'permissive' && stopsFirst[group];
+        shown[linkIndexes[group]!] = walkEnded ? 'r' : keepsWay ? 'Y' : stops ? 's' : letters[lamp];
       });
       return shown.join('');
     },
