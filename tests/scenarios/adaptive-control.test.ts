@@ -95,6 +95,31 @@ test('flows are measured for each approach', () => {
   expect(flowRatios![0]).toBeGreaterThan(2 * flowRatios![2]!);
 });
 
+/** A junction that rests in its first phase, with fixed reports on approach 0 and nothing on the others. */
+function resting(report: Omit<SensorReport, 'approach'>, empty: Omit<SensorReport, 'approach'>, neighbourM?: number) {
+  const control = new AdaptiveControl(crossroadsLayout);
+  const neighbour = new AdaptiveControl(crossroadsLayout);
+  if (neighbourM) control.setUpstream([{ approach: 0, from: neighbour, group: 0, distanceM: neighbourM }]);
+  const controller = { ...new Cabinet(crossroadsLayout.plan).tick(0), stageSec: 20 };
+  const reports = [0, 1, 2, 3].map((approach) => ({ approach, ...(approach === 0 ? report : empty) }));
+  const pictures = Array.from({ length: 15 }, (_, sec) => control.observe({ nowMs: 1000 * sec, controller, reports }));
+  return { decision: control.decide([0.01, 1, 1, 1]), queue: pictures.at(-1)!.queues[0] };
+}
+
+test('turners who fill the road back to the junction before get their protected green at once', () => {
+  const vehicles = [1, 8].map((distanceM, id) => ({ id, lane: 1, distanceM, speedKmh: 0 }));
+  expect(resting({ vehicles }, { vehicles: [] }, 30).decision).toEqual({ kind: 'phase', phase: 1 });
+  expect(resting({ vehicles }, { vehicles: [] }, 300).decision).toEqual({ kind: 'phase', phase: 0 });
+});
+
+test('a queue that stands on both loops is known to fill the road between them, though nobody was counted', () => {
+  const loops = (...occupancies: number[]) => ({
+    loops: occupancies.map((occupancy, n) => ({ lane: 1, distanceM: 50 * n, count: 0, occupancy })),
+  });
+  expect(resting(loops(1, 0), loops(0, 0)).queue).toBe(1);
+  expect(resting(loops(1, 1), loops(0, 0)).queue).toBeGreaterThanOrEqual(7);
+});
+
 describe('a bad sensor', () => {
   const from =
     (startSec: number, broken: Wiring, before = both): Wiring =>

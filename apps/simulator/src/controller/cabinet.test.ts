@@ -114,6 +114,15 @@ describe('a cabinet', () => {
     expect(history.some(({ lamps }) => isGreen(lamps[3]))).toBe(false);
   });
 
+  test('stops oncoming traffic with a turner who gives way, even for a priority green on its approach', () => {
+    const { run, ask, history } = running();
+    run(10);
+    ask({ kind: 'priority', approach: 1 });
+    run(8);
+    const turnerAndOncoming = history.slice(10).map(({ lamps }) => lamps[1]![0]! + lamps[2]![0]);
+    expect(turnerAndOncoming.join(' ')).toBe('yy yy yy yy yy rr rr rp');
+  });
+
   test('ends a hold after 30 minutes, whatever its expiry', () => {
     const { run, ask } = running();
     ask({ kind: 'hold', phase: 1 }, 1e6);
@@ -256,6 +265,31 @@ describe('for any plan and any order of commands and faults', () => {
             const neededSec = least(kind === 'pedestrian' ? 'pedestrianClearanceSec' : 'yellowSec');
             return sec >= neededSec && after !== 'protected' && !cutShort;
           });
+        });
+      }),
+      options,
+    );
+  });
+
+  test('no turner is trapped by a yellow while all oncoming traffic flows on, unless the plan’s own order does so', () => {
+    fc.assert(
+      fc.property(anyPlan, script(fc.oneof(ordinary, overriding)), (plan, steps) => {
+        const { history } = play(plan, steps);
+        return history.slice(1).every(({ lamps, phase: to }, sec) => {
+          const before = history[sec]!;
+          const inOrder =
+            before.stage === 'green' && before.phase !== null && to === (before.phase + 1) % plan.phases.length;
+          const vehicleGroups = [0, 1, 2, 3];
+          const trapped = vehicleGroups.filter((turner) => {
+            if (before.lamps[turner] !== 'permissive' || lamps[turner] !== 'yellow') return false;
+            const oncoming = vehicleGroups.filter(
+              (other) =>
+                before.lamps[other] === 'protected' &&
+                plan.conflicts.some((pair) => pair.includes(turner) && pair.includes(other)),
+            );
+            return oncoming.length > 0 && oncoming.every((other) => lamps[other] === 'protected');
+          });
+          return inOrder || trapped.length === 0;
         });
       }),
       options,

@@ -1,11 +1,10 @@
 // Takes the lamps from one pattern of greens to the next, with every clearance in full.
-import { clearanceBetween, endingGroups, lampIn } from '@traffic/core/plans';
+import { clearanceBetween, lampIn } from '@traffic/core/plans';
 import type { Clearance, Lamp, SignalPlan, Stage } from '@traffic/core/plans';
 
 interface Change {
   /** The greens that stay on throughout. */
   kept: Stage;
-  ending: number[];
   clearance: Clearance;
 }
 
@@ -40,9 +39,8 @@ export class Sequencer {
   moveTo(to: Stage): void {
     if (to === this.stage || !(this.mayLeave || this.cleared)) return;
     const from = this.change?.kept ?? this.stage;
-    const ending = endingGroups(from, to);
-    const stays = (group: number) => !ending.includes(group);
     const clearance = clearanceBetween(this.plan, from, to);
+    const stays = (group: number) => !clearance.ending.includes(group);
     // A yellow that has just run out shows red before it may turn protected.
     if (this.change) clearance.totalSec = Math.max(clearance.totalSec, 1);
     const kept = {
@@ -50,7 +48,7 @@ export class Sequencer {
       protectedGroups: from.protectedGroups.filter(stays),
       permissiveGroups: from.permissiveGroups.filter(stays),
     };
-    this.change = { kept, ending, clearance };
+    this.change = { kept, clearance };
     this.stage = to;
     this.shownSec = 0;
   }
@@ -61,8 +59,8 @@ export class Sequencer {
     const { change } = this;
     if (change) {
       this.lamps = this.plan.groups.map(({ kind }, group) => {
-        if (!change.ending.includes(group)) return lampIn(change.kept, group);
-        const { yellowSec, pedestrianClearanceSec } = change.clearance;
+        const { ending, yellowSec, pedestrianClearanceSec } = change.clearance;
+        if (!ending.includes(group)) return lampIn(change.kept, group);
         return this.shownSec < (kind === 'pedestrian' ? pedestrianClearanceSec : yellowSec) ? 'yellow' : 'red';
       });
     } else if (this.shownSec === 0) this.lamps = this.plan.groups.map((_, group) => lampIn(this.stage, group));

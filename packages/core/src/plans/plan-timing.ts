@@ -36,12 +36,29 @@ export const groupsOfApproach = (plan: SignalPlan, approach: number): number[] =
   plan.groups.flatMap((group, index) => (group.approach === approach ? [index] : []));
 
 /** The groups that must show yellow on the way: those that stop, and those that lose their protection. */
-export const endingGroups = (from: Stage, to: Stage): number[] => [
+const endingGroups = (from: Stage, to: Stage): number[] => [
   ...from.protectedGroups.filter((group) => lampIn(to, group) !== 'protected'),
   ...from.permissiveGroups.filter((group) => lampIn(to, group) === 'red'),
 ];
 
+/**
+ * The yellow trap: a turner who gets yellow takes it that oncoming traffic is stopping too, and turns across it.
+ * Returns the groups that would flow on in such a change. A change in the plan's own order runs as it was designed.
+ */
+function trappingGroups(plan: SignalPlan, from: Stage, to: Stage): number[] {
+  if (plan.phases.some((phase, index) => phase === from && nextPhaseOf(plan, index) === to)) return [];
+  const drives = (group: number) => plan.groups[group]?.kind === 'vehicle';
+  const stopping = from.permissiveGroups.filter((group) => drives(group) && lampIn(to, group) === 'red');
+  return stopping.flatMap((turner) => {
+    const rivals = plan.conflicts.flatMap(([one, other]) => (one === turner ? other : other === turner ? one : []));
+    const oncoming = from.protectedGroups.filter((group) => drives(group) && rivals.includes(group));
+    return oncoming.every((group) => lampIn(to, group) === 'protected') ? oncoming : [];
+  });
+}
+
 export interface Clearance {
+  /** The groups that show yellow. */
+  ending: number[];
   yellowSec: number;
   pedestrianClearanceSec: number;
   /** From the end of one green to the start of the next, all-red included. */
@@ -53,8 +70,11 @@ export interface Clearance {
  * so it brings along the times of the phase in which it normally ends.
  */
 export function clearanceBetween(plan: SignalPlan, from: Stage, to: Stage): Clearance {
-  let [yellowSec, pedestrianClearanceSec, allRedSec] = [0, 0, 0];
-  for (const group of endingGroups(from, to)) {
+  const trapping = trappingGroups(plan, from, to);
+  const ending = [...new Set([...endingGroups(from, to), ...trapping])];
+  // Oncoming traffic stops with the turner, and shows red before its next green.
+  let [yellowSec, pedestrianClearanceSec, allRedSec] = [0, 0, trapping.length > 0 ? 1 : 0];
+  for (const group of ending) {
     const endsIn = plan.phases.filter((phase, index) => endingGroups(phase, nextPhaseOf(plan, index)).includes(group));
     const needed = (time: 'yellowSec' | 'allRedSec' | 'pedestrianClearanceSec') =>
       Math.max(from[time], endsIn.length > 0 ? Math.min(...endsIn.map((phase) => phase[time])) : 0);
@@ -63,7 +83,12 @@ export function clearanceBetween(plan: SignalPlan, from: Stage, to: Stage): Clea
       pedestrianClearanceSec = Math.max(pedestrianClearanceSec, needed('pedestrianClearanceSec'));
     } else yellowSec = Math.max(yellowSec, needed('yellowSec'));
   }
-  return { yellowSec, pedestrianClearanceSec, totalSec: Math.max(yellowSec, pedestrianClearanceSec) + allRedSec };
+  return {
+    ending,
+    yellowSec,
+    pedestrianClearanceSec,
+    totalSec: Math.max(yellowSec, pedestrianClearanceSec) + allRedSec,
+  };
 }
 
 const nextPhaseOf = (plan: SignalPlan, phase: number): Phase => plan.phases[(phase + 1) % plan.phases.length]!;

@@ -108,6 +108,8 @@ export class AdaptiveControl {
     // Turners from both roads inside the junction at once can lock it for good, so the earlier ones leave first.
     const inside = traffic.approaches.flatMap((approach) => approach.traffic.inside);
     if (shownSec < LONGEST_CLEARING_SEC && inside.some((group) => lamps[group] === 'red')) return phase;
+    const unjamming = traffic.unjammingPhase();
+    if (unjamming !== null) return unjamming;
     const obstructedSec = model.lamps.map(
       (shown) => tuning.insideSec * Math.max(0, inside.filter((group) => shown[group] === 'red').length - 1),
     );

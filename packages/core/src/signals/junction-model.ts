@@ -1,6 +1,7 @@
 // What a plan and a lane layout mean for traffic, worked out once: which lanes move when, and what each change costs.
-import { clearanceBetween, endingGroups, lampIn, type Lamp, type SignalPlan } from '../plans';
+import { clearanceBetween, lampIn, type Lamp, type SignalPlan } from '../plans';
 import type { JunctionLayout } from './control-types';
+import { tuning } from './tuning';
 
 /** A lane at the stop line, or a crossing. Each holds one first-in, first-out queue. */
 export interface StopLane {
@@ -24,6 +25,8 @@ export interface JunctionModel {
   clearanceSec: number[][];
   /** By phase, next phase and lane: it stays green through that change. */
   runsOn: boolean[][][];
+  /** By phase, next phase and lane: from the end of the first green, the soonest that the lane can move. */
+  soonestSec: number[][][];
 }
 
 export function modelOf({ plan, approaches }: JunctionLayout): JunctionModel {
@@ -39,7 +42,7 @@ export function modelOf({ plan, approaches }: JunctionLayout): JunctionModel {
   const lanesWhere = (test: (lane: StopLane) => boolean) => lanes.flatMap((lane, index) => (test(lane) ? [index] : []));
   const conflicts = new Set(plan.conflicts.flatMap(([a, b]) => [`${a} ${b}`, `${b} ${a}`]));
 
-  return {
+  const model = {
     plan,
     lanes,
     lamps,
@@ -55,11 +58,30 @@ export function modelOf({ plan, approaches }: JunctionLayout): JunctionModel {
     clearanceSec: plan.phases.map((from) => plan.phases.map((to) => clearanceBetween(plan, from, to).totalSec)),
     runsOn: plan.phases.map((from) =>
       plan.phases.map((to) => {
-        const ending = endingGroups(from, to);
+        const { ending } = clearanceBetween(plan, from, to);
         const stays = (group: number) => lampIn(from, group) !== 'red' && !ending.includes(group);
         const pauses = (group: number) => ending.includes(group) && lampIn(to, group) !== 'red';
         return lanes.map(({ groups }) => groups.some(stays) && !groups.every(pauses));
       }),
     ),
   };
+  return { ...model, soonestSec: soonestSecOf(model) };
+}
+
+function soonestSecOf({ plan, lanes, served, clearanceSec, runsOn }: Omit<JunctionModel, 'soonestSec'>) {
+  const opensSec = (from: number, to: number, lane: number) => {
+    if (!served[to]!.includes(lane)) return Infinity;
+    return runsOn[from]![to]![lane] ? 0 : clearanceSec[from]![to]! + tuning.startLossSec;
+  };
+  const phases = [...plan.phases.keys()];
+  const laterSec = phases.map((from) =>
+    lanes.map((_, lane) => Math.min(...phases.map((to) => opensSec(from, to, lane)))),
+  );
+  return phases.map((from) =>
+    plan.phases.map(({ minGreenSec }, to) =>
+      lanes.map((_, lane) =>
+        Math.min(opensSec(from, to, lane), clearanceSec[from]![to]! + minGreenSec + laterSec[to]![lane]!),
+      ),
+    ),
+  );
 }

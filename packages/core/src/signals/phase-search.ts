@@ -69,9 +69,8 @@ export class PhaseSearch {
     const green = path[level]!;
     green.endSec = endSec;
     const cost = costBefore + playout.serve(level, green, endSec);
-    const owed = playout.owed(level + 1, endSec, tuning.headwaySec);
-    if (cost + Math.max(0, owed) >= this.bestCost) return;
-    if (owed < 0) return this.keep(level, cost);
+    if (cost >= this.bestCost) return;
+    if (playout.isEmpty(level + 1)) return this.keep(level, cost);
     if (endSec > LAST_START_SEC || level === MAX_LEVELS - 1) {
       return this.keep(level, cost + playout.owed(level + 1, endSec + 10, 2 * tuning.headwaySec));
     }
@@ -95,13 +94,17 @@ export class PhaseSearch {
 
   private follow(level: number, phase: number, cost: number): void {
     const before = path[level]!;
+    const costBefore = cost + (phase === before.phase ? 0 : tuning.changeCost);
+    const soonestSec = this.model.soonestSec[before.phase]![phase];
+    if (costBefore + this.playout.owed(level + 1, before.endSec, tuning.headwaySec, soonestSec) >= this.bestCost)
+      return;
     const green = path[level + 1]!;
     green.phase = phase;
     green.after = before.phase;
     green.afterEndSec = before.endSec;
     green.startSec =
       before.endSec + this.model.clearanceSec[before.phase]![phase]! + (level === 0 ? this.obstructedSec[phase]! : 0);
-    this.explore(level + 1, cost + (phase === before.phase ? 0 : tuning.changeCost));
+    this.explore(level + 1, costBefore);
   }
 
   private keep(level: number, cost: number): void {

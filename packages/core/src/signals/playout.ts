@@ -79,21 +79,25 @@ export class Playout {
     return cost;
   }
 
-  /** The least that those still waiting will cost, if none leaves before `fromSec`; -1 when nobody is left. */
-  owed(level: number, fromSec: number, secPerVehicle: number): number {
+  isEmpty(level: number): boolean {
+    for (let lane = 0; lane < this.laneCount; lane++)
+      if (this.next[level * this.laneCount + lane]! < this.queues.first[lane + 1]!) return false;
+    return true;
+  }
+
+  /** The least that those still waiting will cost, if none leaves before `fromSec` plus its lane's `laterSec`. */
+  owed(level: number, fromSec: number, secPerVehicle: number, laterSec?: number[]): number {
     const { arrivalSec, cost, vehicles, first } = this.queues;
     let total = 0;
-    let anyone = false;
     for (let lane = 0; lane < this.laneCount; lane++) {
-      let sec = fromSec;
+      let sec = laterSec ? fromSec + laterSec[lane]! : fromSec;
       for (let packet = this.next[level * this.laneCount + lane]!; packet < first[lane + 1]!; packet++) {
-        anyone = true;
         if (arrivalSec[packet]! >= sec) break;
         total += cost[packet]! * (sec - arrivalSec[packet]!);
         sec += vehicles[packet]! * secPerVehicle;
       }
     }
-    return anyone ? total : -1;
+    return total;
   }
 
   /** How much waiting a phase would relieve for each second that it takes, counting arrivals up to `bySec`. */
