@@ -106,7 +106,7 @@ function resting(report: Omit<SensorReport, 'approach'>, empty: Omit<SensorRepor
   return { decision: control.decide([0.01, 1, 1, 1]), queue: pictures.at(-1)!.queues[0] };
 }
 
-test('turners who fill the road back to the junction before get their protected green at once', () => {
+test('turners who wait a few metres from the junction before get a protected green at once', () => {
   const vehicles = [1, 8].map((distanceM, id) => ({ id, lane: 1, distanceM, speedKmh: 0 }));
   expect(resting({ vehicles }, { vehicles: [] }, 30).decision).toEqual({ kind: 'phase', phase: 1 });
   expect(resting({ vehicles }, { vehicles: [] }, 300).decision).toEqual({ kind: 'phase', phase: 0 });

@@ -1,5 +1,6 @@
 // Adaptive control of one junction: watch every second, then ask for the phase that keeps total delay lowest.
 import type { ControllerState, Timing } from '../plans';
+import { protectingPhase, waitingBetween } from './close-junctions';
 import type {
   Decision,
   JunctionLayout,
@@ -108,8 +109,6 @@ export class AdaptiveControl {
     // Turners from both roads inside the junction at once can lock it for good, so the earlier ones leave first.
     const inside = traffic.approaches.flatMap((approach) => approach.traffic.inside);
     if (shownSec < LONGEST_CLEARING_SEC && inside.some((group) => lamps[group] === 'red')) return phase;
-    const unjamming = traffic.unjammingPhase();
-    if (unjamming !== null) return unjamming;
     const obstructedSec = model.lamps.map(
       (shown) => tuning.insideSec * Math.max(0, inside.filter((group) => shown[group] === 'red').length - 1),
     );
@@ -119,7 +118,8 @@ export class AdaptiveControl {
     const schedule = new PhaseSearch(model, queues, playout, obstructedSec).schedule(phase, -shownSec);
     traffic.announce(schedule, queues, playout);
     const [running, next] = schedule;
-    const wanted = running && next && running.endSec <= owedSec ? next.phase : phase;
+    const waiting = traffic.approaches.flatMap((one, index) => waitingBetween(traffic.feeders[index]!, one.traffic));
+    const wanted = protectingPhase(model, waiting, running && next && running.endSec <= owedSec ? next.phase : phase);
     return corridor ? this.window.constrain(corridor, this.nowSec + owedSec, phase, wanted) : wanted;
   }
 }

@@ -5,13 +5,11 @@ import type { JunctionLayout } from './control-types';
 import { ExpectedTraffic } from './expected-traffic';
 import type { JunctionModel } from './junction-model';
 import type { ScheduledGreen } from './phase-search';
-import { fullLanesOf, inflowOf, Outflow, spillbackOf, tellRoom, type Feeder } from './platoons';
+import { inflowOf, Outflow, spillbackOf, tellRoom, type Feeder } from './platoons';
 import type { Playout } from './playout';
 import type { Packet, QueueModel } from './queue-model';
 import { SensedApproach } from './sensed-approach';
 import { tuning } from './tuning';
-
-const JAMMED_SEC = 3;
 
 export class JunctionTraffic {
   readonly approaches: SensedApproach[];
@@ -21,8 +19,6 @@ export class JunctionTraffic {
   private readonly expected: ExpectedTraffic[];
   /** By lane: seconds since all of it last had green. */
   private readonly redSec: number[];
-  /** By lane: seconds for which it has stood behind a give-way turn, full back to the neighbour. */
-  private readonly jammedSec: number[];
 
   constructor(
     private readonly model: JunctionModel,
@@ -33,7 +29,6 @@ export class JunctionTraffic {
     this.outflow = new Outflow(layout.plan.groups.length);
     this.feeders = layout.approaches.map(() => []);
     this.redSec = model.lanes.map(() => 0);
-    this.jammedSec = model.lanes.map(() => 0);
   }
 
   observe(reports: SensorReport[], lamps: Lamp[]): void {
@@ -44,26 +39,9 @@ export class JunctionTraffic {
     }
     this.outflow.tick(departed);
     for (const expected of this.expected) expected.addHeld(this.outflow.held);
-    const full = this.approaches.map(({ traffic }, approach) => fullLanesOf(this.feeders[approach]!, traffic));
-    this.model.lanes.forEach(({ approach, lane, groups }, index) => {
-      this.redSec[index] = groups.every((group) => isGreen(lamps[group])) ? 0 : this.redSec[index]! + 1;
-      const givesWay = groups.some((group) => lamps[group] === 'permissive');
-      const jammed = givesWay && approach !== null && full[approach]!.includes(lane);
-      this.jammedSec[index] = jammed ? this.jammedSec[index]! + 1 : 0;
+    this.model.lanes.forEach(({ groups }, lane) => {
+      this.redSec[lane] = groups.every((group) => isGreen(lamps[group])) ? 0 : this.redSec[lane]! + 1;
     });
-  }
-
-  /**
-   * A phase that protects a jammed lane, if there is one. The tail of that queue stands in the neighbour's junction,
-   * and once a turner there waits behind it, the two block each other for good.
-   */
-  unjammingPhase(): number | null {
-    const { lanes, lamps } = this.model;
-    const jammed = lanes.filter((_, lane) => this.jammedSec[lane]! >= JAMMED_SEC);
-    const phase = lamps.findIndex((shown) =>
-      jammed.some(({ groups }) => groups.every((group) => shown[group] === 'protected')),
-    );
-    return phase < 0 ? null : phase;
   }
 
   /** Vehicles a second, by lane and by the lane's groups. */

@@ -2,7 +2,6 @@
 import type { ApproachTraffic } from './approach-traffic';
 import { travelSec, type Inflow, type Spillback } from './expected-traffic';
 import { RecentRate } from './recent-rate';
-import { STANDING_MS } from './standing-vehicles';
 import { tuning } from './tuning';
 
 const SENSING_RANGE_M = 200;
@@ -96,16 +95,6 @@ const FULL_WITHIN_M = 30;
 
 function fillingVehicles({ distanceM }: Feeder, { vehicles }: ApproachTraffic) {
   return vehicles.filter((vehicle) => vehicle.speedMs < 2 && vehicle.distanceM > distanceM - FULL_WITHIN_M);
-}
-
-/** The stop-line lanes whose queue stands all the way back to a neighbour. */
-export function fullLanesOf(feeders: Feeder[], traffic: ApproachTraffic): number[] {
-  const lanes = new Set(feeders.flatMap((feeder) => fillingVehicles(feeder, traffic).map(({ lane }) => lane)));
-  return [...lanes].flatMap((lane) => {
-    const { passes, stops } = traffic.paths[lane]!;
-    const queue = traffic.vehicles.filter((vehicle) => passes[vehicle.lane]);
-    return queue.length > 1 && queue.every(({ speedMs }) => speedMs < STANDING_MS) ? stops : [];
-  });
 }
 
 export function spillbackOf(feeders: Feeder[], traffic: ApproachTraffic): Spillback {
