@@ -1,3 +1,4 @@
+import type { Steps } from '@traffic/core/collections';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const SLICE_MS = 3;
@@ -11,4 +12,13 @@ export async function inSlices<Item>(items: Iterable<Item>, work: (item: Item) =
     await nextTurn();
     sliceEndsMs = performance.now() + SLICE_MS;
   }
+}
+
+export async function finishInSlices<Result>(steps: Steps<Result>): Promise<Result> {
+  let result!: Result;
+  function* keepingResult() {
+    result = yield* steps;
+  }
+  await inSlices(keepingResult(), () => {});
+  return result;
 }

@@ -6,7 +6,7 @@ export type { Database, Queries, Tx } from './database/database';
 export { beforeCursor, toPage } from './database/paging';
 export { tenants } from './database/tables';
 export { Download, type Actor, type KeyHolder, type Routes } from './http/routes';
-export { inSlices } from './in-slices';
+export { finishInSlices, inSlices } from './in-slices';
 export { found } from './messages';
 export { NotAcknowledged, type RsmpConnection } from './rsmp/connection';
 export { hashSecret, newSecret } from './secrets';

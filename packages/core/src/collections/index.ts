@@ -10,3 +10,6 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
 }
 
 export const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
+
+/** Work that pauses every millisecond or so, to let its caller attend to other things. */
+export type Steps<Result> = Generator<void, Result, void>;

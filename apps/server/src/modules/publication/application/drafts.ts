@@ -1,5 +1,6 @@
 // A forecast is renewed every minute, so the summaries that were reviewed are kept until they go stale.
 import { isForecastStale } from '@traffic/contract/analysis';
+import { finishInSlices } from '../../../platform';
 import type { Analysis } from '../../analysis';
 import type { NetworkView } from '../../network';
 import type { Traffic } from '../../traffic';
@@ -12,23 +13,23 @@ export interface DraftSources {
 }
 
 export function keepDrafts({ network, traffic, analysis }: DraftSources) {
-  const byIssuedAtMs = new Map<number, Snapshot>();
+  const byIssuedAtMs = new Map<number, Promise<Snapshot>>();
 
-  function newest(): Snapshot | undefined {
+  async function newest(): Promise<Snapshot | undefined> {
     const forecast = analysis.forecast();
     if (!forecast) return undefined;
     const { issuedAtMs } = forecast;
     for (const kept of byIssuedAtMs.keys()) if (isForecastStale(kept, issuedAtMs)) byIssuedAtMs.delete(kept);
     if (!byIssuedAtMs.has(issuedAtMs)) {
-      byIssuedAtMs.set(issuedAtMs, summarise(network.graph, forecast, traffic.latest().minute));
+      byIssuedAtMs.set(issuedAtMs, finishInSlices(summarise(network.graph, forecast, traffic.latest().minute)));
     }
     return byIssuedAtMs.get(issuedAtMs);
   }
 
   return {
     newest,
-    issuedAt(issuedAt: string): Snapshot | undefined {
-      newest();
+    async issuedAt(issuedAt: string): Promise<Snapshot | undefined> {
+      await newest();
       return byIssuedAtMs.get(Date.parse(issuedAt));
     },
   };

@@ -37,8 +37,8 @@ export async function startPublication(context: TenantContext, { audit, ...sourc
 
   sources.analysis.events.on('forecast', () => context.stream.changed('publications'));
 
-  function reviewedSnapshot({ status, issuedAt }: Decision): Snapshot | undefined {
-    const snapshot = issuedAt ? drafts.issuedAt(issuedAt) : drafts.newest();
+  async function reviewedSnapshot({ status, issuedAt }: Decision): Promise<Snapshot | undefined> {
+    const snapshot = await (issuedAt ? drafts.issuedAt(issuedAt) : drafts.newest());
     if (status === 'withheld') return snapshot;
     const reviewedAt = issuedAt ?? snapshot?.summary.issuedAt;
     if (!reviewedAt) throw new Refusal('conflict', messages.noForecast);
@@ -49,7 +49,7 @@ export async function startPublication(context: TenantContext, { audit, ...sourc
 
   async function record(actor: Actor, decision: Decision): Promise<PublicationRecord> {
     const { status } = decision;
-    const snapshot = reviewedSnapshot(decision);
+    const snapshot = await reviewedSnapshot(decision);
     latest = await transaction(async (tx) => {
       if (latest) await tx.update(publications).set({ stretches: null }).where(eq(publications.id, latest.id));
       const [row] = await tx
@@ -78,8 +78,8 @@ export async function startPublication(context: TenantContext, { audit, ...sourc
   }
 
   return {
-    review(): PublicationReview {
-      const summary = drafts.newest()?.summary ?? null;
+    async review(): Promise<PublicationReview> {
+      const summary = (await drafts.newest())?.summary ?? null;
       return { summary, stale: summary !== null && isStale(summary.issuedAt), latest: latest ?? null };
     },
 

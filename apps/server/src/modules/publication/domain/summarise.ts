@@ -1,5 +1,6 @@
 // Boils a forecast of every segment down to what the media can use.
 import { publishedHorizonsMin, type Estimate, type EstimateSummary } from '@traffic/contract/publication';
+import type { Steps } from '@traffic/core/collections';
 import { colourOfSpeed } from '@traffic/core/display';
 import type { CityForecast } from '@traffic/core/forecasting';
 import { hasFlag, pointsOf, roadNameOf, type LonLat, type RoadGraph } from '@traffic/core/graph';
@@ -8,6 +9,7 @@ import { driveSec } from '../../traffic';
 
 const ROADS_LISTED = 10;
 const STRETCHES_PER_HORIZON = 1000;
+const SEGMENTS_PER_STEP = 16_384;
 
 /** Consecutive segments of one road, all slow or all jammed. */
 export interface Stretch {
@@ -41,10 +43,11 @@ const lengthOf = (runs: Run[], state: Run['state']) =>
   runs.reduce((sum, run) => sum + (run.state === state ? run.lengthM : 0), 0);
 const weightOf = ({ lengthM, state }: Run) => lengthM * (state === 'jammed' ? 3 : 1);
 
-function findRuns(graph: RoadGraph, described: Uint8Array, speedsKmh: Float32Array) {
+function* findRuns(graph: RoadGraph, described: Uint8Array, speedsKmh: Float32Array) {
   const whole: Tally = { lengthM: 0, driveSec: 0 };
   const runs: Run[] = [];
   for (let segment = 0; segment < described.length; segment++) {
+    if (segment % SEGMENTS_PER_STEP === 0) yield;
     if (!described[segment]) continue;
     const lengthM = graph.lengthM[segment]!;
     const seconds = driveSec(lengthM, speedsKmh[segment]!);
@@ -95,44 +98,38 @@ function lineOf(graph: RoadGraph, { first, last }: Run): LonLat[] {
 }
 
 /** A road with no reading in the last hour is left out: its forecast is only a guess from its class. */
-export function summarise(graph: RoadGraph, forecast: CityForecast, latestMinutes: Uint32Array): Snapshot {
+export function* summarise(graph: RoadGraph, forecast: CityForecast, latestMinutes: Uint32Array): Steps<Snapshot> {
   const oldestMinute = minuteAt(forecast.issuedAtMs) - MINUTES_PER_HOUR;
   const described = new Uint8Array(forecast.layers[0].speedKmh.length);
   let networkM = 0;
   for (let segment = 0; segment < graph.segmentCount; segment++) {
+    if (segment % SEGMENTS_PER_STEP === 0) yield;
     if (hasFlag(graph, segment, 'archived')) continue;
     networkM += graph.lengthM[segment]!;
     if (segment < described.length && latestMinutes[segment]! >= oldestMinute) described[segment] = 1;
   }
 
-  const horizons = publishedHorizonsMin.map((horizonMin) => ({
-    horizonMin,
-    ...findRuns(graph, described, forecast.layers[horizonMin].speedKmh),
-  }));
-  const estimates = horizons.map(({ horizonMin, whole, runs }) => {
+  const [estimates, stretches]: [Estimate[], Stretch[]] = [[], []];
+  let measuredShare = 0;
+  for (const horizonMin of publishedHorizonsMin) {
+    const { whole, runs } = yield* findRuns(graph, described, forecast.layers[horizonMin].speedKmh);
     const [slowM, jammedM] = [lengthOf(runs, 'slow'), lengthOf(runs, 'jammed')];
-    return {
+    estimates.push({
       horizonMin,
       speedKmh: speedOf(whole),
       flowingKm: toKm(whole.lengthM - slowM - jammedM),
       slowKm: toKm(slowM),
       jammedKm: toKm(jammedM),
       roads: worstRoads(graph, runs),
-    };
-  });
-  const stretches = horizons.flatMap(({ horizonMin, runs }) =>
-    runs
-      .sort((a, b) => weightOf(b) - weightOf(a))
-      .slice(0, STRETCHES_PER_HORIZON)
-      .map((run) => ({
-        horizonMin,
-        road: roadNameOf(graph, run.first),
-        state: run.state,
-        speedKmh: speedOf(run),
-        lengthM: run.lengthM,
-        line: lineOf(graph, run),
-      })),
-  );
-  const measuredShare = Math.round((1000 * horizons[0]!.whole.lengthM) / (networkM || 1)) / 1000;
+    });
+    yield;
+    for (const run of runs.sort((a, b) => weightOf(b) - weightOf(a)).slice(0, STRETCHES_PER_HORIZON)) {
+      const { first, state, lengthM } = run;
+      const road = roadNameOf(graph, first);
+      stretches.push({ horizonMin, road, state, speedKmh: speedOf(run), lengthM, line: lineOf(graph, run) });
+      yield;
+    }
+    measuredShare = Math.round((1000 * whole.lengthM) / (networkM || 1)) / 1000;
+  }
   return { summary: { issuedAt: new Date(forecast.issuedAtMs).toISOString(), measuredShare, estimates }, stretches };
 }
