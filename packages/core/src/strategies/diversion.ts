@@ -4,7 +4,7 @@ import type { RoadGraph } from '../graph';
 import type { FoundDetour } from './detour-search';
 import {
   ASSUMED_REMAINING_MIN,
-  FOLLOWING_A_DETOUR,
+  COUNTED_DRAINING_MIN, FOLLOWING_A_DETOUR,
   queueDelayVehMin,
   queueWaitSec,
   spareFlow,
@@ -43,7 +43,8 @@ export function savedByDivertingVehMin(graph: RoadGraph, model: QueueModel, deto
   return (
     queueDelayVehMin(model) -
     queueDelayVehMin({ ...model, arriving: model.arriving - relieved }) -
-    extraMin * ASSUMED_REMAINING_MIN -
+    // Signs stay on until the queue has drained.
+    extraMin * (ASSUMED_REMAINING_MIN + COUNTED_DRAINING_MIN) -
     (JAM_SPREAD * overloadOf(graph, detours, flows) * ASSUMED_REMAINING_MIN ** 2) / 2
   );
 }

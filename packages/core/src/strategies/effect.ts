@@ -10,7 +10,7 @@ import { headOf, isFastRoad, measuredQueueKmh, queueKmh, wayIn } from './surroun
 /** Nobody knows how long an obstruction will stay, so every estimate assumes the same. */
 export const ASSUMED_REMAINING_MIN = 15;
 /** Beyond this, the estimate would rest on little but the guessed capacity. */
-const COUNTED_DRAINING_MIN = 5;
+export const COUNTED_DRAINING_MIN = 5;
 export const FOLLOWING_A_DETOUR = 0.3;
 export const FOLLOWING_A_LIMIT = 0.7;
 /** Of the traffic on the road before a queue, the share that turns off before reaching it. */
@@ -23,6 +23,8 @@ const USUAL_FLOWS = [22, 18, 7, 6, 4, 3, 1.5, 0.5];
 /** What a lane of each class can carry through its junctions. */
 const MOST_FLOWS = [32, 30, 14, 13, 11, 9, 6, 2];
 const CAPACITY = { fastRoad: 32, street: 16 };
+/** A street's further lanes are often for turning, and fill only so far. */
+const FURTHER_LANE_USE = 0.6;
 /** A queue must be this old before its growth says anything about the traffic arriving. */
 const GROWTH_KNOWN_AFTER_MIN = 3;
 /** Adaptive control already follows the traffic, so a weight moves it less than a new timing moves a fixed plan. */
@@ -47,13 +49,19 @@ export const spareFlow = (graph: RoadGraph, segment: number): number =>
 /** Vehicles in a kilometre of lane at a speed, on the congested side of a triangular flow-density curve. */
 const densityAt = (kmh: number) => (JAM_VEHICLES_PER_KM * BACKWARD_WAVE_KMH) / (kmh + BACKWARD_WAVE_KMH);
 
+/** The kilometres of lane that a queue fills on a segment. */
+export function queueRoomKm(situation: Situation, segment: number): number {
+  const { lanes, lengthM } = situation.graph;
+  return (lengthM[segment]! / 1000) * (1 + (lanes[segment]! - 1) * (isFastRoad(situation) ? 1 : FURTHER_LANE_USE));
+}
+
 export function queueModelOf(situation: Situation): QueueModel {
   const { graph, incident } = situation;
   const head = headOf(situation);
   const kmh = queueKmh(situation);
   const headKmh = situation.speedKmh(head) ?? kmh;
   // Branches of a queue are mostly traffic that is bound elsewhere, so only the main way counts.
-  const laneKm = wayIn(situation, 0).queue.reduce((sum, at) => sum + (graph.lengthM[at]! * graph.lanes[at]!) / 1000, 0);
+  const laneKm = wayIn(situation, 0).queue.reduce((sum, at) => sum + queueRoomKm(situation, at), 0);
   const queued = laneKm * densityAt(kmh) * Math.max(0, 1 - kmh / graph.freeFlowKmh[head]!);
 
   const draining = graph.lanes[head]! * (isFastRoad(situation) ? CAPACITY.fastRoad : CAPACITY.street);

@@ -1,12 +1,13 @@
 // Where the queue will stand while a strategy is in force. A way round that is open now may be swallowed in minutes.
-import { ASSUMED_REMAINING_MIN, JAM_VEHICLES_PER_KM, usualFlow, type QueueModel } from './effect';
+import { ASSUMED_REMAINING_MIN, JAM_VEHICLES_PER_KM, queueRoomKm, usualFlow, type QueueModel } from './effect';
 import type { Situation } from './situation';
 import type { Branch } from './traffic-spread';
 
 /** By segment: of the wait that the queue costs in the minutes to come, the share that passing there costs too. */
 export type Exposure = (segment: number) => number;
 
-export function exposureOf({ graph, incident }: Situation, model: QueueModel, sources: Map<number, Branch>): Exposure {
+export function exposureOf(situation: Situation, model: QueueModel, sources: Map<number, Branch>): Exposure {
+  const { graph, incident } = situation;
   const queued = new Set(incident.segments);
   const growth = Math.max(0, model.arriving - model.passing);
   const fullAfterMin = new Map<Branch | null, number>();
@@ -20,7 +21,7 @@ export function exposureOf({ graph, incident }: Situation, model: QueueModel, so
     const filling = (growth / model.arriving) * Math.max(model.arriving * share, usualFlow(graph, segment));
     const fillsInMin = queued.has(segment)
       ? 0
-      : (JAM_VEHICLES_PER_KM * lanes * graph.lengthM[segment]!) / 1000 / filling;
+      : (JAM_VEHICLES_PER_KM * queueRoomKm(situation, segment)) / filling;
     fullAfterMin.set(branch, reachedMin + fillsInMin);
     // The later the queue gets there, the fewer it catches, and the less each of them waits.
     exposures.set(segment, Math.max(0, 1 - reachedMin / ASSUMED_REMAINING_MIN) ** 2);
