@@ -1,6 +1,7 @@
 // Worker threads with typed calls, so that heavy work never delays signal control.
 import { Refusal, type Phrase, type RefusalKind } from '@traffic/core/text';
 import { expose, transferHandlers, wrap, type Remote, type TransferHandler } from 'comlink';
+import { constants, getPriority, setPriority } from 'node:os';
 import { parentPort, Worker, type MessagePort, type Transferable } from 'node:worker_threads';
 
 export interface RunningWorker<Api> {
@@ -86,3 +87,10 @@ export function spawnWorker<Api>(callerUrl: string, name: string): RunningWorker
 
 /** The last line of a worker file. */
 export const serveFromWorker = (api: object): void => expose(api, endpointOf(parentPort!));
+
+/** For bulk work, which on a server with few cores would otherwise take turns with signal control as its equal. */
+export function serveAtLowPriority(api: object): void {
+  // Only Linux gives each thread a priority of its own.
+  if (process.platform === 'linux') setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+  serveFromWorker(api);
+}

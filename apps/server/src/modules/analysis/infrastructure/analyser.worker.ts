@@ -5,7 +5,7 @@ import type { RoadGraph } from '@traffic/core/graph';
 import { unpackMinute, type MinuteReadings, type PackedMinute } from '@traffic/core/readings';
 import type { LearnedPart } from '@traffic/core/usual';
 import { transfer } from 'comlink';
-import { serveFromWorker } from '../../../platform/workers';
+import { serveAtLowPriority } from '../../../platform/workers';
 
 let analyser: Analyser;
 let unsaved: LearnedPart[] = [];
@@ -58,4 +58,4 @@ const api = {
 };
 
 export type AnalyserApi = typeof api;
-serveFromWorker(api);
+serveAtLowPriority(api);

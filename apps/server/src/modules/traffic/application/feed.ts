@@ -1,14 +1,14 @@
 // Takes deliveries one at a time: parse, commit, then show and announce.
 import type { EventEmitter } from 'node:events';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MAX_FEED_BYTES, type FeedReceipt } from '@traffic/contract/feed';
 import type { FeedHealth } from '@traffic/contract/traffic';
+import type { Steps } from '@traffic/core/collections';
 import { isFresh, type PackedMinute } from '@traffic/core/readings';
 import { Refusal } from '@traffic/core/text';
 import { MINUTE_MS, minuteAt, MINUTES_PER_DAY, minuteToIso } from '@traffic/core/time';
 import { Mutex } from 'async-mutex';
 import { transfer } from 'comlink';
-import { isoOf, type TenantContext } from '../../../platform';
+import { finishInSlices, isoOf, type TenantContext } from '../../../platform';
 import type { NetworkView } from '../../network';
 import type { LiveState } from '../domain/live-state';
 import type { TrafficEvents } from '../domain/traffic-types';
@@ -18,7 +18,6 @@ import { messages } from '../messages';
 
 const MAX_WAITING_BYTES = 2 * MAX_FEED_BYTES;
 const MAX_MINUTES_PER_DELIVERY = 150_000;
-const LONGEST_TURN_MS = 3;
 
 interface FeedParts {
   network: NetworkView;
@@ -46,15 +45,12 @@ export async function openFeed(context: TenantContext, { network, live, events, 
   );
 
   // The readings are safely stored by now, so a listener's fault must not make the provider send them again.
-  async function announce(minutes: PackedMinute[], receivedAtMs: number) {
-    let turnStartedAt = performance.now();
+  function* announce(minutes: PackedMinute[], receivedAtMs: number): Steps<void> {
     for (const delivered of minutes) {
-      const readings = live.add(delivered, minuteAt(clock.now()));
+      const readings = yield* live.add(delivered, minuteAt(clock.now()));
       latestMinute = Math.max(latestMinute ?? 0, delivered.minute);
       context.inBackground(() => events.emit('stored', { readings, fresh: isFresh(delivered.minute, receivedAtMs) }));
-      if (performance.now() - turnStartedAt < LONGEST_TURN_MS) continue;
-      await nextTurn();
-      turnStartedAt = performance.now();
+      yield;
     }
     context.inBackground(() => events.emit('delivered'));
     context.stream.changed('traffic');
@@ -75,7 +71,7 @@ export async function openFeed(context: TenantContext, { network, live, events, 
     const [first, last] = [minutes[0], minutes.at(-1)];
     if (last) {
       await context.transaction((tx) => appendToInbox(tx, chunks, last.minute));
-      await announce(minutes, receivedAtMs);
+      await finishInSlices(announce(minutes, receivedAtMs));
     }
     recordDuration((performance.now() - startedAt) / 1000);
     const receipt = {

@@ -2,7 +2,7 @@
 import { EventEmitter } from 'node:events';
 import { unpackMinute, type PackedMinute } from '@traffic/core/readings';
 import { MINUTE_MS, minuteAt } from '@traffic/core/time';
-import type { TenantContext } from '../../../platform';
+import { finishInSlices, type TenantContext } from '../../../platform';
 import type { NetworkView } from '../../network';
 import { LiveState, oldestLiveMinute } from '../domain/live-state';
 import type { Traffic, TrafficEvents } from '../domain/traffic-types';
@@ -22,7 +22,7 @@ export async function startTraffic(context: TenantContext, { network }: { networ
   const feed = await openFeed(context, { network, live, events, onThread });
 
   const lastHour = { fromMinute: oldestLiveMinute(nowMinute()), toMinute: nowMinute() + 1 };
-  for await (const minute of history.minutesBetween(lastHour)) live.add(minute, nowMinute());
+  for await (const minute of history.minutesBetween(lastHour)) await finishInSlices(live.add(minute, nowMinute()));
   context.every(MINUTE_MS, history.rollUp);
 
   // Counted back from the newest minute delivered, so that the window is as long however late the provider runs.

@@ -1,5 +1,6 @@
 // The last hour of readings, and the newest for each segment, in memory.
 import type { SegmentReading } from '@traffic/contract/traffic';
+import type { Steps } from '@traffic/core/collections';
 import {
   coverageOf,
   isFresh,
@@ -11,6 +12,8 @@ import {
 } from '@traffic/core/readings';
 import { minuteAt, MINUTES_PER_HOUR, minuteToIso } from '@traffic/core/time';
 import type { LatestReadings } from './traffic-types';
+
+const ROWS_PER_STEP = 32_768;
 
 /** The minute under way and the sixty before it. */
 export const oldestLiveMinute = (nowMinute: number): number => nowMinute - MINUTES_PER_HOUR;
@@ -39,21 +42,16 @@ export class LiveState {
   }
 
   /** Returns all that is now known of that minute. A minute before the last hour changes nothing here. */
-  add(delivered: PackedMinute, nowMinute: number): PackedMinute {
-    const { minute, segments, values } = delivered;
+  *add(delivered: PackedMinute, nowMinute: number): Steps<PackedMinute> {
+    const { minute, segments } = delivered;
     const oldest = oldestLiveMinute(nowMinute);
     if (minute < oldest) return delivered;
     for (const kept of this.minutes.keys()) if (kept < oldest) this.minutes.delete(kept);
 
-    const latest = this.latest(segments.at(-1)! + 1);
-    for (let row = 0; row < segments.length; row++) {
-      const segment = segments[row]!;
-      if (latest.minute[segment]! > minute) continue;
-      latest.minute[segment] = minute;
-      latest.speedKmh[segment] = speedKmhOf(values[row]!);
-      latest.coverage[segment] = coverageOf(values[row]!);
+    for (let row = 0; row < segments.length; row += ROWS_PER_STEP) {
+      this.keepNewest(delivered, row, Math.min(segments.length, row + ROWS_PER_STEP));
+      yield;
     }
-    latest.revision++;
 
     const earlier = this.minutes.get(minute);
     const whole = earlier ? mergeMinutes(earlier, delivered) : delivered;
@@ -87,5 +85,17 @@ export class LiveState {
         sampleCount: sampleCountOf(value),
       };
     });
+  }
+
+  private keepNewest({ minute, segments, values }: PackedMinute, fromRow: number, toRow: number): void {
+    const latest = this.latest(segments.at(-1)! + 1);
+    for (let row = fromRow; row < toRow; row++) {
+      const segment = segments[row]!;
+      if (latest.minute[segment]! > minute) continue;
+      latest.minute[segment] = minute;
+      latest.speedKmh[segment] = speedKmhOf(values[row]!);
+      latest.coverage[segment] = coverageOf(values[row]!);
+    }
+    latest.revision++;
   }
 }

@@ -3,7 +3,7 @@ import { MAX_FEED_BYTES } from '@traffic/contract/feed';
 import { segmentNumberOf, segmentFlags } from '@traffic/core/graph';
 import { keepSegments, type PackedMinute } from '@traffic/core/readings';
 import { transfer } from 'comlink';
-import { serveFromWorker } from '../../../platform/workers';
+import { serveAtLowPriority } from '../../../platform/workers';
 import { parseReadings } from '../domain/feed/parse-readings';
 import type { RowRules } from '../domain/feed/row-collector';
 import { joinedIdFinder, type SegmentFinder } from '../domain/feed/segment-finder';
@@ -65,4 +65,4 @@ const api = {
 };
 
 export type ReadingsWorker = typeof api;
-serveFromWorker(api);
+serveAtLowPriority(api);
