@@ -1,4 +1,5 @@
 // Numbers and times as people and spreadsheets write them.
+import { searchKey } from '@traffic/core/text';
 import { minuteAt, minutesShowing } from '@traffic/core/time';
 
 const ZERO = '0'.charCodeAt(0);
@@ -40,6 +41,16 @@ const UNIX_TIME = /^\d{10}(\d{3})?$/;
 const DATE_AND_TIME =
   /^(\d{4}|\d\d?)([-./])(\d\d?)\2(\d{4}|\d\d?)(?:T|,? +)(\d\d?):(\d\d)(?::[0-5]\d(?:[.,]\d+)?)? ?([AP]M)? ?(Z|UTC|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/i;
 
+const NAMED_MONTH = /^(\d\d?)[ -](\p{L}{3,9})\.?[ -](\d{4})/u;
+const MONTHS = ['jan feb mar apr may jun jul aug sep oct nov dec', 'oca sub mar nis may haz tem agu eyl eki kas ara'];
+
+/** `16 Jan 2027` and `16 Ocak 2027` become `16.1.2027`. An unknown name becomes month 0, which is refused. */
+const withMonthNumber = (text: string) =>
+  text.replace(NAMED_MONTH, (_, day: string, name: string, year: string) => {
+    const found = MONTHS.map((names) => names.split(' ').indexOf(searchKey(name).slice(0, 3)));
+    return `${day}.${Math.max(...found) + 1}.${year}`;
+  });
+
 export type MinuteFault = 'bad_minute' | 'ambiguous_minute';
 
 /** A year comes first or last. After it comes the month; before it, with dots, the day comes first. */
@@ -60,7 +71,7 @@ function offsetMinutes(zone: string): number {
 export function readMinute(text: string, timezone: string): number | MinuteFault {
   if (text.length > LONGEST_TIME) return 'bad_minute';
   if (UNIX_TIME.test(text)) return minuteAt(Number(text.padEnd(13, '0')));
-  const match = DATE_AND_TIME.exec(text.replace(/\s/g, ' '));
+  const match = DATE_AND_TIME.exec(withMonthNumber(text.replace(/\s/g, ' ')));
   if (!match) return 'bad_minute';
   const [, first = '', separator = '', middle = '', last = '', hourText, minuteText, half, zone] = match;
   const date = orderDate(first, separator, middle, last);

@@ -41,6 +41,8 @@ test.each([
   ['quoted cells', clean.replace(/[^,\n]+/g, '"$&"')],
   ['quoted decimal commas', clean.replace('22.4,0.6', '"22,4","0,6"')],
   ['a title, a sep= line and empty rows', `sep=,\n[Kadıköy], January\n\n${clean.replace('a42', ',,,,\n\na42')}`],
+  ['months by name', `${HEADER}\na41,06-Jan-2027 08:14,22.4,0.6,3\na42,6 OCAK 2027 08:14,0,1,5`],
+  ['quoted text, as R writes it', `${HEADER}\n"a41","${AT}",22.4,0.6,3\n"a42","${AT}",0,1,5`],
   ['two files joined', clean.replace('a42', `${HEADER}\na42`)],
   ['rows out of order, the last repeat winning', `${HEADER}\na42,${AT},9,1,1\na41,${AT},22.44,0.6,3\na42,${AT},0,1,5`],
   [
@@ -93,6 +95,7 @@ describe.each([
     ['a41,06/01/2027 08:14,1,1,1', 'ambiguous_minute'],
     ['a41,2026-10-25 02:30,1,1,1', 'ambiguous_minute'],
     ['a41,30.02.2026 08:14,1,1,1', 'bad_minute'],
+    ['a41,6 Foo 2026 08:14,1,1,1', 'bad_minute'],
     ['a41,2027-01-06,1,1,1', 'bad_minute'],
     ['a41,2027-01-06T05:15:00Z,1,1,1', 'future_minute'],
     ['a41,2001-01-06T05:15:00Z,1,1,1', 'expired_minute'],
