@@ -6,6 +6,7 @@ import { IncidentScreen } from '@/app/incident';
 import { PlannedWorksScreen } from '@/app/planned-works';
 import { ReportIncidentScreen } from '@/app/report-incident';
 import { IncidentsScreen } from '@/app/tabs/incidents';
+import { ApplySheet } from '@/components/strategies/apply-sheet';
 import { refusal, renderScreen, TENANT_ID } from '@/testing/render-screen';
 
 const phrase = (text: string) => ({ en: text, tr: text });
@@ -130,6 +131,12 @@ test('an offer that will not help points to the strategy that will', async () =>
   await press('Compare');
   await press('Use this strategy');
   await waitFor(() => expect(sent(strategyEndpoints.change)[0]?.body).toMatchObject({ type: 'bottleneck' }));
+});
+
+test('an open Apply sheet warns when the same orders come to do harm', () => {
+  const seen = { ...proposal, effect: { verdict: 'helps', delaySavedVehMin: 90, summary: phrase('Less delay.') } };
+  renderScreen(<ApplySheet id={id} version={3} proposal={seen} latest={proposal} replacing={false} />);
+  expect(screen.getByText('Estimate: Likely to add delay.')).toBeOnTheScreen();
 });
 
 test('a planner sees no action and acknowledges nothing', async () => {

@@ -1,11 +1,12 @@
 // Alternative route: text on the signs before the turn-off, and more green along the detour.
+import type { Steps } from '../collections';
 import { roadNameOf, type RoadGraph } from '../graph';
 import { findDetours, type FoundDetour } from './detour-search';
 import { chooseDetours, savedByDivertingVehMin } from './diversion';
 import { judgeEffect, queueModelOf, signalDelayVehMin } from './effect';
 import { shiftGreen } from './green-shift';
 import { messages } from './messages';
-import type { SignalOrder, Situation, Steps, StrategyOutcome, StrategySettings } from './situation';
+import type { SignalOrder, Situation, StrategyOutcome, StrategySettings } from './situation';
 import { headOf } from './surroundings';
 
 const SIGN_TEXT_LENGTH = 72;

@@ -1,9 +1,10 @@
 // Finds the way round an incident from each message sign that its traffic passes.
+import type { Steps } from '../collections';
 import { hasFlag } from '../graph';
 import { drivingSec } from './driving';
 import { FOLLOWING_A_DETOUR, queueWaitSec, spareFlow, type QueueModel } from './effect';
 import { exposureOf } from './queue-growth';
-import type { Situation, Steps, StrategySign } from './situation';
+import type { Situation, StrategySign } from './situation';
 import { freeFlowSec, isFastRoad, liveSec, wayIn, wayOut } from './surroundings';
 import { trafficSpread, wayToHead, type Branch } from './traffic-spread';
 import { waysRound, type Costs, type End, type WayRound } from './way-round';

@@ -1,16 +1,16 @@
 // How much traffic a set of signs sends round, what that saves, and so which signs are worth using.
-import { sum } from '../collections';
+import { sum, type Steps } from '../collections';
 import type { RoadGraph } from '../graph';
 import type { FoundDetour } from './detour-search';
 import {
   ASSUMED_REMAINING_MIN,
-  COUNTED_DRAINING_MIN, FOLLOWING_A_DETOUR,
+  COUNTED_DRAINING_MIN,
+  FOLLOWING_A_DETOUR,
   queueDelayVehMin,
   queueWaitSec,
   spareFlow,
   type QueueModel,
 } from './effect';
-import type { Steps } from './situation';
 
 const MOST_SIGNS = 8;
 /** A jam on a detour also stops the traffic that was there already. */

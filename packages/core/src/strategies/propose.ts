@@ -1,10 +1,11 @@
 // Works out a strategy for an incident, around any device that cannot take an order now.
+import type { Steps } from '../collections';
 import type { StrategyType } from '../incidents';
 import { planAlternativeRoute } from './alternative-route';
 import { messages } from './messages';
 import { planBottleneck, planCorridor } from './metering';
 import { isPlan } from './situation';
-import type { Situation, Steps, StrategyOutcome, StrategySettings } from './situation';
+import type { Situation, StrategyOutcome, StrategySettings } from './situation';
 import { planSpeedLimit } from './speed-limit';
 
 const quickPlanners = { vsl: planSpeedLimit, bottleneck: planBottleneck, corridor: planCorridor };

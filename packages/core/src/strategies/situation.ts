@@ -117,8 +117,6 @@ export interface StrategyPlan {
 export type Unavailable = { unavailable: Phrase };
 export type StrategyOutcome = StrategyPlan | Unavailable;
 export type Planner = (situation: Situation, settings: StrategySettings) => StrategyOutcome;
-/** Work that pauses every millisecond or so, to let its caller attend to other things. */
-export type Steps<Result> = Generator<void, Result, void>;
 
 export const isPlan = (outcome: StrategyOutcome): outcome is StrategyPlan => !('unavailable' in outcome);
 

@@ -1,10 +1,10 @@
 // The cheapest way from each of several roads to any of several ends. One search against the traffic serves them all,
 // and it is bounded, so the size of the city does not matter.
 import TinyQueue from 'tinyqueue';
+import type { Steps } from '../collections';
 import { segmentsAfter, segmentsBefore, type RoadGraph } from '../graph';
 import { junctionSec, mayDrive, mayTurn, type Onward } from './driving';
 import type { Exposure } from './queue-growth';
-import type { Steps } from './situation';
 
 const MOST_SEGMENTS_SEARCHED = 15_000;
 const SEGMENTS_IN_A_STEP = 200;
@@ -67,12 +67,15 @@ export function* waysRound(
   ends: End[],
 ): Steps<(WayRound | undefined)[]> {
   const exitsOnto = new Map<number, Exit[]>();
-  const bestSec = ways.map(() => -Infinity);
+  const bestSec = ways.map(() => costs.longestSec);
+  /** What a way costs before any exit. From inside the queue, that includes its wait whatever comes after. */
+  const leastSec = ways.map(() => Infinity);
+  const worthSearchingSec = () => Math.max(...bestSec.map((sec, way) => sec - leastSec[way]!));
   for (const [way, segments] of ways.entries()) {
     yield;
     for (const exit of exitsAlong(graph, costs, segments, way)) {
       exitsOnto.set(exit.first, [...(exitsOnto.get(exit.first) ?? []), exit]);
-      bestSec[way] = costs.longestSec;
+      leastSec[way] = Math.min(leastSec[way]!, exit.costSec + (exit.exposure === 1 ? costs.queueSec : 0));
     }
   }
   const best: (WayRound | undefined)[] = ways.map(() => undefined);
@@ -90,11 +93,11 @@ export function* waysRound(
     if (!mayDrive(graph, [...ways[way]!.slice(0, ways[way]!.indexOf(turnOff) + 1), ...segments])) return;
     bestSec[way] = costSec;
     best[way] = { turnOff, segments, exposure };
-    enoughSec = Math.max(...bestSec);
+    enoughSec = worthSearchingSec();
   }
 
   // Dijkstra's search. It stops once no unsettled exit could beat each way's best.
-  let enoughSec = Math.max(...bestSec);
+  let enoughSec = worthSearchingSec();
   const settled = new Set<number>();
   const seeds = ends.map((end): Label => ({ ...end, exposure: 0, next: null }));
   const open = new TinyQueue(seeds, (a, b) => a.costSec - b.costSec || a.segment - b.segment);

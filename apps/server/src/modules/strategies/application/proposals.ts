@@ -5,10 +5,10 @@ import type { Proposal, StrategyParams } from '@traffic/contract/strategies';
 import { startOf } from '@traffic/core/graph';
 import type { StrategyType } from '@traffic/core/incidents';
 import { isPlan, proposeInSteps, stopLinesOf } from '@traffic/core/strategies';
-import type { Situation, StrategyOutcome, StrategyPlan, Unavailable } from '@traffic/core/strategies';
+import type { Situation, StrategyPlan, Unavailable } from '@traffic/core/strategies';
 import { MINUTE_MS } from '@traffic/core/time';
 import { Mutex } from 'async-mutex';
-import { inSlices, type TenantContext } from '../../../platform';
+import { finishInSlices, type TenantContext } from '../../../platform';
 import type { IncidentRecord } from '../../incidents';
 import type { JunctionRecord } from '../../network';
 import type { Lower } from '../domain/lower';
@@ -25,11 +25,8 @@ type StopLines = ReturnType<typeof stopLinesOf<JunctionRecord>>;
 const oneAtATime = new Mutex();
 
 async function workOut(situation: Situation, type: StrategyType, params: StrategyParams): Promise<Offer | Unavailable> {
-  let plan!: StrategyOutcome;
-  function* steps() {
-    plan = yield* proposeInSteps(situation, type, params);
-  }
-  await oneAtATime.runExclusive(() => nextTurn().then(() => inSlices(steps(), () => {})));
+  const steps = proposeInSteps(situation, type, params);
+  const plan = await oneAtATime.runExclusive(() => nextTurn().then(() => finishInSlices(steps)));
   return isPlan(plan) ? { plan, proposal: proposalOf(situation.graph, type, plan) } : plan;
 }
 
