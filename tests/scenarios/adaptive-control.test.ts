@@ -103,13 +103,27 @@ function resting(report: Omit<SensorReport, 'approach'>, empty: Omit<SensorRepor
   const controller = { ...new Cabinet(crossroadsLayout.plan).tick(0), stageSec: 20 };
   const reports = [0, 1, 2, 3].map((approach) => ({ approach, ...(approach === 0 ? report : empty) }));
   const pictures = Array.from({ length: 15 }, (_, sec) => control.observe({ nowMs: 1000 * sec, controller, reports }));
-  return { decision: control.decide([0.01, 1, 1, 1]), queue: pictures.at(-1)!.queues[0] };
+  return { control, controller, reports, decision: control.decide([0.01, 1, 1, 1]), queue: pictures.at(-1)!.queues[0] };
 }
 
 test('turners who wait a few metres from the junction before get a protected green at once', () => {
   const vehicles = [1, 8].map((distanceM, id) => ({ id, lane: 1, distanceM, speedKmh: 0 }));
   expect(resting({ vehicles }, { vehicles: [] }, 30).decision).toEqual({ kind: 'phase', phase: 1 });
   expect(resting({ vehicles }, { vehicles: [] }, 300).decision).toEqual({ kind: 'phase', phase: 0 });
+});
+
+test('a vehicle stranded inside the junction by the main green is let out by the quiet phase', () => {
+  expect(resting({ vehicles: [], inside: [2] }, { vehicles: [] }).decision).toEqual({ kind: 'phase', phase: 1 });
+});
+
+test.each([
+  ['who had the right of way puts the quiet phase before', 0, 1],
+  ['who gave way is left to clear ahead of', 1, 2],
+])('a driver inside the junction at yellow %s the next road', (_, group, phase) => {
+  const { control, controller, reports } = resting({ vehicles: [], inside: [group] }, { vehicles: [] });
+  const lamps = controller.lamps.map((lamp) => (isGreen(lamp) ? 'yellow' : lamp));
+  control.observe({ nowMs: 15_000, controller: { ...controller, lamps, stage: 'clearance', phase: 2 }, reports });
+  expect(control.decide()).toEqual({ kind: 'phase', phase });
 });
 
 test('a queue that stands on both loops is known to fill the road between them, though nobody was counted', () => {

@@ -114,6 +114,16 @@ describe('a cabinet', () => {
     expect(history.some(({ lamps }) => isGreen(lamps[3]))).toBe(false);
   });
 
+  test('takes another phase asked for during the clearance, after a second of red', () => {
+    const { run, ask, history } = running();
+    run(10);
+    ask({ kind: 'phase', phase: 2 });
+    run(2);
+    ask({ kind: 'phase', phase: 1 });
+    expect(run(7)).toMatchObject({ phase: 1, stage: 'green', stageSec: 0 });
+    expect(history.some(({ lamps }) => isGreen(lamps[3]))).toBe(false);
+  });
+
   test('stops oncoming traffic with a turner who gives way, even for a priority green on its approach', () => {
     const { run, ask, history } = running();
     run(10);

@@ -32,6 +32,8 @@ export class Cabinet {
   private sequencer: Sequencer | null = null;
   private asked: ControlRequest | null = null;
   private askedGreens: TimedGreens | null = null;
+  /** The phase that the running change left on request. Until its clearance ends, a later request may name another target. */
+  private leftOnRequest: number | null = null;
   private fault: ControllerState['fault'] = null;
 
   /** Throws a refusal for an unsafe plan. */
@@ -111,9 +113,28 @@ export class Cabinet {
     const { plan, ownGreens } = this.kit;
     const override = this.override();
     this.sequencer ??= new Sequencer(plan, override ?? plan.phases[(this.askedGreens ?? ownGreens).phaseAt(nowSec)]!);
-    if (override) this.sequencer.moveTo(override);
-    else if (this.sequencer.mayLeave) this.sequencer.moveTo(plan.phases[this.nextPhase(this.sequencer, nowSec)]!);
+    if (override) {
+      this.leftOnRequest = null;
+      this.sequencer.moveTo(override);
+    } else if (this.sequencer.mayLeave) {
+      const next = this.nextPhase(this.sequencer, nowSec);
+      this.leftOnRequest = next === this.askedPhase ? this.phaseOf(this.sequencer.stage) : null;
+      this.sequencer.moveTo(plan.phases[next]!);
+    } else if (this.sequencer.cleared) this.redirect(this.sequencer);
     return this.sequencer;
+  }
+
+  private get askedPhase(): number | null {
+    return this.asked?.kind === 'phase' ? this.asked.phase : null;
+  }
+
+  /** Once in a change, and never back to the phase that it left. */
+  private redirect(sequencer: Sequencer): void {
+    const { askedPhase, leftOnRequest, kit } = this;
+    this.leftOnRequest = null;
+    if (askedPhase === null || leftOnRequest === null || askedPhase === leftOnRequest) return;
+    const to = kit.plan.phases[askedPhase]!;
+    if (kit.waits.allowsGreenIn(sequencer.changeTo(to).clearance.totalSec, askedPhase)) sequencer.moveTo(to);
   }
 
   /** What is shown regardless of maximum greens and of who waits. */
@@ -126,7 +147,7 @@ export class Cabinet {
   private nextPhase({ stage, shownSec }: Sequencer, nowSec: number): number {
     const { waits, ownGreens } = this.kit;
     const current = this.phaseOf(stage);
-    const askedPhase = this.asked?.kind === 'phase' ? this.asked.phase : null;
+    const { askedPhase } = this;
     if (current === null) return waits.longestWait() ?? askedPhase ?? 0;
     let wanted: number;
     if (askedPhase === null) {

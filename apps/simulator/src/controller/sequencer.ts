@@ -38,6 +38,13 @@ export class Sequencer {
   /** Does nothing during a minimum green or a clearance. */
   moveTo(to: Stage): void {
     if (to === this.stage || !(this.mayLeave || this.cleared)) return;
+    this.change = this.changeTo(to);
+    this.stage = to;
+    this.shownSec = 0;
+  }
+
+  /** What moving to a stage now would take. */
+  changeTo(to: Stage): Change {
     const from = this.change?.kept ?? this.stage;
     const clearance = clearanceBetween(this.plan, from, to);
     const stays = (group: number) => !clearance.ending.includes(group);
@@ -48,9 +55,7 @@ export class Sequencer {
       protectedGroups: from.protectedGroups.filter(stays),
       permissiveGroups: from.permissiveGroups.filter(stays),
     };
-    this.change = { kept, clearance };
-    this.stage = to;
-    this.shownSec = 0;
+    return { kept, clearance };
   }
 
   /** The lamps for the next second. */

@@ -49,9 +49,13 @@ export class WaitGuard {
 
   /** Whether going from one phase to another now, or staying in it one more second, leaves time for everybody. */
   allows(from: number, to: number): boolean {
-    const endSec = from === to ? 1 : this.clearanceSec[from]![to]! + this.plan.phases[to]!.minGreenSec;
+    return from === to ? this.allowsGreenIn(0, to, 1) : this.allowsGreenIn(this.clearanceSec[from]![to]!, to);
+  }
+
+  /** The same for a green that starts in `startSec`. */
+  allowsGreenIn(startSec: number, to: number, greenSec = this.plan.phases[to]!.minGreenSec): boolean {
     return this.waitedSec.every((waitedSec, group) => {
-      const moreSec = this.serves[to]![group] ? this.clearanceSec[from]![to]! : endSec + this.reachSec[to]![group]!;
+      const moreSec = startSec + (this.serves[to]![group] ? 0 : greenSec + this.reachSec[to]![group]!);
       return waitedSec + moreSec <= signalLimits.maxWaitSec;
     });
   }

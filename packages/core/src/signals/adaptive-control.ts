@@ -12,22 +12,20 @@ import type {
 } from './control-types';
 import { flowRatiosOf } from './flow-ratios';
 import { GreenWindow } from './green-window';
+import { JunctionBox } from './junction-box';
 import { modelOf, type JunctionModel } from './junction-model';
 import { JunctionTraffic } from './junction-traffic';
 import { PhaseSearch } from './phase-search';
 import { Playout } from './playout';
 import { QueueModel } from './queue-model';
 import { combinedWeights, tuneSplits } from './splits';
-import { tuning } from './tuning';
-
-/** A green is held this long at most for vehicles of an earlier phase to leave the junction. */
-const LONGEST_CLEARING_SEC = 15;
 
 const queues = new QueueModel();
 
 export class AdaptiveControl {
   private readonly model: JunctionModel;
   private readonly traffic: JunctionTraffic;
+  private readonly box: JunctionBox;
   private readonly playout: Playout;
   private readonly window: GreenWindow;
   private controller: ControllerState | null = null;
@@ -37,6 +35,7 @@ export class AdaptiveControl {
   constructor(layout: JunctionLayout) {
     this.model = modelOf(layout);
     this.traffic = new JunctionTraffic(this.model, layout);
+    this.box = new JunctionBox(this.model);
     this.playout = new Playout(this.model, queues);
     this.window = new GreenWindow(this.model);
   }
@@ -56,6 +55,10 @@ export class AdaptiveControl {
     this.controller = controller;
     this.nowSec = Math.floor(nowMs / 1000);
     this.traffic.observe(reports, controller.lamps);
+    this.box.observe(
+      approaches.flatMap(({ traffic }) => traffic.inside),
+      controller,
+    );
     approaches.forEach((approach, index) => (approach.speedRatio = speedRatios?.[index] ?? null));
     this.sensing = this.bestSensing();
     const picture: JunctionPicture = { sensing: this.sensing, setAside: [], queues: [] };
@@ -97,25 +100,22 @@ export class AdaptiveControl {
     return approaches.some(({ speedRatio }) => speedRatio !== null) ? 'floating_car' : 'none';
   }
 
-  private nextPhase({ phase, stage, stageSec, lamps }: ControllerState, weights: number[], corridor?: Timing): number {
-    const { model, traffic, playout } = this;
+  private nextPhase({ phase, stage, stageSec }: ControllerState, weights: number[], corridor?: Timing): number {
+    const { model, traffic, box, playout } = this;
     // After a priority green, the controller itself picks the longest wait.
     if (phase === null || !model.plan.phases[phase]) return 0;
+    if (stage === 'clearance') return box.phaseAfterClearance(phase);
     const shownSec = stageSec + 1;
     const owedSec = Math.max(0, model.plan.phases[phase].minGreenSec - shownSec);
     // Asking one second before the minimum green ends covers the trip to the controller.
-    if (stage === 'clearance' || owedSec > 1) return phase;
+    if (owedSec > 1) return phase;
 
-    // Turners from both roads inside the junction at once can lock it for good, so the earlier ones leave first.
-    const inside = traffic.approaches.flatMap((approach) => approach.traffic.inside);
-    if (shownSec < LONGEST_CLEARING_SEC && inside.some((group) => lamps[group] === 'red')) return phase;
-    const obstructedSec = model.lamps.map(
-      (shown) => tuning.insideSec * Math.max(0, inside.filter((group) => shown[group] === 'red').length - 1),
-    );
+    const clearing = box.clearingPhase(phase, shownSec);
+    if (clearing !== null) return clearing;
 
     traffic.fill(queues, corridor?.wave ? combinedWeights(corridor.wave.weights, weights) : weights);
     playout.restart();
-    const schedule = new PhaseSearch(model, queues, playout, obstructedSec).schedule(phase, -shownSec);
+    const schedule = new PhaseSearch(model, queues, playout, box.obstructedSec()).schedule(phase, -shownSec);
     traffic.announce(schedule, queues, playout);
     const [running, next] = schedule;
     const waiting = traffic.approaches.flatMap((one, index) => waitingBetween(traffic.feeders[index]!, one.traffic));
