@@ -214,6 +214,8 @@ describe('adaptive control', () => {
     const { plan } = (await read()).plans[0]!;
     const slow = plan.groups[plan.phases[1]!.protectedGroups[0]!]!.approach!;
     const { segments } = (await city.inside()).city.network.junction(params.id)!.approaches[slow]!;
+    // Fed late in a minute, the speeds would be stale 80 s on.
+    await standIn.clock.advance(60_000 - (standIn.clock.now() % 60_000));
     await feedSpeeds(city, (segment) => (segments.includes(segment) ? 6 : 45), 3);
     await pass(80);
     const { live, timing } = await read();
