@@ -83,6 +83,10 @@ export const messages = {
     en: `“${name}” is in use by a strategy; end the strategy first`,
     tr: `“${name}” bir strateji tarafından kullanılıyor; önce stratejiyi sonlandırın`,
   }),
+  changedMeanwhile: (who: string, what: Phrase): Phrase => ({
+    en: `This device has just changed (${who}): ${what.en}`,
+    tr: `Bu cihaz az önce değişti (${who}): ${what.tr}`,
+  }),
   usedBy: (name: string): Phrase => ({ en: `the device “${name}”`, tr: `“${name}” cihazı` }),
 
   added: (name: string): Phrase => ({ en: `Added the device “${name}”`, tr: `“${name}” cihazı eklendi` }),
@@ -100,6 +104,7 @@ export const messages = {
   title: {
     no_contact: (name: string): Phrase => ({ en: `No contact with ${name}`, tr: `${name} ile bağlantı yok` }),
     fault: (name: string): Phrase => ({ en: `Fault at ${name}`, tr: `${name}: arıza` }),
+    major_fault: (name: string): Phrase => ({ en: `Major fault at ${name}`, tr: `${name}: ağır arıza` }),
     recovered: (name: string): Phrase => ({ en: `${name} is working again`, tr: `${name} yeniden çalışıyor` }),
   },
   titleOfMany: {
@@ -108,6 +113,10 @@ export const messages = {
       tr: `${count} cihazla bağlantı yok`,
     }),
     fault: (count: number): Phrase => ({ en: `Faults at ${count} devices`, tr: `${count} cihazda arıza` }),
+    major_fault: (count: number): Phrase => ({
+      en: `Major faults at ${count} devices`,
+      tr: `${count} cihazda ağır arıza`,
+    }),
     recovered: (count: number): Phrase => ({
       en: `${count} devices are working again`,
       tr: `${count} cihaz yeniden çalışıyor`,

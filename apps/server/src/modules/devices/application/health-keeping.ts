@@ -3,12 +3,10 @@ import type { Phrase } from '@traffic/core/text';
 import { eq, inArray, sql } from 'drizzle-orm';
 import { isoOf, type TenantContext, type Tx } from '../../../platform';
 import type { Alerts, NewAlert } from '../../alerts';
-import type { FieldDevice, Trouble } from '../domain/field-device';
+import type { FieldDevice, News } from '../domain/field-device';
 import { devices } from '../infrastructure/tables';
 import { describeFaults, messages } from '../messages';
 import type { Fleet } from './fleet';
-
-type News = Trouble | 'recovered';
 
 /** More at once than this is one outage, such as a broker or a mobile network, and makes one alert. */
 const MOST_SEPARATE_ALERTS = 5;
@@ -23,7 +21,7 @@ export interface KeepingNeeds {
 }
 
 function detailOf({ record, faults }: FieldDevice, news: News): Phrase {
-  if (news === 'fault') return describeFaults(faults);
+  if (news === 'fault' || news === 'major_fault') return describeFaults(faults);
   if (news === 'recovered') return messages.backInContact;
   return record.kind === 'controller' ? messages.fallsBack : messages.stoppedReporting;
 }
@@ -41,7 +39,7 @@ export function startHealthKeeping(
     const alertFor = (device: FieldDevice): NewAlert => {
       const { name, ...ref } = subjectOf(device);
       const kind = news === 'recovered' ? 'device_recovered' : 'device_fault';
-      const urgent = device.record.kind === 'controller' && device.faults.some(({ major }) => major);
+      const urgent = device.record.kind === 'controller' && news === 'major_fault';
       return { kind, ...ref, urgent, title: messages.title[news](name), detail: detailOf(device, news) };
     };
     if (concerned.length <= MOST_SEPARATE_ALERTS) return concerned.map(alertFor);

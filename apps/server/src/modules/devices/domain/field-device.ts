@@ -4,7 +4,12 @@ import { CONTACT_LOST_SEC, type DeviceFault, type FieldStatus } from '@traffic/c
 import type { DeviceHealth, DeviceRecord } from './device-types';
 import type { OrderChannel } from './order-channel';
 
-export type Trouble = 'no_contact' | 'fault';
+export type Trouble = 'fault' | 'no_contact' | 'major_fault';
+export type News = Trouble | 'recovered';
+
+/** A blown lamp can stand for weeks, and must not hide anything worse. */
+const BEST_FIRST: News[] = ['recovered', 'fault', 'no_contact', 'major_fault'];
+const rankOf = (news: News | null) => BEST_FIRST.indexOf(news ?? 'recovered');
 
 /** A device that fails again this soon after recovering has to stay well for a while before the next all-clear. */
 const FLAPPING_WINDOW_MS = 600_000;
@@ -87,19 +92,26 @@ export class FieldDevice {
   }
 
   /** The alert that is owed now, if any. A brief drop, and a device that was never installed, raise none. */
-  alertDue(nowMs: number): Trouble | 'recovered' | undefined {
-    const { alerted, lastSeenMs } = this.memory;
-    if (!this.online || this.faults.length > 0) this.unwellAtMs = nowMs;
-    if (this.faults.length > 0) return alerted === 'fault' ? undefined : 'fault';
-    if (!this.online)
-      return !alerted && lastSeenMs !== null && this.silentSec >= CONTACT_LOST_SEC ? 'no_contact' : undefined;
-
+  alertDue(nowMs: number): News | undefined {
+    const { condition } = this;
+    const worseBy = condition ? rankOf(condition) - rankOf(this.memory.alerted) : 0;
+    if (!this.online || worseBy >= 0) {
+      this.unwellAtMs = nowMs;
+      return worseBy > 0 ? condition : undefined;
+    }
     const flapping = nowMs - this.recoveredAtMs < FLAPPING_WINDOW_MS;
-    return alerted && (!flapping || nowMs - this.unwellAtMs >= FLAPPING_SETTLE_MS) ? 'recovered' : undefined;
+    return !flapping || nowMs - this.unwellAtMs >= FLAPPING_SETTLE_MS ? condition : undefined;
   }
 
-  noteAlerted(news: Trouble | 'recovered', nowMs: number): void {
-    if (news === 'recovered') this.recoveredAtMs = nowMs;
+  noteAlerted(news: News, nowMs: number): void {
+    if (rankOf(news) < rankOf(this.memory.alerted)) this.recoveredAtMs = nowMs;
     this.memory.alerted = news === 'recovered' ? null : news;
+  }
+
+  /** Undefined while it is too soon to call a silence lost contact. */
+  private get condition(): News | undefined {
+    if (this.faults.length > 0) return this.faults.some(({ major }) => major) ? 'major_fault' : 'fault';
+    if (this.online) return 'recovered';
+    return this.memory.lastSeenMs !== null && this.silentSec >= CONTACT_LOST_SEC ? 'no_contact' : undefined;
   }
 }
