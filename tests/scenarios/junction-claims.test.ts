@@ -163,6 +163,16 @@ test('a controller that loses the centre drops its hold, and cannot be deleted w
   expect(controller.state!.following).toBe('own_plan');
 });
 
+test('a junction whose controller is deleted shows no lamps, and no timing that it was once sent', async () => {
+  const { city, params, signals, controller, read } = await crossroads();
+  const own = (await read()).timing;
+  signals.followCorridor(params.id, { id: randomUUID(), name: 'Coast', timing: { greensSec: [45, 15], offsetSec: 9 } });
+  await expect.poll(async () => (await pass(1).then(read)).live.lamps).not.toEqual([]);
+  await city.supervisor(deviceEndpoints.remove, { params: { id: controller.id } });
+  signals.followCorridor(params.id, null);
+  expect(await read()).toMatchObject({ obstacle: 'no_controller', timing: own, live: { lamps: [], phase: null } });
+});
+
 test('a clean stop releases the signals, and holds, claims and pending reverts come back after it', async () => {
   const { city, params, segments, controller, read, hold, claim } = await crossroads();
   const [shown, away] = [

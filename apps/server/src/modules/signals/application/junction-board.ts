@@ -1,5 +1,6 @@
 // Every junction of the tenant, in memory, kept in step with the road network and its controller.
 import { EventEmitter } from 'node:events';
+import { isDeepStrictEqual } from 'node:util';
 import { junctionChannel } from '@traffic/contract/junctions';
 import { modeOf } from '@traffic/core/claims';
 import { Refusal } from '@traffic/core/text';
@@ -77,8 +78,9 @@ export async function startJunctionBoard(
 
   function followNetwork(junctionId: string): void {
     const [junction, record] = [running.get(junctionId), network.junction(junctionId)];
-    if (junction && record) configure(junction, siteOf(network.graph, record));
-    else get(junctionId);
+    if (!junction || !record) return void get(junctionId);
+    const site = siteOf(network.graph, record);
+    if (!isDeepStrictEqual(site, junction.site)) configure(junction, site);
   }
 
   async function forget(junctionIds: string[]): Promise<void> {
@@ -97,7 +99,7 @@ export async function startJunctionBoard(
 
   devices.events.on('controller', (junctionId) =>
     withJunction(junctionId, (junction) => {
-      junction.controller = devices.controllerAt(junctionId);
+      junction.useController(devices.controllerAt(junctionId), clock.now());
       reconsider(junction);
     }),
   );

@@ -55,6 +55,14 @@ export class RunningJunction {
     return changed;
   }
 
+  /** A junction with no controller is not stepped, so nothing else would clear its last lamps and request. */
+  useController(controller: Controller | undefined, nowMs: number): void {
+    this.controller = controller;
+    if (controller) return;
+    this.request = null;
+    this.watch.pause(nowMs, false);
+  }
+
   get obstacle(): ControlObstacle | null {
     const health = this.controller?.health();
     if (!health) return 'no_controller';
