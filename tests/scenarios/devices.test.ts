@@ -186,6 +186,18 @@ describe('records', () => {
     expect(await fieldOf({ kind: 'sensor', junctionId, approach: 4 })).toBe('approach');
   });
 
+  test('of two supervisors who edit a device, the second is told who did what', async () => {
+    const { city, sign, params } = await cityWithSign();
+    const seen = await sign.read();
+    const { version } = await city.supervisor(api.update, { params, body: { ...seen, name: 'First' } });
+    await expect(city.supervisor(api.update, { params, body: { ...seen, name: 'Second' } })).rejects.toMatchObject({
+      status: 409,
+      message: expect.stringContaining('Test Supervisor'),
+    });
+    await city.supervisor(api.update, { params, body: { ...seen, version, name: 'Third' } });
+    expect((await sign.read()).name).toBe('Third');
+  });
+
   test('nothing in use can be deleted, and the refusal names what uses it', async () => {
     const { city, params, segments, junctions, claim } = await cityWithSign();
     await addController(city, junctions[0]!.id, 'Cabinet 7');

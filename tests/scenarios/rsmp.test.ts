@@ -4,7 +4,13 @@ import { frameOf, MAX_MESSAGE_CHARS, versionMessage } from '@traffic/contract/rs
 import { connect } from 'node:net';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { addRsmpJunction, SECURITY_CODE, withRsmp } from '../support/rsmp';
-import { applyAndRollBack, changeModes, connectRsmpJunction, passAmbulance } from '../support/rsmp-story';
+import {
+  applyAndRollBack,
+  changeModes,
+  connectRsmpJunction,
+  passAmbulance,
+  shortenGreens,
+} from '../support/rsmp-story';
 import { startStandIn } from '../support/stand-in';
 
 let standIn, city;
@@ -34,6 +40,52 @@ test('emergency priority uses a priority request, and an emergency route only wh
   expect(site.commandCodes()).toContain('M0005');
 });
 
+test('nothing is switched on whose status cannot be read back, since it could never be switched off', async () => {
+  const site = await connectRsmpJunction(city, {}, ['S0033', 'S0003']);
+  await passAmbulance(city, site);
+  await site.setMode({ mode: 'manual', phase: 0 });
+  await site.eventually(async () => (await controllerOf(site)).refusal?.en).toContain('S0003');
+  expect(site.commandCodes().filter((code) => code === 'M0006' || code === 'M0022')).toEqual([]);
+});
+
+test('greens are shortened before the cycle is, on a new connection too', async () => {
+  const site = await connectRsmpJunction(city);
+  await site.link.disconnect();
+  await site.eventually(async () => (await controllerOf(site)).link).toBe('no_contact');
+  await shortenGreens(city, site);
+  site.received.length = 0;
+  await site.link.connect();
+  await site.eventually(() => site.commandCodes().filter((code) => /M001[48]/.test(code))).toEqual(['M0014', 'M0018']);
+});
+
+test('a held controller can be renamed undisturbed but not mapped anew, and a deleted one is let go', async () => {
+  const site = await connectRsmpJunction(city);
+  const params = { id: site.deviceId };
+  const update = (changes) => city.supervisor(deviceEndpoints.update, { params, body: { ...site.body, ...changes } });
+  await site.setMode({ mode: 'manual', phase: 0 });
+  await site.eventually(() => site.statuses().S0003).toContain('1');
+  expect(await update({ name: 'Renamed' })).toMatchObject({ name: 'Renamed', link: 'online' });
+  await expect(update({ settings: { ...site.body.settings, timePlan: 3 } })).rejects.toThrow('under a hold');
+
+  await site.setMode({ mode: 'fixed' });
+  await site.eventually(async () => (await controllerOf(site)).confirmed).toBe(true);
+  await site.eventually(() => site.statuses()).toMatchObject({ S0009: 'True', S0014: '2' });
+  await city.supervisor(deviceEndpoints.remove, { params });
+  await expect.poll(() => site.statuses()).toMatchObject({ S0009: 'False', S0014: '1' });
+  await expect.poll(() => site.link.established).toBe(false);
+});
+
+test('a controller whose clock is set back is believed again', async () => {
+  const site = await connectRsmpJunction(city);
+  const inAnHour = new Date(city.clock.now() + 3_600_000).toISOString();
+  const sS = [{ sCI: 'S0011', n: 'status', s: 'True', q: 'recent' }];
+  site.link.send({ type: 'Watchdog', wTs: inAnHour });
+  site.link.send({ type: 'StatusUpdate', cId: 'TC', sTs: inAnHour, sS });
+  await site.eventually(async () => (await site.read()).mode).toBe('fault');
+  site.link.send({ type: 'Watchdog', wTs: new Date(city.clock.now()).toISOString() });
+  await site.eventually(site.read).toMatchObject({ mode: 'adaptive', obstacle: null });
+});
+
 test('holds and routes need the cabinet’s time limit, and the console offers only what is mapped', async () => {
   const site = await connectRsmpJunction(city);
   const update = (changes) =>
@@ -50,9 +102,10 @@ test('holds and routes need the cabinet’s time limit, and the console offers o
   await expect(site.setMode({ mode: 'manual', phase: 0 })).rejects.toHaveProperty('status');
 });
 
-test('a hold that outlasts the cabinet’s limit is withdrawn, and the console says why', async () => {
+test('a hold longer than the cabinet allows is refused; one that it ends early is withdrawn, and says why', async () => {
   const site = await connectRsmpJunction(city, { cabinetLimitSec: 20 });
-  await site.setMode({ mode: 'manual', phase: 0, minutes: 10 });
+  await expect(site.setMode({ mode: 'manual', phase: 0, minutes: 2 })).rejects.toThrow('at most 1 min');
+  await site.setMode({ mode: 'manual', phase: 0, minutes: 1 });
   await site.eventually(() => site.statuses().S0003).toContain('1');
   await site.eventually(() => site.statuses().S0003).not.toContain('1');
   await site.eventually(async () => (await controllerOf(site)).refusal?.en).toContain('time limit');

@@ -10,7 +10,13 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { SitePicture } from '../../apps/server/src/modules/devices/infrastructure/rsmp/site-picture';
 import { buildIncidentTown } from '../support/incident-town';
 import { addRsmpJunction, withRsmp } from '../support/rsmp';
-import { applyAndRollBack, changeModes, connectRsmpJunction, passAmbulance } from '../support/rsmp-story';
+import {
+  applyAndRollBack,
+  changeModes,
+  connectRsmpJunction,
+  passAmbulance,
+  shortenGreens,
+} from '../support/rsmp-story';
 import { startStandIn } from '../support/stand-in';
 
 const folder = join(process.env.TRAFFIC_TEST_DATA ?? '', 'rsmp');
@@ -54,6 +60,8 @@ test('every message that the driver sends fits the official schemas', async () =
   await passAmbulance(city, site);
   site.unsupported.add('M0022');
   await passAmbulance(city, site);
+  await shortenGreens(city, site);
+  await site.eventually(site.commandCodes).toContain('M0018');
   site.link.send({ type: 'Unheard of' });
   await site.eventually(() => site.received.some(({ type }) => type === 'MessageNotAck')).toBe(true);
 

@@ -1,5 +1,6 @@
 // What happens at one RSMP junction during a shift. Between them, these use every command that the driver can send.
 import { callerFor } from '@traffic/contract/client';
+import { junctionEndpoints } from '@traffic/contract/junctions';
 import { priorityEndpoints, trackerEndpoints, vehicleEndpoints } from '@traffic/contract/priority';
 import { cycleSecOf } from '@traffic/core/plans';
 import { samplePoint } from '@traffic/core/sample-networks';
@@ -9,9 +10,10 @@ import { feedSpeeds } from './readings';
 import { addRsmpJunction } from './rsmp';
 import type { TestCity } from './stand-in';
 
-export async function connectRsmpJunction(city: TestCity, changes = {}) {
+export async function connectRsmpJunction(city: TestCity, changes = {}, unsupported: string[] = []) {
   const town = await buildIncidentTown(city);
   const site = await addRsmpJunction(city, town.junctionAt(400).id, changes);
+  for (const code of unsupported) site.unsupported.add(code);
   await site.link.connect();
   await site.eventually(async () => (await site.read()).controller?.confirmed).toBe(true);
   return Object.assign(site, { town });
@@ -28,6 +30,12 @@ export async function changeModes(site: Site): Promise<void> {
     .toMatchObject({ mode: 'manual', phase: 1, lamps: site.state!.lamps });
   await site.setMode({ mode: 'fixed' });
   await site.eventually(() => site.state?.following).toBe('timing');
+}
+
+export async function shortenGreens(city: TestCity, site: Site): Promise<void> {
+  const { id, planId } = await site.setMode({ mode: 'fixed' });
+  const greensSec = site.plan.phases.map(({ minGreenSec }) => minGreenSec);
+  await city.operator(junctionEndpoints.setTiming, { params: { id }, body: { planId, greensSec, reason: 'Night' } });
 }
 
 /** Once with success and End; then with a controller that acknowledges its new greens and ignores them. */

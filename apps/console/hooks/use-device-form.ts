@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from './use-action';
 import { goBack, goInstead } from './use-go';
 import { useRead } from './use-read';
+import { useSeenVersion } from './use-seen-version';
 import { useZodForm } from './use-zod-form';
 
 const schema = deviceInputSchema.omit({ settings: true });
@@ -47,6 +48,7 @@ export function useDeviceForm(device: Device | undefined, atJunctionId: string |
       credential ? setAdded({ id, credential }) : goInstead('Device', { id }),
   });
   const update = useAction(deviceEndpoints.update, { form, success: t('saved'), onDone: goBack });
+  const withVersion = useSeenVersion(device?.version ?? 0);
 
   return {
     form,
@@ -59,7 +61,9 @@ export function useDeviceForm(device: Device | undefined, atJunctionId: string |
     action: device ? update : create,
     placeOn: (id: string) => form.setValue('segmentId', id, { shouldValidate: true, shouldDirty: true }),
     save: form.handleSubmit((body) =>
-      device ? update.run({ params: { id: device.id }, body }) : create.run({ body }),
+      device
+        ? withVersion((version) => update.run({ params: { id: device.id }, body: { ...body, version } }))
+        : create.run({ body }),
     ),
     finish: () => added && goInstead('Device', { id: added.id }),
   };

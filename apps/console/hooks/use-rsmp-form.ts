@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { planInUse } from '@/utils/junction-look';
 import { useAction } from './use-action';
 import { goInstead } from './use-go';
+import { useSeenVersion } from './use-seen-version';
 import { useZodForm } from './use-zod-form';
 
 const formSchema = z.object({ name: nameSchema, settings: rsmpMappingSchema });
@@ -38,9 +39,12 @@ export function useRsmpForm(junction: JunctionDetail, device?: Device) {
     onDone: (added) => goInstead('Device', { id: added.device.id }),
   });
   const update = useAction(deviceEndpoints.update, { ...options, onDone: ({ id }) => goInstead('Device', { id }) });
+  const withVersion = useSeenVersion(device?.version ?? 0);
   const save = form.handleSubmit((values) => {
     const body = { ...values, kind: 'controller', protocol: 'rsmp', junctionId: junction.id } as const;
-    return device ? update.run({ params: { id: device.id }, body }) : create.run({ body });
+    return device
+      ? withVersion((version) => update.run({ params: { id: device.id }, body: { ...body, version } }))
+      : create.run({ body });
   });
 
   const planChanged =

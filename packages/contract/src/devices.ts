@@ -1,6 +1,15 @@
 // Field devices as the console sees them. What the devices themselves send and receive is in field.ts.
 import { z } from 'zod';
-import { idParams, instantSchema, lonLatSchema, nameSchema, pageOf, pageQuery, phraseSchema } from './common';
+import {
+  idParams,
+  instantSchema,
+  lonLatSchema,
+  nameSchema,
+  pageOf,
+  pageQuery,
+  phraseSchema,
+  versionSchema,
+} from './common';
 import { controlRoom, endpoint, everyRole, supervisorOnly } from './endpoint';
 import { faultSchema, orderSchema } from './field';
 import { approachIndexSchema } from './plans';
@@ -20,6 +29,7 @@ export const capabilitiesSchema = z.object({
     .describe('A phase request each second, new greens once a cycle, or neither'),
   timing: z.boolean().describe('Takes greens and an offset, as splits, corridors and strategies need'),
   holdPhases: z.union([z.literal('all'), z.array(z.int())]).describe('The phases that an operator can hold'),
+  longestHoldMin: z.int().optional().describe('Where the cabinet puts its own limit on a hold'),
   priorityApproaches: z.union([z.literal('all'), z.array(z.int())]).describe('The approaches that can have priority'),
 });
 export type ControllerCapabilities = z.infer<typeof capabilitiesSchema>;
@@ -44,6 +54,7 @@ export type DeviceInput = z.infer<typeof deviceInputSchema>;
 
 export const deviceSchema = deviceInputSchema.extend({
   id: z.uuid(),
+  version: versionSchema.describe('Changes with each edit, in no order'),
   /** The junction's or the road's name. */
   place: z.string(),
   location: lonLatSchema,
@@ -115,7 +126,7 @@ export const deviceEndpoints = {
     path: '/devices/:id',
     summary: 'Rename, move or set up a device; its kind and protocol cannot change',
     params: idParams,
-    body: deviceInputSchema,
+    body: deviceInputSchema.extend({ version: versionSchema.optional() }),
     response: deviceSchema,
   }),
   remove: endpoint({ ...edit, method: 'DELETE', path: '/devices/:id', summary: 'Delete a device', params: idParams }),

@@ -40,7 +40,9 @@ export function ModeSheet({ junction, mode, onClose }: ModeSheetProps) {
     .plan.phases.map(({ name }, phase) => ({ value: phase, label: name }))
     .filter(({ value }) => offers(controller?.capabilities.holdPhases ?? [], value));
   const [phase, setPhase] = useState(hold?.phase ?? phases[0]?.value ?? 0);
-  const [minutes, setMinutes] = useState<number>(DEFAULT_HOLD_MIN);
+  const allowed = (minutes: number) => Math.min(minutes, controller?.capabilities.longestHoldMin ?? MAX_HOLD_MIN);
+  const durations = [...new Set(HOLD_CHOICES_MIN.map(allowed))];
+  const [minutes, setMinutes] = useState(allowed(DEFAULT_HOLD_MIN));
   const change = useAction(junctionEndpoints.setMode, { success: t(`switch.${mode}.done`), onDone: onClose });
   const withVersion = useSeenVersion(junction.version);
   const wish = mode === 'manual' ? { mode, phase, minutes } : { mode };
@@ -73,7 +75,7 @@ export function ModeSheet({ junction, mode, onClose }: ModeSheetProps) {
           <FieldFrame label={t('hold.duration')}>
             <Chips
               label={t('hold.duration')}
-              options={HOLD_CHOICES_MIN.map((value) => ({ value, label: t('common:units.minutes', { value }) }))}
+              options={durations.map((value) => ({ value, label: t('common:units.minutes', { value }) }))}
               value={minutes}
               onChange={setMinutes}
             />

@@ -40,6 +40,10 @@ export const messages = {
     en: `This junction cannot be held. ${obstacles[obstacle].en}`,
     tr: `Bu kavşak bekletilemez. ${obstacles[obstacle].tr}`,
   }),
+  holdTooLong: (minutes: number): Phrase => ({
+    en: `The cabinet of this junction allows a hold of at most ${minutes} min`,
+    tr: `Bu kavşağın kabini en fazla ${minutes} dk bekletmeye izin veriyor`,
+  }),
   notOffered: { en: 'The controller of this junction cannot do that', tr: 'Bu kavşağın kontrol cihazı bunu yapamıyor' },
   planIsDraft: {
     en: 'A supervisor has to confirm that plan first',

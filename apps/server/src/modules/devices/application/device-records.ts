@@ -1,5 +1,7 @@
 // Adding, changing and deleting devices, and their secrets.
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { crc32 } from 'node:zlib';
 import type { DeviceCredential, DeviceInput } from '@traffic/contract/devices';
 import { topicPrefixOf } from '@traffic/contract/field';
 import { hasFlag } from '@traffic/core/graph';
@@ -64,6 +66,14 @@ export function deviceRecords(context: TenantContext, fleet: Fleet, signs: Signs
     return { ...record, settings: driver.checkSettings(record, stored?.settings) };
   }
 
+  /** Follows from what a supervisor sees and can change, so it needs no storing. */
+  function versionOf(record: DeviceRecord): number {
+    const { name, protocol, junctionId, approach, segment } = record;
+    return crc32(
+      JSON.stringify([name, junctionId, approach, segment, fleet.drivers[protocol].visibleSettings(record)]),
+    );
+  }
+
   function refuseIfInUse({ id, kind, name, junctionId }: DeviceRecord): void {
     if (signs.isClaimed(id)) throw new Refusal('conflict', messages.claimed(name));
     if (kind === 'controller') fleet.events.emit('detaching', junctionId!);
@@ -81,6 +91,7 @@ export function deviceRecords(context: TenantContext, fleet: Fleet, signs: Signs
 
   return {
     find,
+    versionOf,
 
     create: (actor: Actor, input: DeviceInput) =>
       change(async (tx) => {
@@ -98,14 +109,19 @@ export function deviceRecords(context: TenantContext, fleet: Fleet, signs: Signs
         };
       }),
 
-    update: (actor: Actor, id: string, input: DeviceInput) =>
+    update: (actor: Actor, id: string, { version, ...input }: DeviceInput & { version?: number }) =>
       change(async (tx) => {
         const before = find(id).record;
+        if (version !== undefined && version !== versionOf(before)) {
+          const [latest] = (await audit.list(tx, { refId: id, limit: 1 })).items;
+          throw new Refusal('conflict', messages.changedMeanwhile(latest!.userName!, latest!.summary));
+        }
         if (input.kind !== before.kind || input.protocol !== before.protocol) {
           throw new Refusal('invalid', messages.kindIsFixed, 'kind');
         }
         const record = recordFrom(id, input, before);
-        if (record.junctionId !== before.junctionId || record.segment !== before.segment) refuseIfInUse(before);
+        const moved = record.junctionId !== before.junctionId || record.segment !== before.segment;
+        if (moved || !isDeepStrictEqual(record.settings, before.settings)) refuseIfInUse(before);
         await tx.update(devices).set(record).where(eq(devices.id, id));
         await note(tx, actor, 'device.changed', id, messages.changed(record.name));
         tx.afterCommit(() => fleet.put(record));

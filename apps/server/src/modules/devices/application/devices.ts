@@ -69,6 +69,7 @@ export async function startDevices(context: TenantContext, lower: Lower) {
     const junction = junctionOf(device);
     return {
       ...plain,
+      version: versionOf(record),
       settings: fleet.drivers[record.protocol].visibleSettings(record),
       segmentId: segment === null ? null : network.segmentId(segment),
       place: segment === null ? (junction?.name ?? '') : roadNameOf(network.graph, segment),
@@ -84,7 +85,7 @@ export async function startDevices(context: TenantContext, lower: Lower) {
     };
   }
 
-  const { find, ...records } = deviceRecords(context, fleet, signs, lower);
+  const { find, versionOf, ...records } = deviceRecords(context, fleet, signs, lower);
 
   return {
     ...records,

@@ -90,7 +90,7 @@ export interface DeviceEvents {
   answer: [device: DeviceRecord];
   /** A junction's controller was added, changed or removed. */
   controller: [junctionId: string];
-  /** A controller is about to be deleted or moved. A listener may throw a refusal. */
+  /** A controller is about to be deleted, moved or mapped anew. A listener may throw a refusal. */
   detaching: [junctionId: string];
   lamps: [junctionId: string, lamps: FieldLamps];
   sensors: [junctionId: string, reports: SensorReport[]];

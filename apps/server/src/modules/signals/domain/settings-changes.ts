@@ -69,7 +69,9 @@ export function changeMode(
   if (!plan.phases[phase]) throw new Refusal('invalid', messages.noSuchPhase, 'phase');
   // A hold that waited for contact to return would begin at a moment that nobody chose.
   if (obstacle) throw new Refusal('conflict', messages.cannotHold(obstacle));
-  if (!offers(controller!.capabilities.holdPhases, phase)) throw new Refusal('conflict', messages.notOffered, 'phase');
+  const { holdPhases, longestHoldMin = Infinity } = controller!.capabilities;
+  if (!offers(holdPhases, phase)) throw new Refusal('conflict', messages.notOffered, 'phase');
+  if (minutes > longestHoldMin) throw new Refusal('conflict', messages.holdTooLong(longestHoldMin), 'minutes');
   return {
     changed: { hold: { phase, reason, userName, placedAtMs: nowMs, expiresAtMs: nowMs + minutes * 60_000 } },
     action: 'signals.held',

@@ -16,6 +16,7 @@ export const capabilitiesOf = (mapping: RsmpMapping): ControllerCapabilities => 
   adaptive: takesTimings(mapping) ? 'timings' : 'none',
   timing: takesTimings(mapping),
   holdPhases: indexesWhere(mapping.phases, ({ holdInput }) => holdInput),
+  longestHoldMin: mapping.cabinetLimitSec ? Math.max(1, Math.floor(mapping.cabinetLimitSec / 60)) : undefined,
   priorityApproaches: indexesWhere(mapping.approaches, ({ signalGroupId, route }) => signalGroupId || route),
 });
 

@@ -1,5 +1,6 @@
 // Signal controllers that speak RSMP. See docs/rsmp.md.
-import { rsmpMappingSchema } from '@traffic/contract/rsmp-mapping';
+import { isDeepStrictEqual } from 'node:util';
+import { rsmpMappingSchema, type RsmpMapping } from '@traffic/contract/rsmp-mapping';
 import { Refusal } from '@traffic/core/text';
 import type { TenantContext } from '../../../../platform';
 import type { DeviceRecord } from '../../domain/device-types';
@@ -12,35 +13,43 @@ const mappingOf = ({ settings }: DeviceRecord) => rsmpMappingSchema.parse(settin
 
 export function startRsmpDriver(context: TenantContext, inbox: DeviceInbox): DeviceDriver {
   const { rsmpSites } = context;
-  const siteIds = new Map<string, string>();
+  const mappings = new Map<string, RsmpMapping>();
   const sessions = new Map<string, SiteSession>();
 
+  /** Fixed time never expires in RSMP, so the session lets go before it closes. */
   function detach(deviceId: string, reason: string): void {
-    rsmpSites.delete(siteIds.get(deviceId) ?? '');
-    siteIds.delete(deviceId);
-    sessions.get(deviceId)?.close(reason);
+    rsmpSites.delete(mappings.get(deviceId)?.siteId ?? '');
+    mappings.delete(deviceId);
+    sessions.get(deviceId)?.leave(reason);
   }
 
   context.every(1000, () => sessions.forEach((session) => session.everySecond()));
-  context.onStop(() => [...siteIds.keys()].forEach((deviceId) => detach(deviceId, 'The server is stopping')));
+  context.onStop(() => {
+    for (const { siteId } of mappings.values()) rsmpSites.delete(siteId);
+    for (const session of sessions.values()) session.close('The server is stopping');
+  });
 
   return {
     kinds: ['controller'],
     usesCredential: false,
     checkSettings({ id, settings }, stored) {
       const mapping = checkMapping({ ...settings, securityCode: settings.securityCode || stored?.securityCode });
-      if (rsmpSites.has(mapping.siteId) && siteIds.get(id) !== mapping.siteId) {
+      if (rsmpSites.has(mapping.siteId) && mappings.get(id)?.siteId !== mapping.siteId) {
         throw new Refusal('conflict', messages.siteTaken, 'settings.siteId');
       }
       return mapping;
     },
-    visibleSettings: ({ settings: { securityCode, ...visible } }) => visible,
+    visibleSettings(device) {
+      const { securityCode, ...visible } = mappingOf(device);
+      return visible;
+    },
     capabilitiesOf: (device) => capabilitiesOf(mappingOf(device)),
 
     attach(device) {
       const mapping = mappingOf(device);
+      if (isDeepStrictEqual(mapping, mappings.get(device.id))) return;
       detach(device.id, 'Its settings have changed');
-      siteIds.set(device.id, mapping.siteId);
+      mappings.set(device.id, mapping);
       rsmpSites.set(mapping.siteId, (connection) => {
         sessions.get(device.id)?.close('The controller has connected again');
         sessions.set(device.id, openSiteSession(context, inbox, device.id, mapping, connection));

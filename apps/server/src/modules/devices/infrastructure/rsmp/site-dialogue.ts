@@ -60,6 +60,7 @@ export function siteDialogue(
 
   return {
     read,
+    offers: async (name: StatusName) => picture.knows(name) || ((await read(name)) && picture.knows(name)),
     /** One at a time, since a controller refuses a whole list for one status that it lacks. */
     subscribe: (name: StatusName) =>
       ifOffered(

@@ -23,6 +23,7 @@ export class SiteOrders {
   inForce = LET_GO;
   private next: Errand | undefined;
   private working = false;
+  private whenDone: (() => void) | undefined;
   /** The hold that is standing, which the cabinet will end at its own limit whatever the input says. */
   private hold: { phase: number; endsAtMs: number } | undefined;
 
@@ -56,7 +57,8 @@ export class SiteOrders {
     else if (!this.steering.stillFollows(request)) this.inForce = { ...this.inForce, commandId: null };
   }
 
-  letGo(): void {
+  letGo(whenDone?: () => void): void {
+    this.whenDone = whenDone;
     this.begin(LET_GO);
   }
 
@@ -97,6 +99,7 @@ export class SiteOrders {
         }
       } finally {
         this.working = false;
+        this.whenDone?.();
       }
     });
   }

@@ -19,6 +19,7 @@ const FOLLOWED: StatusName[] = [
   'fixedTime',
   'yellowFlash',
   'timePlan',
+  'cycles',
   'priorities',
   'routes',
 ];
@@ -26,6 +27,8 @@ const FOLLOWED: StatusName[] = [
 export interface SiteSession {
   take(command: FieldCommand): void;
   everySecond(): void;
+  /** Returns the controller to its own programme, and then closes. */
+  leave(reason: string): void;
   close(reason: string): void;
 }
 
@@ -50,6 +53,7 @@ export function openSiteSession(
   const detectors = detectorReader(mapping, clock.now());
   const reported = { status: '', lamps: '', heartbeatAtMs: -Infinity };
   let ready = false;
+  let cabinetClockMs = -Infinity;
 
   function report(again = false): void {
     if (!ready) return;
@@ -68,13 +72,20 @@ export function openSiteSession(
   }
 
   connection.on('message', (message) => {
+    if (message.type === 'Watchdog') {
+      // Watchdogs are never buffered. After a step back, all news would pass for history until the picture is made anew.
+      if (Date.parse(message.wTs) < cabinetClockMs) connection.rejection = 'The controller’s clock was set back';
+      cabinetClockMs = Date.parse(message.wTs);
+    }
     if (picture.take(message).includes('detectors') && ready) detectors.take(picture.text('detectors'), clock.now());
     report();
   });
-  connection.on('close', () => {
+  function goOffline(): void {
     if (ready) inbox.offline(deviceId, {});
     ready = false;
-  });
+  }
+  connection.on('close', goOffline);
+  const close = (reason: string) => connection.close(reason, 'info');
 
   // The answers queue behind any buffered messages, so nothing is reported until the controller has caught up.
   async function catchUp(): Promise<void> {
@@ -91,7 +102,12 @@ export function openSiteSession(
 
   return {
     take: (command) => void (ready && orders.take(command)),
-    close: (reason) => connection.close(reason, 'info'),
+    close,
+    leave(reason) {
+      if (!ready) return close(reason);
+      goOffline();
+      orders.letGo(() => close(reason));
+    },
     everySecond() {
       if (!ready) return;
       const nowMs = clock.now();

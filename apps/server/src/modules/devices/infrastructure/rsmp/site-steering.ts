@@ -20,6 +20,8 @@ export class NoEffect extends Error {}
 /** The controller may still do it: a new time plan often waits for the end of the cycle. */
 export class NotYet extends Error {}
 
+const lacking = (status: StatusName) => new NoEffect(`The controller does not offer status ${statuses[status].sCI}`);
+
 export type Step = () => Promise<void>;
 
 export function siteSteering(dialogue: SiteDialogue, picture: SitePicture, mapping: RsmpMapping) {
@@ -33,6 +35,8 @@ export function siteSteering(dialogue: SiteDialogue, picture: SitePicture, mappi
     (status: StatusName, holds: () => boolean, command: CommandName, values: Record<string, string | number>): Step =>
     async () => {
       if (holds()) return;
+      // What cannot be seen to be on would never be switched off again.
+      if (!(await dialogue.offers(status))) throw lacking(status);
       await dialogue.command(command, values);
       if (await dialogue.confirms(status, holds)) return;
       throw new NoEffect(
@@ -89,12 +93,14 @@ export function siteSteering(dialogue: SiteDialogue, picture: SitePicture, mappi
   /** M0022 comes first because it lapses by itself. */
   async function givePriority(approach: number): Promise<void> {
     const { signalGroupId, route } = mapping.approaches[approach]!;
+    const mayRequest = signalGroupId && !(route && routeIsOn(route)) && (await dialogue.offers('priorities'));
     try {
-      if (signalGroupId && !(route && routeIsOn(route))) return await requestPriority(approach, signalGroupId);
+      if (mayRequest) return await requestPriority(approach, signalGroupId);
     } catch (error) {
       if (!route || !(error instanceof NotAcknowledged)) throw error;
     }
-    await setRoute(route!, true)();
+    if (!route) throw lacking('priorities');
+    await setRoute(route, true)();
   }
 
   const setFallback: Step = async () => {
