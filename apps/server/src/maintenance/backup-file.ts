@@ -1,6 +1,5 @@
 // A backup is gzipped JSON lines: a header, then for each table a line naming it and a line for each row.
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { z } from 'zod';
@@ -18,9 +17,17 @@ export const tableOfLine = (line: string): string | undefined =>
   line.startsWith('"') ? (JSON.parse(line) as string) : undefined;
 
 /** Throws at the end of a file that was cut short or damaged, since gzip carries a checksum. */
-export function linesOf(file: string): AsyncIterableIterator<string> {
+export async function* linesOf(file: string): AsyncIterableIterator<string> {
   const input = pipeline(createReadStream(file), createGunzip(), () => {});
-  return createInterface({ input })[Symbol.asyncIterator]();
+  // Not readline: newer versions of Node also end a line at U+2028, which a pasted name or note can hold.
+  let unfinished = '';
+  for await (const text of input.setEncoding('utf8') as AsyncIterable<string>) {
+    const lines = text.split('\n');
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop()!;
+    yield* lines;
+  }
+  if (unfinished) yield unfinished;
 }
 
 /** Undefined when the file is not a backup. */
