@@ -118,6 +118,10 @@ test('a forecast is drawn only for roads that probes have used', async () => {
   await importNetwork(city, straightRoad(100, { oneway: 'yes', free_flow_kmh: 50 }));
   const forecast = async () => [...(await drawn(city, tileAt(10), { horizonMin: 30 })).values()];
   expect(await forecast()).toEqual(['grey', 'grey']);
-  await feedReadings(city, [{ segment: 0, speedKmh: 48 }]);
+  await feedReadings(city, [
+    { segment: 0, speedKmh: 48, minutesAgo: 2 },
+    { segment: 0, speedKmh: null, coverage: 0 },
+    { segment: 1, speedKmh: 48, coverage: 0 },
+  ]);
   await expect.poll(forecast).toEqual(['green', 'grey']);
 });

@@ -5,7 +5,7 @@ import { sampleNetwork, sampleRoad } from '@traffic/core/sample-networks';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { scratchFolder } from '../support/command';
 import { importNetwork } from '../support/network';
-import { feedSpeeds } from '../support/readings';
+import { feedReadings, feedSpeeds } from '../support/readings';
 import { startStandIn } from '../support/stand-in';
 
 const { review, decide, list, publicJson, publicGeoJson, publicPage } = publicationEndpoints;
@@ -30,8 +30,9 @@ const road = (northM, name) =>
     { name, free_flow_kmh: 50 },
   );
 
-/** A jammed road, a flowing one and one with no readings. */
+/** A jammed road, a flowing one and one that no probe has used. */
 async function nextForecast(city) {
+  await feedReadings(city, [{ segment: 45, speedKmh: 50, coverage: 0, minutesAgo: 5 }]);
   await feedSpeeds(city, (segment) => [6, 50][Math.floor(segment / 20)], 10);
   await (await city.inside()).city.analysis.settled();
   return (await city.supervisor(review)).summary;

@@ -41,7 +41,7 @@ export function forecastPainter(
   return {
     minute: 0,
     colourOf: (segment) =>
-      forecast && (latest.minute[segment] ?? 0) >= seenSince
+      forecast && (latest.measuredMinute[segment] ?? 0) >= seenSince
         ? colourOfSpeed(forecast.speedKmh[segment] ?? null, graph.freeFlowKmh[segment]!)
         : 'grey',
     ageMinOf: () => 0,

@@ -21,7 +21,7 @@ export function keepDrafts({ network, traffic, analysis }: DraftSources) {
     const { issuedAtMs } = forecast;
     for (const kept of byIssuedAtMs.keys()) if (isForecastStale(kept, issuedAtMs)) byIssuedAtMs.delete(kept);
     if (!byIssuedAtMs.has(issuedAtMs)) {
-      byIssuedAtMs.set(issuedAtMs, finishInSlices(summarise(network.graph, forecast, traffic.latest().minute)));
+      byIssuedAtMs.set(issuedAtMs, finishInSlices(summarise(network.graph, forecast, traffic.latest().measuredMinute)));
     }
     return byIssuedAtMs.get(issuedAtMs);
   }

@@ -97,8 +97,8 @@ function lineOf(graph: RoadGraph, { first, last }: Run): LonLat[] {
   return line.map(([lon, lat]) => [Number(lon.toFixed(6)), Number(lat.toFixed(6))]);
 }
 
-/** A road with no reading in the last hour is left out: its forecast is only a guess from its class. */
-export function* summarise(graph: RoadGraph, forecast: CityForecast, latestMinutes: Uint32Array): Steps<Snapshot> {
+/** A road that no probe has used in the last hour is left out: its forecast is only a guess from its class. */
+export function* summarise(graph: RoadGraph, forecast: CityForecast, measuredMinutes: Uint32Array): Steps<Snapshot> {
   const oldestMinute = minuteAt(forecast.issuedAtMs) - MINUTES_PER_HOUR;
   const described = new Uint8Array(forecast.layers[0].speedKmh.length);
   let networkM = 0;
@@ -106,7 +106,7 @@ export function* summarise(graph: RoadGraph, forecast: CityForecast, latestMinut
     if (segment % SEGMENTS_PER_STEP === 0) yield;
     if (hasFlag(graph, segment, 'archived')) continue;
     networkM += graph.lengthM[segment]!;
-    if (segment < described.length && latestMinutes[segment]! >= oldestMinute) described[segment] = 1;
+    if (segment < described.length && measuredMinutes[segment]! >= oldestMinute) described[segment] = 1;
   }
 
   const [estimates, stretches]: [Estimate[], Stretch[]] = [[], []];

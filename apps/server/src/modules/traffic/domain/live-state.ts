@@ -4,6 +4,7 @@ import type { Steps } from '@traffic/core/collections';
 import {
   coverageOf,
   isFresh,
+  isMeasured,
   mergeMinutes,
   sampleCountOf,
   speedKmhOf,
@@ -24,6 +25,7 @@ export class LiveState {
     speedKmh: new Float32Array(),
     coverage: new Float32Array(),
     minute: new Uint32Array(),
+    measuredMinute: new Uint32Array(),
     revision: 0,
   };
 
@@ -35,9 +37,11 @@ export class LiveState {
       speedKmh: new Float32Array(segmentCount).fill(NaN),
       coverage: new Float32Array(segmentCount),
       minute: new Uint32Array(segmentCount),
+      measuredMinute: new Uint32Array(segmentCount),
       revision: old.revision + 1,
     };
-    for (const column of ['speedKmh', 'coverage', 'minute'] as const) this.newest[column].set(old[column]);
+    for (const column of ['speedKmh', 'coverage', 'minute', 'measuredMinute'] as const)
+      this.newest[column].set(old[column]);
     return this.newest;
   }
 
@@ -91,6 +95,7 @@ export class LiveState {
     const latest = this.latest(segments.at(-1)! + 1);
     for (let row = fromRow; row < toRow; row++) {
       const segment = segments[row]!;
+      if (latest.measuredMinute[segment]! < minute && isMeasured(values[row]!)) latest.measuredMinute[segment] = minute;
       if (latest.minute[segment]! > minute) continue;
       latest.minute[segment] = minute;
       latest.speedKmh[segment] = speedKmhOf(values[row]!);

@@ -11,6 +11,8 @@ export interface LatestReadings {
   coverage: Float32Array;
   /** 0 with no reading in the hour before the server started, or since. Judge its age with `isFresh`. */
   minute: Uint32Array;
+  /** The same for the newest reading that a probe stands behind, which one of coverage 0 is not. */
+  measuredMinute: Uint32Array;
   /** Goes up whenever a value changes, for caches. */
   revision: number;
 }
