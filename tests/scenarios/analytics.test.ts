@@ -71,6 +71,18 @@ test('the CSV suits each Excel, and a road named =1+1 stays text', async () => {
   expect(turkish[2]).toMatch(/;06\.01\.2027;Tüm gün;;;;0;;;;$/);
 });
 
+test('an incident reported on the wrong road counts only where it was moved to', async () => {
+  const city = await standIn.addTenant();
+  const town = await buildIncidentTown(city);
+  const { params, incident } = await town.raise({ eastM: 125 });
+  const body = { version: incident.version, segmentId: town.eastboundAt(725) };
+  await city.operator(incidentEndpoints.correct, { params, body });
+  const query = { from: '2027-01-06', to: '2027-01-07' };
+  const reportAt = (eastM) =>
+    city.planner(analyticsEndpoints.report, { params: { kind: 'segment', id: town.eastboundAt(eastM) }, query });
+  expect([(await reportAt(125)).incidentCount, (await reportAt(725)).incidentCount]).toEqual([0, 1]);
+});
+
 test('a corridor counts incidents from before the range, and compares a strategy with the usual', async () => {
   const city = await standIn.addTenant();
   const town = await buildIncidentTown(city);

@@ -51,6 +51,20 @@ test('one queue is one incident, and it alerts again only when it is worse than 
   expect(await alertKinds(city)).toEqual(['incident_worsened', 'incident_detected']);
 });
 
+test('each person marks their own alerts as read: one, those of a record, or all that they have seen', async () => {
+  const { city, town } = await setUp();
+  for (const eastM of [125, 525, 725, 925]) await town.raise({ eastM });
+  const [newest, third, second, first] = (await city.operator(alertEndpoints.list)).items;
+  const unreadAfter = async (body) => {
+    await city.operator(alertEndpoints.markRead, { body });
+    return (await city.operator(alertEndpoints.list)).items.filter(({ read }) => !read);
+  };
+  expect(await unreadAfter({ id: second.id })).toEqual([newest, third, first]);
+  expect(await unreadAfter({ refId: first.refId })).toEqual([newest, third]);
+  expect(await unreadAfter({ upTo: third.sequence })).toEqual([newest]);
+  expect((await city.supervisor(alertEndpoints.list)).unread).toBe(4);
+});
+
 test('an operator reports by a point on the map, corrects it, and a detector does not undo that', async () => {
   const { city, town } = await setUp();
   const [lon, lat] = samplePoint(725, 10);

@@ -1,5 +1,4 @@
 export * from './boosted-trees';
-export type { QueueEvidence } from './evidence';
 export * from './features';
 export * from './known-causes';
 export * from './lessons';
@@ -7,7 +6,7 @@ export * from './model';
 export * from './queue-types';
 export * from './scene';
 export * from './screen';
-export type { Track } from './track';
+export { DRAINING_MIN, type Track } from './track';
 export * from './tracker';
 export { walkWithoutUTurns } from './surroundings';
 export * from './trained-model';

@@ -17,7 +17,7 @@ const RECOVERED_RATIO = 0.7;
 /** An incident has had a queue once its traffic was this slow. */
 const QUEUED_RATIO = 0.5;
 /** A cleared queue is still draining, and may come back, for this long. */
-const DRAINING_MIN = 30;
+export const DRAINING_MIN = 30;
 /** If it is still slow this long after an operator closed it, it is news again. */
 const CLOSED_MIN = 60;
 
@@ -28,6 +28,8 @@ export interface Track {
   wake: number[];
   /** The lowest that its traffic's speed over the usual has been. */
   speedRatio: number;
+  /** Somebody gave its extent, which stands until probes show as much of it, or show it cleared. */
+  extentGiven?: boolean;
   recoveredSinceMinute?: number;
   closed?: { verdict: Exclude<Verdict, 'confirmed'>; minute: number };
   evidence?: QueueEvidence;
@@ -97,9 +99,10 @@ export function advanceTrack(track: Track, scene: Scene, extent: Extent): void {
   watchRecovery(track, scene.minute, extent.speedRatio);
   const looksCleared = track.queue.looksCleared || hasStayedRecovered(track, scene);
   const worsens = !track.closed && !looksCleared;
+  track.extentGiven &&= !looksCleared && extent.segments.length < track.queue.segments.length;
   track.queue = {
     ...track.queue,
-    segments: extent.segments,
+    segments: track.extentGiven ? track.queue.segments : extent.segments,
     queueM: extent.queueM,
     // Severity only rises, so that the proposal does not flicker with the noise.
     severity: worsens ? Math.max(track.queue.severity, severityOf(scene, extent)) : track.queue.severity,

@@ -73,11 +73,12 @@ export class Tracker {
   /** `scene` is the newest, from which the evidence begins. */
   follow(id: string, segments: number[], onsetAtMs: number, scene: Scene | undefined): void {
     const known = this.tracks.get(id);
-    if (known?.queue.segments[0] === segments[0]) return;
+    const moved = known?.queue.segments[0] !== segments[0];
     const track = known ?? reportedTrack(id, segments, onsetAtMs);
     track.queue = { ...track.queue, segments };
+    track.extentGiven = true;
     track.wake = [...new Set([...track.wake, ...segments])];
-    if (scene && !(track.queue.raisedByDetection && track.evidence)) {
+    if (moved && scene && !(track.queue.raisedByDetection && track.evidence)) {
       track.evidence = beginEvidence(scene, segments[0]!);
       extendEvidence(track.evidence, scene);
     }

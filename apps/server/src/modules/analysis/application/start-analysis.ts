@@ -91,6 +91,8 @@ export async function startAnalysis(
     settled: () => thread.run(async () => {}),
     follow: (id, segments, onsetAtMs) =>
       thread.run(async (analyser) => {
+        // A queue that has been let go would start again from nothing, and lose its type, severity and evidence.
+        if (!queues.some((queue) => queue.id === id) && (await store.track(id))) return;
         await analyser.follow(id, segments, onsetAtMs);
         await saveTracks(analyser);
       }),

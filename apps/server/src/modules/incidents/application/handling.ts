@@ -20,13 +20,15 @@ export function openHandling(
 ) {
   function moveQueue(edit: IncidentEdit, { segmentId, queueM }: Correction): Phrase[] {
     const { graph } = network;
-    const { segments: before } = edit.incident;
+    const { segments: before, reachedSegments } = edit.incident;
     const head = segmentId === undefined ? before[0]! : segmentInUse(network, segmentId, 'segmentId');
     const beforeM = queueLengthM(graph, before);
     if (head === before[0] && (queueM ?? beforeM) === beforeM) return [];
 
     const segments = mainWay(graph, head, 'upstream', queueM ?? beforeM, new Set(before));
     edit.set({ segments });
+    // It was put on the wrong road, whose history must not count it.
+    if (!segments.some((segment) => reachedSegments.includes(segment))) edit.set({ reachedSegments: segments });
     intake.follow(edit);
     return [
       ...(head === before[0] ? [] : [messages.newPlace(placeLabelOf(graph, segments))]),

@@ -1,10 +1,11 @@
 // How incidents arrive and grow: from our own detection, an outside detector, or an operator's report.
 import { randomUUID } from 'node:crypto';
 import type { detectorPostSchema, reportSchema } from '@traffic/contract/incidents';
-import type { TrackedQueue } from '@traffic/core/detection';
+import { DRAINING_MIN, type TrackedQueue } from '@traffic/core/detection';
 import { mainWay } from '@traffic/core/incidents';
 import { Refusal, type Phrase } from '@traffic/core/text';
-import { desc, eq, type SQL } from 'drizzle-orm';
+import { MINUTE_MS } from '@traffic/core/time';
+import { desc, eq, gte, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { isoOf, type Actor, type TenantContext, type Tx } from '../../../platform';
 import type { Analysis } from '../../analysis';
@@ -91,6 +92,12 @@ export function openIntake(
   for (const incident of openOnes())
     if (!tracked.has(incident.detectionId)) context.inBackground(() => track(incident));
 
+  // Detection speaks of clearing only when it changes its own mind, or it would contradict an outside detector each minute.
+  const clearedByDetection = new Set(
+    openOnes().flatMap(({ id, looksCleared, source }) => (looksCleared && source !== 'detector' ? [id] : [])),
+  );
+  ledger.events.on('changed', ({ id, closedAt }) => closedAt && clearedByDetection.delete(id));
+
   async function takeQueue(queue: TrackedQueue): Promise<void> {
     const choose = async (tx: Tx) =>
       openOnes().find(({ detectionId }) => detectionId === queue.id) ??
@@ -112,7 +119,9 @@ export function openIntake(
         );
       }
       if (incident.typeConfidence !== null) edit.set({ type: queue.type, typeConfidence: queue.typeConfidence });
-      await update(edit, { ...queue, severity: severityAfter(incident, queue) });
+      const { looksCleared } = queue.looksCleared === clearedByDetection.has(incident.id) ? incident : queue;
+      tx.afterCommit(() => clearedByDetection[queue.looksCleared ? 'add' : 'delete'](incident.id));
+      await update(edit, { segments: queue.segments, severity: severityAfter(incident, queue), looksCleared });
     });
   }
 
@@ -147,10 +156,20 @@ export function openIntake(
       const sameQueue = (other: IncidentRecord) =>
         other.segments.includes(segments[0]!) || segments.includes(other.segments[0]!);
       const onsetMs = Math.min(clock.now(), post.onsetEstimateAt ? Date.parse(post.onsetEstimateAt) : Infinity);
+      // With no id to tell by, the same queue just after it was closed is taken to be draining.
+      async function draining(tx: Tx) {
+        const since = isoOf(Math.max(clock.now() - DRAINING_MIN * MINUTE_MS, post.onsetEstimateAt ? onsetMs : 0));
+        const closed = await tx
+          .select()
+          .from(incidents)
+          .where(gte(incidents.closedAt, since))
+          .orderBy(incidents.sequence);
+        return closed.findLast((other) => sameQueue(other) && post.severity <= other.alertedSeverity);
+      }
       const choose = async (tx: Tx) => {
-        const known =
-          (post.externalId && (await newest(tx, eq(incidents.externalId, post.externalId)))) ||
-          openOnes().find(sameQueue);
+        const known = post.externalId
+          ? ((await newest(tx, eq(incidents.externalId, post.externalId))) ?? openOnes().find(sameQueue))
+          : (openOnes().find(sameQueue) ?? (await draining(tx)));
         if (known) return known;
         if (post.cleared) throw new Refusal('not_found', messages.noSuchIncident);
         return {

@@ -12,7 +12,7 @@ const TAP_RADIUS_M = 120;
 const SAME_TAP_M = 30;
 const MOST_PLACES = 4;
 
-export function middleOf(graph: RoadGraph, segment: number): LonLat {
+function middleOf(graph: RoadGraph, segment: number): LonLat {
   const line = pointsOf(graph, segment);
   return pointAlong(line, lineLengthM(line) / 2);
 }
