@@ -132,6 +132,29 @@ test('changing a password signs out the other devices only', async () => {
   await expect(city.operator(sessionEndpoints.account)).resolves.toHaveProperty('user.id', city.operator.user.id);
 });
 
+test('a password can be changed while the only supervisor is locked out', async () => {
+  const { context } = await city.inside();
+  await context.transaction((tx) => resetAccount(tx, city.supervisor.email, city.clock.now()));
+  const body = { currentPassword: PASSWORD, password: 'a brand new password' };
+  await city.operator(sessionEndpoints.changePassword, { body });
+  await expect(signIn(city.operator.email, body.password)).resolves.toHaveProperty('token');
+});
+
+test('the push token is stored, and signing out ends that session and its stream only', async () => {
+  const { token } = await signIn(city.operator.email);
+  const [phone, stream] = [callerFor({ serverUrl: city.url, token }), await openStream(city.url, token)];
+  await phone(sessionEndpoints.setPushToken, { body: { pushToken: 'phone-1' } });
+  const { context } = await city.inside();
+  expect(await context.transaction((tx) => tx.execute(`SELECT id FROM users WHERE push_token = 'phone-1'`))).toEqual([
+    { id: city.operator.user.id },
+  ]);
+
+  await phone(sessionEndpoints.signOut);
+  expect(await stream.closed).toBe(STREAM_UNAUTHENTICATED);
+  await expect(phone(sessionEndpoints.account)).rejects.toMatchObject({ status: 401 });
+  await expect(city.operator(sessionEndpoints.account)).resolves.toHaveProperty('user');
+});
+
 test('a repeated idempotency key does nothing twice', async () => {
   const issue = (name) =>
     city.supervisor(keyEndpoints.issue, { body: { kind: 'feed', name } }, { idempotencyKey: 'k' });

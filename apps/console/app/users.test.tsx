@@ -35,6 +35,14 @@ test('deactivating asks first', async () => {
   await waitFor(() => expect(sent(userEndpoints.update)[0].body).toEqual({ active: false }));
 });
 
+test('renaming sends no role, so it cannot undo another supervisor’s change of it', async () => {
+  const { sent } = renderScreen(<UsersScreen />, { role: 'supervisor', answers });
+  await press(/^Test operator/);
+  await fill('Name', 'Night operator');
+  await press('Save');
+  await waitFor(() => expect(sent(userEndpoints.update)[0].body).toEqual({ displayName: 'Night operator' }));
+});
+
 test('offline, every action is disabled', async () => {
   renderScreen(<UsersScreen />, { role: 'supervisor', answers, offline: true });
   await press(/^Test operator/);

@@ -41,13 +41,15 @@ export function UserSheet({ user, onClose }: { user: User; onClose(): void }) {
       />
     );
   }
-  const save = (
-    <Button
-      label={t('common:save')}
-      action={update}
-      onPress={form.handleSubmit((body) => update.run({ params, body }))}
-    />
+  // Only what was changed here is sent, so that it cannot undo what another supervisor did meanwhile.
+  const { dirtyFields } = form.formState;
+  const submit = form.handleSubmit(({ displayName, role }) =>
+    update.run({
+      params,
+      body: { ...(dirtyFields.displayName && { displayName }), ...(dirtyFields.role && { role }) },
+    }),
   );
+  const save = <Button label={t('common:save')} action={update} onPress={submit} />;
   return (
     <Sheet open title={user.email} dirty={form.formState.isDirty} onClose={onClose} actions={save}>
       <UserFields control={form.control} />

@@ -95,12 +95,13 @@ export function usersOf(context: TenantContext, audit: Audit, sessions: Sessions
 
     async changePassword(actor: Actor, currentPassword: string, password: string): Promise<void> {
       const stored = (await read(actor.id)).passwordHash;
-      if (!stored || !(await verify(stored, currentPassword))) {
-        throw new Refusal('invalid', messages.wrongPassword, 'currentPassword');
-      }
+      const wrong = new Refusal('invalid', messages.wrongPassword, 'currentPassword');
+      if (!stored || !(await verify(stored, currentPassword))) throw wrong;
       const passwordHash = await hash(password);
       await context.transaction(async (tx) => {
-        await change(tx, actor.id, { passwordHash });
+        // A supervisor may have ended the old password while it was being checked.
+        const unchanged = and(byId(actor.id), eq(users.passwordHash, stored));
+        if ((await tx.update(users).set({ passwordHash }).where(unchanged).returning()).length === 0) throw wrong;
         await sessions.endAllOf(tx, actor.id, actor.sessionId);
         await audit.record(tx, {
           actor,
