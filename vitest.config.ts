@@ -20,7 +20,7 @@ export default defineConfig({
           name: 'postgres',
           include: ['tests/scenarios/*.test.ts'],
           // These need a data folder, or no server.
-          exclude: ['tests/scenarios/{demo,detector,stored-data}.test.ts'],
+          exclude: ['tests/scenarios/{commands,demo,detector,stored-data}.test.ts'],
           env: { TRAFFIC_TEST_ON_POSTGRES: '1' },
           ...patience,
         },
