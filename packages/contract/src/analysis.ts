@@ -4,7 +4,7 @@ import { idParams, instantSchema, phraseSchema } from './common';
 import { endpoint, everyRole } from './endpoint';
 
 const FORECAST_STALE_AFTER_MS = 10 * 60_000;
-export const MAX_FORECAST_PAGE = 10_000;
+const MAX_FORECAST_PAGE = 10_000;
 
 export const isForecastStale = (issuedAtMs: number, nowMs: number): boolean =>
   nowMs - issuedAtMs > FORECAST_STALE_AFTER_MS;
@@ -21,7 +21,7 @@ const estimate = {
   confidence: z.number().describe('The chance that the speed then measured is within 10 km/h of this one'),
 };
 
-export const segmentForecastSchema = issueSchema.extend({
+const segmentForecastSchema = issueSchema.extend({
   points: z.array(z.object({ horizonMin: horizonSchema, ...estimate, usualKmh: z.number() })),
 });
 

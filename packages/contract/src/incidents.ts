@@ -18,10 +18,10 @@ import { controlRoom, endpoint, everyRole } from './endpoint';
 export { incidentStatuses, incidentTypes, strategyTypes };
 export type { IncidentStatus, IncidentType, StrategyType } from '@traffic/core/incidents';
 
-export const MAX_QUEUE_M = 10_000;
+const MAX_QUEUE_M = 10_000;
 const MAX_SEGMENTS = 1000;
 
-export const severitySchema = z.int().min(1).max(4).describe('4 is worst');
+const severitySchema = z.int().min(1).max(4).describe('4 is worst');
 const noteSchema = textSchema(2000);
 const queueLengthSchema = z.int().min(1).max(MAX_QUEUE_M);
 
@@ -58,7 +58,7 @@ export type Incident = z.infer<typeof incidentSchema>;
 
 export const linesSchema = z.array(z.array(lonLatSchema));
 
-export const timelineEntrySchema = z.object({
+const timelineEntrySchema = z.object({
   id: z.uuid(),
   at: instantSchema,
   text: phraseSchema,

@@ -8,8 +8,7 @@ const GREEN_FROM_RATIO = 0.7;
 const AMBER_FROM_RATIO = 0.4;
 
 /** Rounded, because 22.4 / 56 is 0.39999… in floating point and has to count as 0.4. */
-export const speedRatio = (speedKmh: number, freeFlowKmh: number): number =>
-  Math.round((speedKmh / freeFlowKmh) * 1e5) / 1e5;
+const speedRatio = (speedKmh: number, freeFlowKmh: number): number => Math.round((speedKmh / freeFlowKmh) * 1e5) / 1e5;
 
 /** No speed (null or NaN) is grey. A standstill is red. */
 export function colourOfSpeed(speedKmh: number | null, freeFlowKmh: number): RoadColour {

@@ -34,7 +34,7 @@ const DISK_FULL = '53100';
 const READ_ONLY = '25006';
 const LEASE_LOST = 'TL001';
 
-export const queriesOn = (connection: Pick<SqlConnection, 'query'>): Queries =>
+const queriesOn = (connection: Pick<SqlConnection, 'query'>): Queries =>
   drizzle(
     async (text, params, method) => ({
       rows: await connection.query(text, params, method === 'all' ? 'arrays' : 'objects'),

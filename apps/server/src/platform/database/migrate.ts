@@ -10,7 +10,7 @@ const FOLDER = import.meta.url.endsWith('.ts') ? '../../../migrations' : './migr
 const MIGRATION_LOCK = 7_426_001;
 
 /** Each migration's statements. The format version of a database is how many it has had. */
-export const readMigrations = (): string[][] =>
+const readMigrations = (): string[][] =>
   readMigrationFiles({ migrationsFolder: fileURLToPath(new URL(FOLDER, import.meta.url)) }).map((file) => file.sql);
 
 async function storedVersionOf(queries: Queries): Promise<number> {

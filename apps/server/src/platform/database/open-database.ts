@@ -27,7 +27,7 @@ export async function connectDatabase(settings: Settings, log: Logger, processId
   return databaseOn(driver);
 }
 
-export async function claimFor(queries: Queries, purpose: Settings['purpose']): Promise<void> {
+async function claimFor(queries: Queries, purpose: Settings['purpose']): Promise<void> {
   const [existing] = await queries.select().from(installation);
   if (!existing) await queries.insert(installation).values({ purpose });
   else if (existing.purpose !== purpose) {
