@@ -93,8 +93,10 @@ export async function startAnalysis(
       thread.run(async (analyser) => {
         // A queue that has been let go would start again from nothing, and lose its type, severity and evidence.
         if (!queues.some((queue) => queue.id === id) && (await store.track(id))) return;
-        await analyser.follow(id, segments, onsetAtMs);
-        await saveTracks(analyser);
+        const track = await analyser.follow(id, segments, onsetAtMs);
+        await store.saveTrack(track);
+        anyTracked = true;
+        queues = [...queues.filter((queue) => queue.id !== id), ...openQueuesOf([track])];
       }),
     recordVerdict: (id, verdict) =>
       thread.run(async (analyser) => {

@@ -43,7 +43,10 @@ const api = {
     return part && { ...part, throughMinute: analyser.memory.usual.foldedThrough };
   },
 
-  follow: (id: string, segments: number[], onsetAtMs: number) => analyser.follow(id, segments, onsetAtMs),
+  follow(id: string, segments: number[], onsetAtMs: number) {
+    analyser.follow(id, segments, onsetAtMs);
+    return analyser.tracker.tracks.get(id)!;
+  },
 
   /** `stored` stands in for a queue that is no longer tracked. */
   recordVerdict(stored: Track, verdict: Verdict, minute: number) {

@@ -3,10 +3,24 @@ import { LESSON_LIFE_MIN, type Lesson, type Track } from '@traffic/core/detectio
 import { minuteAt } from '@traffic/core/time';
 import type { LearnedPart } from '@traffic/core/usual';
 import { and, eq, gt, notInArray, sql } from 'drizzle-orm';
-import type { TenantContext } from '../../../platform';
+import type { TenantContext, Tx } from '../../../platform';
 import { learnedParts, queueTracks } from './tables';
 
 const TRACKS_A_STATEMENT = 200;
+
+async function upsertTracks(tx: Tx, tracks: Track[]): Promise<void> {
+  const rows = tracks.map((track) => ({ id: track.queue.id, track, tracked: true }));
+  for (let first = 0; first < rows.length; first += TRACKS_A_STATEMENT) {
+    await tx
+      .insert(queueTracks)
+      .values(rows.slice(first, first + TRACKS_A_STATEMENT))
+      .onConflictDoUpdate({
+        target: [queueTracks.tenantId, queueTracks.id],
+        set: { track: sql`excluded.track`, tracked: true },
+      });
+  }
+  tx.changed('evidence');
+}
 
 export type AnalysisStore = ReturnType<typeof analysisStore>;
 
@@ -46,7 +60,6 @@ export const analysisStore = ({ transaction, clock }: TenantContext) => ({
   /** Any other queue is marked as no longer tracked. */
   saveTracked: (tracks: Track[]) =>
     transaction(async (tx) => {
-      const rows = tracks.map((track) => ({ id: track.queue.id, track, tracked: true }));
       const others = notInArray(
         queueTracks.id,
         tracks.map(({ queue }) => queue.id),
@@ -55,17 +68,10 @@ export const analysisStore = ({ transaction, clock }: TenantContext) => ({
         .update(queueTracks)
         .set({ tracked: false })
         .where(and(eq(queueTracks.tracked, true), others));
-      for (let first = 0; first < rows.length; first += TRACKS_A_STATEMENT) {
-        await tx
-          .insert(queueTracks)
-          .values(rows.slice(first, first + TRACKS_A_STATEMENT))
-          .onConflictDoUpdate({
-            target: [queueTracks.tenantId, queueTracks.id],
-            set: { track: sql`excluded.track`, tracked: true },
-          });
-      }
-      tx.changed('evidence');
+      await upsertTracks(tx, tracks);
     }),
+
+  saveTrack: (track: Track) => transaction((tx) => upsertTracks(tx, [track])),
 
   saveVerdict: (track: Track, lesson: Lesson | undefined) =>
     transaction((tx) =>
