@@ -13,3 +13,10 @@ export const sum = (values: readonly number[]): number => values.reduce((total, 
 
 /** Work that pauses every millisecond or so, to let its caller attend to other things. */
 export type Steps<Result> = Generator<void, Result, void>;
+
+export function finish<Result>(steps: Steps<Result>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}

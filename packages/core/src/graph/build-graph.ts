@@ -1,4 +1,5 @@
 // Packs segments into a RoadGraph, and makes changed copies of one.
+import { finish, type Steps } from '../collections';
 import {
   freeFlowOf,
   pointsOf,
@@ -29,15 +30,21 @@ export interface SegmentDraft {
 /** New contents by segment number. Numbers past the end of the graph are new, and must leave no gap. */
 export type Revision = ReadonlyMap<number, SegmentDraft>;
 
+/** In shared memory, so that posting a graph to a worker copies only its names and ids. */
+const sharedColumn = <Column>(
+  Kind: { new (buffer: SharedArrayBuffer): Column; BYTES_PER_ELEMENT: number },
+  length: number,
+) => new Kind(new SharedArrayBuffer(length * Kind.BYTES_PER_ELEMENT));
+
 /** Groups the segments that are not archived by the node that `nodeOf` gives each. */
 function groupByNode(nodeOf: Uint32Array, flags: Uint8Array, nodeCount: number): Adjacency {
-  const start = new Uint32Array(nodeCount + 1);
+  const start = sharedColumn(Uint32Array, nodeCount + 1);
   for (let segment = 0; segment < nodeOf.length; segment++) {
     if (!(flags[segment]! & segmentFlags.archived)) start[nodeOf[segment]! + 1]!++;
   }
   for (let node = 0; node < nodeCount; node++) start[node + 1]! += start[node]!;
   const next = start.slice();
-  const segments = new Uint32Array(start[nodeCount]!);
+  const segments = sharedColumn(Uint32Array, start[nodeCount]!);
   for (let segment = 0; segment < nodeOf.length; segment++) {
     if (!(flags[segment]! & segmentFlags.archived)) segments[next[nodeOf[segment]!]!++] = segment;
   }
@@ -46,42 +53,46 @@ function groupByNode(nodeOf: Uint32Array, flags: Uint8Array, nodeCount: number):
 
 /** A graph of zeroes for its maker to fill, and then pass to `connect`. */
 export function blankGraph(segmentCount: number, pointCount: number): RoadGraph {
-  const nothing = { start: new Uint32Array(1), segments: new Uint32Array(0) };
+  const nothing = { start: sharedColumn(Uint32Array, 1), segments: sharedColumn(Uint32Array, 0) };
   return {
     segmentCount,
     nodeCount: 0,
-    fromNode: new Uint32Array(segmentCount),
-    toNode: new Uint32Array(segmentCount),
-    lengthM: new Float32Array(segmentCount),
-    freeFlowKmh: new Float32Array(segmentCount),
-    limitKmh: new Uint8Array(segmentCount),
-    lanes: new Uint8Array(segmentCount),
-    roadClass: new Uint8Array(segmentCount),
-    flags: new Uint8Array(segmentCount),
-    nameIndex: new Uint32Array(segmentCount),
+    fromNode: sharedColumn(Uint32Array, segmentCount),
+    toNode: sharedColumn(Uint32Array, segmentCount),
+    lengthM: sharedColumn(Float32Array, segmentCount),
+    freeFlowKmh: sharedColumn(Float32Array, segmentCount),
+    limitKmh: sharedColumn(Uint8Array, segmentCount),
+    lanes: sharedColumn(Uint8Array, segmentCount),
+    roadClass: sharedColumn(Uint8Array, segmentCount),
+    flags: sharedColumn(Uint8Array, segmentCount),
+    nameIndex: sharedColumn(Uint32Array, segmentCount),
     names: [],
     providerIds: [],
-    pointStart: new Uint32Array(segmentCount + 1),
-    coordinates: new Float64Array(2 * pointCount),
+    pointStart: sharedColumn(Uint32Array, segmentCount + 1),
+    coordinates: sharedColumn(Float64Array, 2 * pointCount),
     leaving: nothing,
     entering: nothing,
-    signalled: new Uint8Array(0),
+    signalled: sharedColumn(Uint8Array, 0),
   };
 }
 
 /** Works out which segments meet at each node. No node is signalled yet. */
-export function connect(graph: RoadGraph): RoadGraph {
+export function* connect(graph: RoadGraph): Steps<RoadGraph> {
   const { fromNode, toNode, flags } = graph;
   let nodeCount = graph.nodeCount;
   for (let segment = 0; segment < graph.segmentCount; segment++) {
     nodeCount = Math.max(nodeCount, fromNode[segment]! + 1, toNode[segment]! + 1);
   }
-  const [leaving, entering] = [groupByNode(fromNode, flags, nodeCount), groupByNode(toNode, flags, nodeCount)];
-  return { ...graph, nodeCount, leaving, entering, signalled: new Uint8Array(nodeCount) };
+  yield;
+  const leaving = groupByNode(fromNode, flags, nodeCount);
+  yield;
+  const entering = groupByNode(toNode, flags, nodeCount);
+  yield;
+  return { ...graph, nodeCount, leaving, entering, signalled: sharedColumn(Uint8Array, nodeCount) };
 }
 
 export function withSignals(graph: RoadGraph, signalledNodes: Iterable<number>): RoadGraph {
-  const signalled = new Uint8Array(graph.nodeCount);
+  const signalled = sharedColumn(Uint8Array, graph.nodeCount);
   for (const node of signalledNodes) signalled[node] = 1;
   return { ...graph, signalled };
 }
@@ -104,7 +115,11 @@ export const draftOf = (graph: RoadGraph, segment: number): SegmentDraft => ({
 export const plainColumns = ['fromNode', 'toNode', 'lengthM', 'freeFlowKmh', 'limitKmh', 'lanes', 'flags'] as const;
 
 /** A new graph with these drafts, listed by rising segment number, in place. The rest is copied in whole runs. */
-function withDrafts(previous: RoadGraph, numbers: readonly number[], drafts: readonly SegmentDraft[]): RoadGraph {
+function* withDrafts(
+  previous: RoadGraph,
+  numbers: readonly number[],
+  drafts: readonly SegmentDraft[],
+): Steps<RoadGraph> {
   const { segmentCount: previousCount, pointStart: previousStart } = previous;
   const pointsBefore = (segment: number) => previousStart[Math.min(segment, previousCount)]!;
   const pointCount = numbers.reduce(
@@ -112,9 +127,13 @@ function withDrafts(previous: RoadGraph, numbers: readonly number[], drafts: rea
     pointsBefore(previousCount),
   );
   const graph = blankGraph(Math.max(previousCount, (numbers.at(-1) ?? -1) + 1), pointCount);
-  for (const column of [...plainColumns, 'roadClass', 'nameIndex'] as const) graph[column].set(previous[column]);
+  for (const column of [...plainColumns, 'roadClass', 'nameIndex'] as const) {
+    graph[column].set(previous[column]);
+    yield;
+  }
   const providerIds = previous.providerIds.slice();
   const nameIndexes = new Map(previous.names.map((name, index) => [name, index]));
+  yield;
 
   let done = 0;
   const keepUpTo = (end: number) => {
@@ -142,15 +161,16 @@ function withDrafts(previous: RoadGraph, numbers: readonly number[], drafts: rea
     graph.pointStart[++done] = point;
   });
   keepUpTo(graph.segmentCount);
-  return connect({ ...graph, nodeCount: previous.nodeCount, providerIds, names: [...nameIndexes.keys()] });
+  yield;
+  return yield* connect({ ...graph, nodeCount: previous.nodeCount, providerIds, names: [...nameIndexes.keys()] });
 }
 
 /** A draft's position in the list becomes its segment number. */
 export const buildGraph = (drafts: readonly SegmentDraft[], signalledNodes: Iterable<number> = []): RoadGraph =>
-  withSignals(withDrafts(blankGraph(0, 0), [...drafts.keys()], drafts), signalledNodes);
+  withSignals(finish(withDrafts(blankGraph(0, 0), [...drafts.keys()], drafts)), signalledNodes);
 
 /** No node of the result is signalled: junctions are fitted to the new roads afterwards. */
-export function reviseGraph(graph: RoadGraph, revision: Revision): RoadGraph {
+export function reviseInSteps(graph: RoadGraph, revision: Revision): Steps<RoadGraph> {
   const numbers = [...revision.keys()].sort((a, b) => a - b);
   return withDrafts(
     graph,
@@ -158,3 +178,5 @@ export function reviseGraph(graph: RoadGraph, revision: Revision): RoadGraph {
     numbers.map((segment) => revision.get(segment)!),
   );
 }
+
+export const reviseGraph = (graph: RoadGraph, revision: Revision): RoadGraph => finish(reviseInSteps(graph, revision));

@@ -9,7 +9,6 @@ import { auditSummaries, refusals } from '../domain/messages';
 import { unpackGraph } from '../infrastructure/blocks';
 import { prepareInWorker, type PreparedImport } from '../infrastructure/import-runner';
 import { readBlocks } from '../infrastructure/network-store';
-import { shareGraph } from '../infrastructure/share-graph';
 import type { NetworkState } from './network-state';
 
 const READING_LIMIT_MS = 10 * 60_000;
@@ -89,7 +88,7 @@ export function importing(context: TenantContext, network: NetworkState) {
     if (job.baseVersion !== network.version) throw new Refusal('conflict', refusals.importOutdated);
     await refuseRemovingUsed(prepared);
     const blocks = [...(await context.transaction(readBlocks)), ...prepared.blocks];
-    const graph = shareGraph(await unpackGraph([...new Map(blocks.map((block) => [block.block, block])).values()]));
+    const graph = await unpackGraph([...new Map(blocks.map((block) => [block.block, block])).values()]);
     adoptIndex(graph, prepared.index);
     job.progress[0] = 0.5;
     const onBlockSaved = () => (job.progress[0]! += 0.45 / prepared.blocks.length);

@@ -1,5 +1,4 @@
 // Drawing, editing and deleting roads.
-import { setImmediate as breathe } from 'node:timers/promises';
 import type { DrawnRoad, EditScope, SegmentEdit } from '@traffic/contract/network';
 import { boundsAround, boundsOf, boundsOverlap } from '@traffic/core/geo';
 import {
@@ -8,7 +7,7 @@ import {
   hasFlag,
   inheritIndex,
   reverseOf,
-  reviseGraph,
+  reviseInSteps,
   roadNameOf,
   segmentFlags,
   type Revision,
@@ -16,10 +15,10 @@ import {
 } from '@traffic/core/graph';
 import { drawRoad, refitJunctions, wholeRoadOf } from '@traffic/core/network';
 import { Refusal } from '@traffic/core/text';
+import { finishInSlices } from '../../../platform';
 import type { AuditedChange } from '../../audit';
 import { auditSummaries, junctionNamed, refusals } from '../domain/messages';
 import { packBlocks } from '../infrastructure/blocks';
-import { shareGraph } from '../infrastructure/share-graph';
 import type { NetworkState } from './network-state';
 
 type Editor = AuditedChange['actor'];
@@ -28,13 +27,9 @@ type Editor = AuditedChange['actor'];
 const JUNCTION_REACH_M = 600;
 
 export function roadEditing(state: NetworkState) {
-  // Each step copies a large network, so signal control gets a turn between them.
   async function save(revision: Revision, audit: AuditedChange) {
     const previous = state.graph;
-    await breathe();
-    const unshared = reviseGraph(previous, revision);
-    await breathe();
-    const graph = shareGraph(unshared);
+    const graph = await finishInSlices(reviseInSteps(previous, revision));
     inheritIndex(graph, previous, revision.keys());
     const area = boundsOf([]);
     for (const segment of revision.keys()) boundsOfSegment(graph, segment, area);

@@ -4,6 +4,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { deflateSync, inflateSync } from 'node:zlib';
 import { blankGraph, connect, plainColumns, type RoadGraph } from '@traffic/core/graph';
 import { STEPS_PER_DEGREE } from '@traffic/core/network';
+import { finishInSlices } from '../../../platform/in-slices';
 
 const BLOCK_SEGMENTS = 4096;
 const storedColumns = [...plainColumns, 'roadClass'] as const;
@@ -68,7 +69,5 @@ export async function unpackGraph(blocks: readonly Block[]): Promise<RoadGraph> 
     });
     await breathe();
   }
-  const connected = connect({ ...graph, names: [...nameIndexes.keys()] });
-  await breathe();
-  return connected;
+  return finishInSlices(connect({ ...graph, names: [...nameIndexes.keys()] }));
 }

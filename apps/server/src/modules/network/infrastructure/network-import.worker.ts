@@ -2,7 +2,7 @@
 import type { ImportMode, ImportPreview } from '@traffic/contract/network';
 import { buildIndex, reviseGraph, type JunctionSite } from '@traffic/core/graph';
 import { mergeGraphs, newJunctions, refitJunctions, totalsOf } from '@traffic/core/network';
-import { serveFromWorker } from '../../../platform/workers';
+import { serveAtLowPriority } from '../../../platform/workers';
 import type { JunctionRecord } from '../domain/network-types';
 import { packBlocks, unpackGraph, type Block } from './blocks';
 import { readNetworkFile } from './files/read-network-file';
@@ -56,4 +56,4 @@ async function prepare({ file, mode, blocks, junctions, progress }: ImportJob): 
 const importWorker = { prepare };
 export type ImportWorker = typeof importWorker;
 
-serveFromWorker(importWorker);
+serveAtLowPriority(importWorker);
