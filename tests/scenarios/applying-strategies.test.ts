@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { alertEndpoints } from '@traffic/contract/alerts';
 import { auditEndpoints } from '@traffic/contract/identity';
 import { incidentEndpoints } from '@traffic/contract/incidents';
+import { segmentEndpoints } from '@traffic/contract/network';
 import { strategyEndpoints } from '@traffic/contract/strategies';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { addSign, stopDevices, type ScriptedSign } from '../support/field';
@@ -188,6 +189,19 @@ test('a new strategy replaces the active one, which stays if the new one fails',
   await becomes('active');
   await expect.poll(() => [near.text, limit.limitKmh]).toEqual([null, 30]);
   expect((await desk.board()).actions.map(({ state }) => state)).toEqual(['active', 'failed', 'ended']);
+});
+
+test('a sign never shows more than a posted limit that is lowered meanwhile', async () => {
+  const { city, town, desk, becomes } = await accident();
+  const params = { id: town.eastboundAt(425) };
+  const sign = await addSign(city, 'speed_sign', params.id);
+  await desk.change('vsl');
+  await desk.apply();
+  await becomes('active');
+  expect(sign.limitKmh).toBe(30);
+
+  await city.supervisor(segmentEndpoints.edit, { params, body: { limitKmh: 20 } });
+  await expect.poll(() => sign.limitKmh).toBeNull();
 });
 
 test('of two incidents that want one sign, the worse has it until it is resolved', async () => {

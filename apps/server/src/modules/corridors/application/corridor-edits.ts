@@ -59,7 +59,6 @@ export function corridorEdits(
 
   async function save(tx: Tx, actor: Actor, changed: CorridorRecord, action: string, summary: Phrase): Promise<void> {
     const record = { ...changed, version: changed.version + 1 };
-    check(record);
     await tx.insert(corridors).values(record).onConflictDoUpdate({ target: corridors.id, set: record });
     await audit.record(tx, { actor, action, refId: record.id, summary });
     tx.afterCommit(() => book.adopt(record.id, record));
@@ -71,6 +70,7 @@ export function corridorEdits(
       change(async (tx) => {
         if (book.all().length >= MAX_CORRIDORS) throw new Refusal('conflict', messages.tooMany(MAX_CORRIDORS));
         const record = { ...input, id: randomUUID(), version: 0, coordinationOn: false };
+        check(record);
         await save(tx, actor, record, 'corridor.added', messages.added(input.name));
         return record.id;
       }),
@@ -78,6 +78,7 @@ export function corridorEdits(
     update: (actor: Actor, id: string, { version, ...input }: CorridorInput & Versioned) =>
       change(async (tx) => {
         const record = { ...(await current(tx, id, { version })), ...input };
+        check(record);
         await save(tx, actor, record, 'corridor.changed', messages.changed(input.name));
       }),
 
@@ -87,6 +88,8 @@ export function corridorEdits(
         if (record.coordinationOn === on) return;
         const following = record.junctionIds.filter(book.canFollow);
         if (on && following.length < 2) throw new Refusal('conflict', messages.tooFewControllers);
+        // Switching off must work whatever has happened to the junctions since.
+        if (on) check({ ...record, coordinationOn: on });
         const summary = messages.switched(record.name, on, reason);
         await save(tx, actor, { ...record, coordinationOn: on }, 'corridor.switched', summary);
         for (const refId of following)

@@ -33,7 +33,7 @@ export async function startDevices(context: TenantContext, lower: Lower) {
     const { tenantId, lastSeenAt, alerted, revertPending, ...record } = row;
     fleet.put(record, { lastSeenMs: lastSeenAt === null ? null : Date.parse(lastSeenAt), alerted, revertPending });
   }
-  const signs = await startSigns(context, fleet);
+  const signs = await startSigns(context, fleet, network);
 
   const hasCredential = ({ record }: FieldDevice) => identity.keys.get(record.id) !== undefined;
   const junctionOf = ({ record }: FieldDevice) =>

@@ -3,6 +3,7 @@ import { winningSignClaim, type IncidentClaim, type SignShowing } from '@traffic
 import { Refusal } from '@traffic/core/text';
 import { eq } from 'drizzle-orm';
 import { isoOf, type TenantContext, type Tx } from '../../../platform';
+import type { NetworkView } from '../../network';
 import type { ClaimOwner, ClaimProgress, SignClaim, SignView } from '../domain/device-types';
 import { signClaims } from '../infrastructure/tables';
 import { messages } from '../messages';
@@ -17,7 +18,7 @@ interface HeldSign extends IncidentClaim, SignShowing {
 
 export type Signs = Awaited<ReturnType<typeof startSigns>>;
 
-export async function startSigns(context: TenantContext, fleet: Fleet) {
+export async function startSigns(context: TenantContext, fleet: Fleet, network: NetworkView) {
   const { clock } = context;
   const heldFrom = ({ placedAt, ...row }: typeof signClaims.$inferSelect): HeldSign => ({
     ...row,
@@ -27,7 +28,10 @@ export async function startSigns(context: TenantContext, fleet: Fleet) {
   let held = (await context.transaction((tx) => tx.select().from(signClaims))).map(heldFrom);
   const claimsOn = (deviceId: string) => held.filter((claim) => claim.deviceId === deviceId);
   const showingOn = (deviceId: string): SignShowing => {
-    const { limitKmh = null, text = null } = winningSignClaim(claimsOn(deviceId)) ?? {};
+    // The posted limit may have been lowered since a claim was placed.
+    const postedKmh = network.graph.limitKmh[fleet.get(deviceId)?.record.segment ?? 0]!;
+    const lawful = claimsOn(deviceId).filter(({ limitKmh }) => limitKmh === null || limitKmh <= postedKmh);
+    const { limitKmh = null, text = null } = winningSignClaim(lawful) ?? {};
     return { limitKmh, text };
   };
 
@@ -59,6 +63,12 @@ export async function startSigns(context: TenantContext, fleet: Fleet) {
   }
 
   for (const { record } of fleet.all()) show(record.id);
+  network.events.on('changed', () => {
+    for (const { deviceId } of held) {
+      show(deviceId);
+      tellProgress(deviceId);
+    }
+  });
 
   return {
     show,
