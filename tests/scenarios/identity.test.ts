@@ -132,6 +132,14 @@ test('changing a password signs out the other devices only', async () => {
   await expect(city.operator(sessionEndpoints.account)).resolves.toHaveProperty('user.id', city.operator.user.id);
 });
 
+test('guessing the current password in an open session is paused', async () => {
+  const change = (currentPassword) =>
+    city.operator(sessionEndpoints.changePassword, { body: { currentPassword, password: 'a brand new password' } });
+  for (let guess = 0; guess < 10; guess++)
+    await expect(change(`guess ${guess}`)).rejects.toMatchObject({ status: 400 });
+  await expect(change(PASSWORD)).rejects.toMatchObject({ status: 429 });
+});
+
 test('a password can be changed while the only supervisor is locked out', async () => {
   const { context } = await city.inside();
   await context.transaction((tx) => resetAccount(tx, city.supervisor.email, city.clock.now()));

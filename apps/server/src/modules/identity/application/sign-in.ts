@@ -1,18 +1,16 @@
 // Signing in by password or by code. No tenant is known yet, so any process does this.
-import { hash, verify } from '@node-rs/argon2';
+import { hash } from '@node-rs/argon2';
 import { Refusal, type Phrase } from '@traffic/core/text';
 import { DAY_MS } from '@traffic/core/time';
 import { and, eq, gt } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
 import { hashSecret, isoOf, newSecret, tenants, type Clock, type Database, type Queries } from '../../../platform';
 import { writeAuditEntry } from '../../audit';
 import { sessions, users } from '../infrastructure/tables';
 import { auditLines, messages } from '../messages';
 import { hashCode, userOf, type UserRow } from './accounts';
+import { limitedPasswordCheck } from './password-tries';
 
 const SESSION_LIFE_MS = 30 * DAY_MS;
-const MOST_WRONG_TRIES = 10;
-const WRONG_TRIES_FORGOTTEN_MS = 5 * 60_000;
 
 interface Attempt {
   database: Database;
@@ -33,23 +31,17 @@ async function openSession(queries: Queries, user: UserRow, nowMs: number, actio
 }
 
 export function passwordSignIn() {
-  // By address as well as account, so that a stranger cannot lock an operator out of a shift.
-  const tries = new LRUCache<string, number>({ max: 50_000, ttl: WRONG_TRIES_FORGOTTEN_MS });
+  const isRight = limitedPasswordCheck();
   let decoyHash: Promise<string> | undefined;
 
   return async ({ database, clock }: Attempt, clientAddress: string, email: string, password: string) => {
+    // By address as well as account, so that a stranger cannot lock an operator out of a shift.
     const caller = `${clientAddress} ${email}`;
     const [user] = await database.asSystem((queries) => queries.select().from(users).where(eq(users.email, email)));
-    // Checked and counted in one step, or guesses sent all at once would each find the count still low.
-    const triesSoFar = tries.get(caller) ?? 0;
-    if (triesSoFar >= MOST_WRONG_TRIES) throw new Refusal('too_many', messages.tooManyTries);
-    tries.set(caller, triesSoFar + 1);
-
     // An unknown e-mail takes as long to refuse as a wrong password.
     const storedHash = user?.passwordHash ?? (await (decoyHash ??= hash(newSecret(''))));
     const wrong = new Refusal('unauthenticated', messages.wrongSignIn);
-    if (!(await verify(storedHash, password)) || !user) throw wrong;
-    tries.delete(caller);
+    if (!(await isRight(caller, storedHash, password)) || !user) throw wrong;
 
     return database.asSystem(async (queries) => {
       // The account may have been reset or deactivated while the password was being checked.

@@ -1,5 +1,5 @@
 // A municipality's people.
-import { hash, verify } from '@node-rs/argon2';
+import { hash } from '@node-rs/argon2';
 import { controlRoom } from '@traffic/contract/endpoint';
 import { Refusal } from '@traffic/core/text';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
@@ -8,9 +8,11 @@ import type { Audit } from '../../audit';
 import { users } from '../infrastructure/tables';
 import { auditLines, messages } from '../messages';
 import { invite, newCode, userOf, type Invitee, type UserRow } from './accounts';
+import { limitedPasswordCheck } from './password-tries';
 import type { Sessions } from './sessions';
 
 export function usersOf(context: TenantContext, audit: Audit, sessions: Sessions) {
+  const isRight = limitedPasswordCheck();
   const inTenant = eq(users.tenantId, context.tenant.id);
   const byId = (id: string) => and(inTenant, eq(users.id, id));
   const workingSupervisors = and(inTenant, eq(users.role, 'supervisor'), users.active, isNotNull(users.passwordHash));
@@ -96,7 +98,7 @@ export function usersOf(context: TenantContext, audit: Audit, sessions: Sessions
     async changePassword(actor: Actor, currentPassword: string, password: string): Promise<void> {
       const stored = (await read(actor.id)).passwordHash;
       const wrong = new Refusal('invalid', messages.wrongPassword, 'currentPassword');
-      if (!stored || !(await verify(stored, currentPassword))) throw wrong;
+      if (!stored || !(await isRight(actor.sessionId, stored, currentPassword))) throw wrong;
       const passwordHash = await hash(password);
       await context.transaction(async (tx) => {
         // A supervisor may have ended the old password while it was being checked.
