@@ -119,6 +119,10 @@ test("a detector's own id never reopens an incident, and another tenant's segmen
   await deskOf(city.operator, id).resolve();
   expect(await city.detector(incidentEndpoints.detect, { body })).toMatchObject({ id, status: 'resolved' });
   await expect(standIn.detector(incidentEndpoints.detect, { body })).rejects.toMatchObject({ status: 404 });
+  const fromUnsetClock = { ...body, externalId: 'cam-8', onsetEstimateAt: isoOf(0) };
+  await expect(city.detector(incidentEndpoints.detect, { body: fromUnsetClock })).rejects.toMatchObject({
+    status: 400,
+  });
 });
 
 test('planned works need an end after their start, and leave the list when they are over', async () => {

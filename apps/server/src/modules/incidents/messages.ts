@@ -53,6 +53,7 @@ export const messages = {
   }),
 
   noSuchIncident: { en: 'There is no such incident.', tr: 'Böyle bir olay yok.' },
+  onsetTooOld: { en: 'onsetEstimateAt is over a year ago.', tr: 'onsetEstimateAt bir yıldan eski.' },
   changedMeanwhile: ({ en, tr }: Phrase): Phrase => ({
     en: `This incident has changed since you looked. ${en.replace(/\.$/, '')}.`,
     tr: `Bu olay siz baktıktan sonra değişti. ${tr.replace(/\.$/, '')}.`,

@@ -4,7 +4,7 @@ import type { detectorPostSchema, reportSchema } from '@traffic/contract/inciden
 import { DRAINING_MIN, type TrackedQueue } from '@traffic/core/detection';
 import { mainWay } from '@traffic/core/incidents';
 import { Refusal, type Phrase } from '@traffic/core/text';
-import { MINUTE_MS } from '@traffic/core/time';
+import { DAY_MS, MINUTE_MS } from '@traffic/core/time';
 import { desc, eq, gte, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { isoOf, type Actor, type TenantContext, type Tx } from '../../../platform';
@@ -16,6 +16,8 @@ import { messages } from '../messages';
 import type { IncidentEdit, Ledger, NewIncident } from './ledger';
 
 const URGENT_FROM_SEVERITY = 3;
+/** An unset clock says 1970, and the incident would count in every report since. */
+const OLDEST_ONSET_MS = 366 * DAY_MS;
 
 const newest = async (tx: Tx, where: SQL) =>
   (await tx.select().from(incidents).where(where).orderBy(desc(incidents.sequence)).limit(1))[0];
@@ -156,6 +158,8 @@ export function openIntake(
       const sameQueue = (other: IncidentRecord) =>
         other.segments.includes(segments[0]!) || segments.includes(other.segments[0]!);
       const onsetMs = Math.min(clock.now(), post.onsetEstimateAt ? Date.parse(post.onsetEstimateAt) : Infinity);
+      if (clock.now() - onsetMs > OLDEST_ONSET_MS)
+        throw new Refusal('invalid', messages.onsetTooOld, 'onsetEstimateAt');
       // With no id to tell by, the same queue just after it was closed is taken to be draining.
       async function draining(tx: Tx) {
         const since = isoOf(Math.max(clock.now() - DRAINING_MIN * MINUTE_MS, post.onsetEstimateAt ? onsetMs : 0));
