@@ -203,3 +203,23 @@ test('the network survives a restart', async () => {
   await standIn.restart();
   expect(await stateOf()).toEqual(before);
 });
+
+test('OpenStreetMap is credited for as long as any of the roads are its own', async () => {
+  const city = await standIn.addTenant();
+  const isCredited = async () => (await summaryOf(city)).fromOpenStreetMap;
+  const surveyed = JSON.stringify(straightRoad(200));
+  await importNetworkFile(city.supervisor, surveyed, 'replace');
+  expect(await isCredited()).toBe(false);
+
+  const xml = `<osm><node id="1" lat="41" lon="29"/><node id="2" lat="41" lon="29.002"/>
+    <way id="3"><nd ref="1"/><nd ref="2"/><tag k="highway" v="primary"/></way></osm>`;
+  await importNetworkFile(city.supervisor, xml, 'replace');
+  await importNetworkFile(city.supervisor, surveyed, 'add');
+  await standIn.restart();
+  expect(await isCredited()).toBe(true);
+
+  await importNetworkFile(city.supervisor, await exportOf(city), 'replace');
+  expect(await isCredited()).toBe(true);
+  await importNetworkFile(city.supervisor, surveyed, 'replace');
+  expect(await isCredited()).toBe(false);
+});

@@ -70,3 +70,12 @@ test('a new controller’s secret is shown before its page opens', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   expect(opened()).toEqual([['Device', { id: sign.id }]]);
 });
+
+test.each([
+  [12111, 'Set the controller to connect to this server on TCP port 12111, with the site id “KK+1”.'],
+  [null, /accepts no RSMP connections/],
+])('an RSMP controller that has never connected says where to connect: %s', async (rsmpPort, text) => {
+  const controller = { ...sign, protocol: 'rsmp', settings: { siteId: 'KK+1' }, link: 'never_seen', rsmpPort };
+  renderScreen(<DeviceScreen id={sign.id} />, { answers: [[api.get, controller], ...answers] });
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});

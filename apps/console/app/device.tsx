@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CommandHistory } from '@/components/devices/command-history';
 import { DeviceActions } from '@/components/devices/device-actions';
 import { InsetMap } from '@/components/map/inset-map';
+import { DialNotice } from '@/components/rsmp/dial-notice';
 import { Card, DetailPage, Facts, LinkRow, Loaded, Notice } from '@/components/shared';
 import { useFormat } from '@/hooks/use-format';
 import { go } from '@/hooks/use-go';
@@ -31,6 +32,7 @@ export function DeviceScreen({ id }: { id: string }) {
                 markers={[{ id, position: location, label: name, icon, tone: 'accent', prominent: true }]}
               />
               {link !== 'online' && <Notice icon="cloud-offline-outline" text={contactLine(lastSeenAt, format, now)} />}
+              {device.protocol === 'rsmp' && link !== 'online' && <DialNotice device={device} />}
               {device.protocol === 'mqtt' && !device.hasCredential && <Notice icon="key-outline" text={t('revoked')} />}
               {device.revertPending && <Notice icon="arrow-undo-outline" text={t('revertPending')} />}
               {faults.map(({ code, detail, major }, index) => (

@@ -6,7 +6,6 @@ import { Timeline } from '@/components/incidents/timeline';
 import { DetailPage, Loaded } from '@/components/shared';
 import { StrategySection } from '@/components/strategies/strategy-section';
 import { useIncident } from '@/hooks/use-incident';
-import { useIsDesk } from '@/hooks/use-theme';
 import { severityBadge, statusBadge } from '@/utils/incident-look';
 
 // Keyed, so that an open sheet or a half-typed note never carries over to another incident in the same panel.
@@ -17,12 +16,6 @@ function OneIncident({ id }: { id: string }) {
   const { incident: read, board, version, mayAct } = useIncident(id);
   const known = read.data;
   const canAct = mayAct && !known?.closedAt;
-  const isDesk = useIsDesk();
-  const strategy = (
-    <Loaded read={board}>
-      {(strategies) => <StrategySection id={id} version={version} board={strategies} canAct={canAct} />}
-    </Loaded>
-  );
   return (
     <DetailPage
       title={known ? t(`types.${known.type}`) : t('common:screens.Incident')}
@@ -33,10 +26,10 @@ function OneIncident({ id }: { id: string }) {
           <>
             <IncidentMap incident={incident} board={board.data} />
             <IncidentSummary incident={incident} version={version} canAct={canAct}>
-              {/* Under a phone's map and the evidence, Apply would be off the screen. */}
-              {!isDesk && strategy}
+              <Loaded read={board}>
+                {(strategies) => <StrategySection id={id} version={version} board={strategies} canAct={canAct} />}
+              </Loaded>
             </IncidentSummary>
-            {isDesk && strategy}
             {canAct && <ClosingActions incident={incident} version={version} />}
             <Timeline incident={incident} />
           </>

@@ -100,7 +100,7 @@ export const typeScale = {
 
 export const space = { tight: 4, small: 8, between: 12, card: 16, gutter: 20 } as const;
 export const radius = { field: 12, card: 16, dock: 20, sheet: 24, pill: 999 } as const;
-export const motionMs = { press: 110, sheet: 280 } as const;
+export const motionMs = { press: 110, sheet: 280, sheetOut: 220 } as const;
 export const TOUCH_TARGET = 44;
 
 export const desk = { fromWidth: 1024, railWidth: 96, listWidth: 390, detailWidth: 400, readingWidth: 960 } as const;

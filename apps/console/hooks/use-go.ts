@@ -33,8 +33,10 @@ export function goInstead<Name extends ScreenName>(...[name, params]: Destinatio
 
 export const goBack = (): void => (navigator.canGoBack() ? navigator.goBack() : go('Map'));
 
-/** For marking the card whose detail is open beside the list. */
 export const useOpenRecordId = (): string | undefined => useOpenScreens((open) => open.recordId);
+
+/** For marking the card whose detail is open beside the list, without rendering all the others again. */
+export const useIsOpenRecord = (id: string): boolean => useOpenScreens((open) => open.recordId === id);
 
 /** Removes a stacked screen together with whatever was opened from it. */
 function popFrom(isFirstToGo: (route: { key: string; name: string }, index: number) => boolean) {

@@ -28,7 +28,7 @@ export function useJunctionList() {
   const [filter, setFilter] = useState<Group | 'all'>('all');
 
   const all = [...(read.data ?? [])].sort((one, other) => rankOf(one) - rankOf(other) || byName(one.name, other.name));
-  const words = searchKey(search).split(/\s+/);
+  const words = searchKey(search).split(/\s+/).filter(Boolean);
   const found = all.filter(({ name }) => words.every((word) => searchKey(name).includes(word)));
   const inGroup = (group: Group | 'all') => found.filter((junction) => group === 'all' || groupOf(junction) === group);
   const others = (['no_contact', 'local_control', 'not_set_up'] as const).filter(

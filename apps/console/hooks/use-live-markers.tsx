@@ -24,42 +24,56 @@ const MOST_LIVE_JUNCTIONS = 12;
 /** Beyond this many in view, junctions that need no attention would only hide the roads. */
 const MOST_QUIET_JUNCTIONS = 120;
 const MARGIN_PX = 200;
+const NONE: never[] = [];
 
 const isQuiet = ({ state }: JunctionSummary) => state === 'normal' || state === 'coordinated';
 
-export function useLiveMarkers(level: MapLevel, { view, size }: MapCamera) {
-  const { t } = useTranslation(['map', 'junctions', 'incidents']);
+/** Apart from the view, so that moving the map leaves each pin's marker as it was and does not render it again. */
+function useJunctionPins(junctions: JunctionSummary[]) {
+  const { t } = useTranslation('junctions');
+  return junctions.map((junction) => {
+    const { id, name, location, state } = junction;
+    const { icon, tone } = stateLooks[state];
+    const marker: MapMarker = {
+      id,
+      position: location,
+      label: `${name}, ${t(`states.${state}`)}`,
+      tone: state === 'normal' ? 'accent' : tone,
+      icon: isQuiet(junction) ? undefined : icon,
+      onPress: () => go('Junction', { id }),
+    };
+    return { junction, marker };
+  });
+}
+
+export function useLiveMarkers(level: MapLevel, { view, uncovered, size }: MapCamera) {
+  const { t } = useTranslation(['map', 'incidents']);
   const format = useFormat();
   const { role } = useAccount().user;
-  const junctions = useRead(junctionEndpoints.list).data ?? [];
-  const incidents = useRead(incidentEndpoints.list).data ?? [];
-  const corridors = useRead(corridorEndpoints.list, undefined, { enabled: level === 'macro' }).data ?? [];
+  const junctions = useRead(junctionEndpoints.list).data ?? NONE;
+  const incidents = useRead(incidentEndpoints.list).data ?? NONE;
+  const corridors = useRead(corridorEndpoints.list, undefined, { enabled: level === 'macro' }).data;
+  const pins = useJunctionPins(junctions);
   const { vehicles, calls } = usePriorityNow();
 
   const reach = view && size && boundsOfView(view, size, MARGIN_PX);
   const inView = (position: LonLat) => reach !== undefined && boundsOverlap(reach, [...position, ...position]);
-  const awayM = ({ location }: JunctionSummary) => (view ? distanceM(location, view.centre) : 0);
-  const nearestFirst = [...junctions].sort((a, b) => awayM(a) - awayM(b));
-  const visible = nearestFirst.filter(({ location }) => inView(location));
+  const byDistance = pins.map((pin) => ({
+    ...pin,
+    awayM: uncovered ? distanceM(pin.marker.position, uncovered.centre) : 0,
+  }));
+  const visible = byDistance.filter(({ marker }) => inView(marker.position));
+  const nearestFirst = [...byDistance].sort((one, other) => one.awayM - other.awayM);
   const showsQuiet = level !== 'macro' && visible.length <= MOST_QUIET_JUNCTIONS;
   const showsLive = level === 'micro' && view !== undefined && view.zoom >= LIVE_APPROACHES_FROM_ZOOM;
 
+  const live = showsLive ? nearestFirst.slice(0, MOST_LIVE_JUNCTIONS) : [];
   const junctionMarkers = visible
-    .filter((junction) => showsQuiet || !isQuiet(junction))
-    .map((junction, rank): MapMarker => {
-      const { id, name, location, state } = junction;
-      const live = showsLive && rank < MOST_LIVE_JUNCTIONS;
-      const { icon, tone } = stateLooks[state];
-      return {
-        id,
-        position: location,
-        label: `${name}, ${t(`junctions:states.${state}`)}`,
-        tone: state === 'normal' ? 'accent' : tone,
-        icon: isQuiet(junction) ? undefined : icon,
-        caption: live ? name : undefined,
-        content: live ? <LiveApproaches junction={junction} /> : undefined,
-        onPress: () => go('Junction', { id }),
-      };
+    .filter(({ junction }) => showsQuiet || !isQuiet(junction))
+    .map((pin): MapMarker => {
+      const { junction, marker } = pin;
+      if (!live.includes(pin)) return marker;
+      return { ...marker, caption: junction.name, content: <LiveApproaches junction={junction} /> };
     });
 
   const incidentMarkers = incidents
@@ -74,7 +88,7 @@ export function useLiveMarkers(level: MapLevel, { view, size }: MapCamera) {
       onPress: () => go('Incident', { id }),
     }));
 
-  const shownCorridors = level === 'macro' ? corridors.filter(({ path }) => path.length >= 2) : [];
+  const shownCorridors = level === 'macro' && corridors ? corridors.filter(({ path }) => path.length >= 2) : [];
   const corridorMarkers = shownCorridors.map(({ id, name, path, travelSec }): MapMarker => {
     const caption = travelSec === null ? name : `${name} · ${format.duration(travelSec)}`;
     return {
@@ -106,7 +120,7 @@ export function useLiveMarkers(level: MapLevel, { view, size }: MapCamera) {
   return {
     markers: [...junctionMarkers, ...corridorMarkers, ...incidentMarkers, ...vehicleMarkers],
     corridorLines: shownCorridors.map(({ path }): MapLine => ({ points: path, tone: 'quiet' })),
-    nearestJunction: nearestFirst[0],
-    hasNoCorridors: level === 'macro' && shownCorridors.length === 0,
+    nearestJunction: nearestFirst[0]?.junction,
+    hasNoCorridors: level === 'macro' && corridors !== undefined && shownCorridors.length === 0,
   };
 }

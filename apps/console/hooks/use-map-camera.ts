@@ -1,7 +1,7 @@
 // Where a map looks: it starts on the whole network or on its focus, and follows the user from there.
 import { networkEndpoints } from '@traffic/contract/network';
 import { boundsOf, distanceM, type Bounds, type LonLat } from '@traffic/core/geo';
-import { boundsOfView, viewHolding, type MapView, type Size } from '@traffic/core/map';
+import { boundsOfView, positionAt, viewHolding, type MapView, type Size } from '@traffic/core/map';
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { MAX_ZOOM, MIN_ZOOM } from '@/components/map/surface-props';
@@ -25,11 +25,16 @@ const holds = (outer: Bounds, inner: Bounds) =>
 const isSameView = (one: MapView, other: MapView) =>
   Math.abs(one.zoom - other.zoom) < 0.01 && distanceM(one.centre, other.centre) < 1;
 
+const shiftedEast = (view: MapView, px: number): MapView =>
+  px === 0 ? view : { ...view, centre: positionAt(px, 0, view, { width: 0, height: 0 }) };
+
 interface CameraOptions {
   focus?: LonLat[];
   focusId?: string;
   /** How much of the map's height lies under controls. */
   coveredPx?: number;
+  /** How much of its width lies under the desk's panel. */
+  coveredRightPx?: number;
   startAt?: MapView;
 }
 
@@ -40,19 +45,22 @@ interface Followed {
   width?: number;
 }
 
-export function useMapCamera({ focus, focusId, coveredPx = 0, startAt }: CameraOptions) {
+export function useMapCamera({ focus, focusId, coveredPx = 0, coveredRightPx = 0, startAt }: CameraOptions) {
   const summary = useRead(networkEndpoints.summary);
   const [size, setSize] = useState<Size>();
   const [destination, setDestination] = useState(startAt);
   const [view, setView] = useState(startAt);
   const network = summary.data?.bounds ?? undefined;
   const clear = size && {
-    width: size.width * CLEAR_SHARE,
+    width: (size.width - coveredRightPx) * CLEAR_SHARE,
     height: Math.max(size.height * 0.4, size.height * CLEAR_SHARE - coveredPx),
   };
 
+  const uncovered = view && shiftedEast(view, -coveredRightPx / 2);
+
+  /** Puts the centre in the middle of what is not covered. */
   function moveTo({ centre, zoom }: MapView) {
-    const reachable = { centre, zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom)) };
+    const reachable = shiftedEast({ centre, zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom)) }, coveredRightPx / 2);
     setDestination(reachable);
     // At once, so that the tiles load while the map is still on its way.
     setView(reachable);
@@ -66,15 +74,15 @@ export function useMapCamera({ focus, focusId, coveredPx = 0, startAt }: CameraO
   if (clear && subject && (subject !== followed.subject || clear.width !== followed.width)) {
     setFollowed({ subject, focusId, width: clear.width });
     const movedByUser = view && destination && !isSameView(view, destination);
-    if (subject === followed.subject || (focused && clear.width !== followed.width)) {
-      // The desk's panel narrows the map only after its record has been fitted.
-      if (focused) show(focused);
-    } else if (focused) {
-      const leftAlone = movedByUser && focusId !== undefined && focusId === followed.focusId;
-      const inView = view && holds(boundsOfView(view, clear), focused);
-      const worthMoving = !inView || viewHolding(focused, clear, CLOSEST_FOCUS_ZOOM).zoom > view.zoom + WORTH_ZOOMING;
+    if (focused) {
+      const isNarrower = clear.width < (followed.width ?? 0);
+      const sameRecord = subject === followed.subject || (focusId !== undefined && focusId === followed.focusId);
+      const leftAlone = sameRecord && movedByUser && !isNarrower;
+      const inView = uncovered && holds(boundsOfView(uncovered, clear), focused);
+      const worthMoving =
+        !inView || viewHolding(focused, clear, CLOSEST_FOCUS_ZOOM).zoom > uncovered.zoom + WORTH_ZOOMING;
       if (worthMoving && !leftAlone) show(focused);
-    } else if (!view || (followed.subject === 'nothing' && view.zoom < 8)) {
+    } else if (!view || (subject !== followed.subject && followed.subject === 'nothing' && view.zoom < 8)) {
       const { centre, zoom } = viewHolding(network ?? TURKEY, clear, CLOSEST_NETWORK_ZOOM);
       const crop = network ? Math.max(0, Math.min(OPENING_CROP.levels, OPENING_CROP.belowZoom - zoom)) : 0;
       moveTo({ centre, zoom: zoom + crop });
@@ -84,12 +92,15 @@ export function useMapCamera({ focus, focusId, coveredPx = 0, startAt }: CameraO
   return {
     size,
     view,
+    /** Centred on the part that the user can see. */
+    uncovered,
+    coveredRightPx,
     destination,
     setView,
     moveTo,
     show,
     showNetwork,
-    zoomBy: (levels: number) => view && moveTo({ ...view, zoom: view.zoom + levels }),
+    zoomBy: (levels: number) => uncovered && moveTo({ ...uncovered, zoom: uncovered.zoom + levels }),
     /** A hidden screen measures zero, and keeps the size that it had. */
     onLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
       layout.width > 0 && layout.height > 0 && setSize({ width: layout.width, height: layout.height }),

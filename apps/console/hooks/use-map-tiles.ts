@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@traffic/core/time';
 import { useEffect, useMemo, useState } from 'react';
 import { KEEP_UNUSED_TILE_MS, loadTile, type LoadedTile, type MapLayer } from '@/services/api/map-tiles';
 import { loadSavedMap, saveMap } from '@/services/storage/saved-map';
+import { useHeldWhile } from './use-held-while';
 import { useNow } from './use-now';
 
 // Just over a minute, so that the stream's news of the next minute comes first and saves a download.
@@ -25,9 +26,10 @@ interface TileOptions extends MapLayer {
   size: Size | undefined;
   /** Keep the view on the device. */
   saved?: boolean;
+  asleep?: boolean;
 }
 
-export function useMapTiles({ view, size, horizonMin, level, saved }: TileOptions) {
+export function useMapTiles({ view, size, horizonMin, level, saved, asleep = false }: TileOptions) {
   const cache = useQueryClient();
   const wanted = view && size ? tilesOfView(view, size) : [];
   const { loaded, waiting, failed } = progressOf(
@@ -35,6 +37,7 @@ export function useMapTiles({ view, size, horizonMin, level, saved }: TileOption
       queries: wanted.map((tile) => ({
         queryKey: [horizonMin === 0 ? 'map' : 'map-forecast', tile, horizonMin, level],
         queryFn: ({ signal }: { signal: AbortSignal }) => loadTile(cache, tile, { horizonMin, level }, signal),
+        enabled: !asleep,
         refetchInterval: REFRESH_MS,
         gcTime: KEEP_UNUSED_TILE_MS,
         structuralSharing: false,
@@ -62,7 +65,7 @@ export function useMapTiles({ view, size, horizonMin, level, saved }: TileOption
   }, [saved, tiles]);
 
   // Readings fade on the minute, so nothing needs drawing again in between.
-  const minuteEndMs = Math.ceil(useNow(5_000) / MINUTE_MS) * MINUTE_MS;
+  const minuteEndMs = useHeldWhile(asleep, Math.ceil(useNow(5_000) / MINUTE_MS) * MINUTE_MS);
   // Colours of another moment must not stand under this one's label.
   const misleading = failed && tiles.some(({ layer }) => layer.horizonMin !== horizonMin);
   return {

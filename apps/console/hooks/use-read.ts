@@ -45,6 +45,8 @@ export function useRead<Declared extends Endpoint>(
     queryFn: ({ signal }) => call(declared, input, { signal }),
     enabled: enabled && allowed,
     refetchInterval: ({ state }) => (typeof everyMs === 'function' ? everyMs(state.data) : everyMs) ?? usualMs,
+    // What another screen is already keeping fresh need not be read again by each one that opens.
+    refetchOnMount: ({ observers }) => observers.filter(({ options }) => options.enabled).length <= 1,
     refetchIntervalInBackground: inBackground,
     placeholderData: keepPrevious ? (keepPreviousData as never) : undefined,
     meta: { transient: transient || Boolean(declared.download) },

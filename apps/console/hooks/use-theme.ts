@@ -1,5 +1,5 @@
 // The palette in force, and styles built from it.
-import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { Appearance, Dimensions, Platform, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { desk, palettes, type Palette } from '@/constants/theme';
 
@@ -13,8 +13,22 @@ export const useScheme = () => useSystemScheme();
 
 export const usePalette = (): Palette => palettes[useScheme()];
 
+function measureWidths() {
+  const { width, height } = Dimensions.get('screen');
+  return {
+    isDesk: Dimensions.get('window').width >= desk.fromWidth,
+    canBeDesk: Platform.OS === 'web' || Math.max(width, height) >= desk.fromWidth,
+  };
+}
+
+const useWidths = create(measureWidths);
+Dimensions.addEventListener('change', () => useWidths.setState(measureWidths()));
+
 /** True on wide screens, where a rail replaces the tabs and list, map and detail sit side by side. */
-export const useIsDesk = (): boolean => useWindowDimensions().width >= desk.fromWidth;
+export const useIsDesk = (): boolean => useWidths(({ isDesk }) => isDesk);
+
+/** A browser's window can be resized, and a tablet turned. */
+export const useCanBeDesk = (): boolean => useWidths(({ canBeDesk }) => canBeDesk);
 
 /** Builds a style sheet once per palette, and returns the hook that picks the right one. */
 export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(build: (palette: Palette) => Sheet) {

@@ -1,7 +1,14 @@
 // Records for the tests of the Network Setup screens.
 import { TENANT_ID } from './render-screen';
 
-export const emptySummary = { version: 0, segments: 0, lengthKm: 0, junctions: 0, bounds: null };
+export const emptySummary = {
+  version: 0,
+  segments: 0,
+  lengthKm: 0,
+  junctions: 0,
+  fromOpenStreetMap: false,
+  bounds: null,
+};
 
 export const sampleSegment = {
   id: TENANT_ID,

@@ -51,7 +51,16 @@ export async function startServer({ environment = {}, clock = systemClock, ...op
     if (rsmp) closers.push(rsmp.close);
 
     const registry = new Registry();
-    const services = { settings, clock, log, database, broker, rsmpSites, metricsFor: metricsByTenant(registry) };
+    const services = {
+      settings,
+      clock,
+      log,
+      database,
+      broker,
+      rsmpSites,
+      rsmpPort: rsmp?.port,
+      metricsFor: metricsByTenant(registry),
+    };
     const cities = citiesIn(services, startCity);
     let ownership: Ownership | undefined = undefined;
     let started = false;

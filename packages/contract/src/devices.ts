@@ -59,6 +59,7 @@ export const deviceSchema = deviceInputSchema.extend({
   place: z.string(),
   location: lonLatSchema,
   hasCredential: z.boolean(),
+  rsmpPort: z.int().nullable().describe('The TCP port that an RSMP controller dials; null while the listener is off'),
   link: z.enum(linkStates),
   lastSeenAt: instantSchema.nullable(),
   faults: z.array(faultSchema),

@@ -18,6 +18,7 @@ export const networkSummarySchema = z.object({
   segments: z.int(),
   lengthKm: z.number().describe('Each direction counts'),
   junctions: z.int(),
+  fromOpenStreetMap: z.boolean().describe('Whoever shows the roads must then credit OpenStreetMap'),
   bounds: boundsSchema.nullable().describe('Of the roads and junctions; null when there are none'),
 });
 export type NetworkSummary = z.infer<typeof networkSummarySchema>;

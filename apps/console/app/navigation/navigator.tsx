@@ -1,22 +1,24 @@
-// A stack over the tabs. On the desk, DeskLayout lays the same routes out side by side.
+// A stack over the tabs. A phone has the system's own stack, and PaneLayout draws it everywhere else.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type ParamListBase } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { createContext, use, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeskLayout } from '@/components/shell/desk-layout';
-import { PhoneLayout } from '@/components/shell/phone-layout';
+import { View } from 'react-native';
+import { PaneLayout } from '@/components/shell/pane-layout';
 import { ScreenBoundary } from '@/components/shell/screen-boundary';
 import { TabBar } from '@/components/shell/section-bar';
+import { useShellStyles } from '@/components/shell/styles/shell.styles';
 import { useAccount } from '@/hooks/use-account';
-import { useIsDesk, usePalette } from '@/hooks/use-theme';
+import { useCanBeDesk, useIsDesk, usePalette } from '@/hooks/use-theme';
 import { navigator, useOpenScreens } from '@/stores/open-screens';
 import { linkingFor, screensOf } from './linking';
-import { isDetail, isSection, SECTIONS_ROUTE, type ScreenName, type Section } from './routes';
+import { isDetail, isSection, routes, sectionOf, SECTIONS_ROUTE, type ScreenName } from './routes';
 import { screens } from './screens';
 
 const Stack = createNativeStackNavigator<ParamListBase>();
 const Tabs = createBottomTabNavigator<ParamListBase>();
+const CurrentSection = createContext('');
 
 /** Keyed by its parameters, so that nothing typed for one record shows up in the next. */
 function RoutedScreen({ route }: { route: { name: string; params?: object } }) {
@@ -28,26 +30,44 @@ function RoutedScreen({ route }: { route: { name: string; params?: object } }) {
   );
 }
 
+/** A browser would go on painting the other sections, and the Tab key would still reach them. */
+function SectionScreen({ route }: { route: { name: string; params?: object } }) {
+  const styles = useShellStyles();
+  const isCurrent = use(CurrentSection) === route.name;
+  const isList = useIsDesk() && routes[route.name as ScreenName].pane === 'list';
+  return (
+    <View style={[styles.fill, isList && styles.listPane, !isCurrent && styles.covered]}>
+      <RoutedScreen route={route} />
+    </View>
+  );
+}
+
 function Sections() {
   const { role } = useAccount().user;
   const isDesk = useIsDesk();
   return (
-    <Tabs.Navigator backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => !isDesk && <TabBar />}>
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={() => !isDesk && <TabBar />}
+      layout={({ state, children }) => (
+        <CurrentSection value={state.routes[state.index]!.name}>{children}</CurrentSection>
+      )}
+    >
       {screensOf(role)
         .filter(isSection)
         .map((name) => (
-          <Tabs.Screen key={name} name={name} component={RoutedScreen} />
+          <Tabs.Screen key={name} name={name} component={SectionScreen} />
         ))}
     </Tabs.Navigator>
   );
 }
 
 function publishOpenScreens() {
-  const { routes } = navigator.getRootState()!;
-  const tabs = routes[0]?.state;
-  const top = routes.at(-1)!;
+  const stack = navigator.getRootState()!.routes;
+  const top = stack.at(-1)!;
   useOpenScreens.setState({
-    section: (tabs?.routes[tabs.index ?? 0]?.name ?? 'Map') as Section,
+    section: sectionOf(stack[0]!),
     recordId: isDetail(top.name) ? (top.params as { id?: string } | undefined)?.id : undefined,
   });
 }
@@ -56,7 +76,7 @@ export function Navigator() {
   const { t } = useTranslation();
   const { role } = useAccount().user;
   const palette = usePalette();
-  const isDesk = useIsDesk();
+  const canBeDesk = useCanBeDesk();
   return (
     <NavigationContainer
       ref={navigator}
@@ -71,10 +91,10 @@ export function Navigator() {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ state, descriptors, children }) =>
-          isDesk ? (
-            <DeskLayout stack={state.routes} render={({ key }) => descriptors[key]!.render()} />
+          canBeDesk ? (
+            <PaneLayout stack={state.routes} render={({ key }) => descriptors[key]!.render()} />
           ) : (
-            <PhoneLayout>{children}</PhoneLayout>
+            <>{children}</>
           )
         }
       >

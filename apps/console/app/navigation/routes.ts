@@ -1,4 +1,5 @@
 // Every screen's parameters, address, audience and place on the desk. `screens.ts` gives each its component.
+import type { NavigationState } from '@react-navigation/native';
 import { controlRoom, everyRole, supervisorOnly, type Role } from '@traffic/contract/endpoint';
 
 type None = undefined;
@@ -84,6 +85,9 @@ export type Section = (typeof sections)[number];
 export const SECTIONS_ROUTE = 'Sections';
 
 export const isSection = (name: string): name is Section => sections.some((section) => section === name);
+/** Which section the stack's first route shows. */
+export const sectionOf = ({ state }: NavigationState['routes'][number]) =>
+  (state?.routes[state.index ?? 0]?.name ?? 'Map') as Section;
 export const isDetail = (name: string): boolean => name in routes && routes[name as ScreenName].pane === 'detail';
 export const mayOpen = (role: Role, name: ScreenName): boolean => routes[name].roles.includes(role);
 

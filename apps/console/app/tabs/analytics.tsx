@@ -12,12 +12,11 @@ interface AnalyticsProps {
   corridorId?: string;
 }
 
-function Analytics(opened: AnalyticsProps) {
-  const { t } = useTranslation();
+function Report(opened: AnalyticsProps) {
   const { corridors, choice, choose, hasRoad, today, range, setRange, rangeFault, report, exporting, exportCsv } =
     useAnalytics(opened);
   return (
-    <Page title={t('screens.Analytics')}>
+    <>
       <RoadPicker corridors={corridors} choice={choice} onChange={choose} />
       {hasRoad && <RangePicker today={today} range={range} fault={rangeFault} onChange={setRange} />}
       {hasRoad && !rangeFault && (
@@ -31,11 +30,15 @@ function Analytics(opened: AnalyticsProps) {
           )}
         </Loaded>
       )}
-    </Page>
+    </>
   );
 }
 
-// The tab stays mounted, so a link from another road must start it afresh.
-export const AnalyticsScreen = ({ segmentId, corridorId }: AnalyticsProps) => (
-  <Analytics key={segmentId ?? corridorId} segmentId={segmentId} corridorId={corridorId} />
-);
+export function AnalyticsScreen(opened: AnalyticsProps) {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('screens.Analytics')}>
+      <Report {...opened} />
+    </Page>
+  );
+}

@@ -2,7 +2,7 @@ import type { Incident } from '@traffic/contract/incidents';
 import { useTranslation } from 'react-i18next';
 import { RecordCard } from '@/components/shared';
 import { useFormat } from '@/hooks/use-format';
-import { go, useOpenRecordId } from '@/hooks/use-go';
+import { go, useIsOpenRecord } from '@/hooks/use-go';
 import { useNow } from '@/hooks/use-now';
 import { incidentIcons, placeLine, severityBadge, severityTone } from '@/utils/incident-look';
 
@@ -30,7 +30,7 @@ export function IncidentCard({ incident }: { incident: Incident }) {
       badge={severityBadge(incident)}
       facts={facts.filter(Boolean).join(' · ')}
       link={strategy ? t(`strategy.short.${strategy}`) : undefined}
-      selected={useOpenRecordId() === id}
+      selected={useIsOpenRecord(id)}
       onPress={() => go('Incident', { id })}
     />
   );

@@ -1,18 +1,19 @@
 // Where the incident is, and why it was raised.
 import type { IncidentDetail } from '@traffic/contract/incidents';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EvidenceCard } from '@/components/evidence/evidence-card';
 import { Button, Column, Facts, Notice, Row, Text } from '@/components/shared';
 import { useFormat, useLanguage } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { useIsDesk } from '@/hooks/use-theme';
 import { CorrectionSheet } from './correction-sheet';
 
 interface IncidentSummaryProps {
   incident: IncidentDetail;
   version: number;
   canAct: boolean;
-  /** Shown above the evidence. */
+  /** The strategy. */
   children?: ReactNode;
 }
 
@@ -20,6 +21,7 @@ export function IncidentSummary({ incident, version, canAct, children }: Inciden
   const { t } = useTranslation('incidents');
   const format = useFormat();
   const language = useLanguage();
+  const isDesk = useIsDesk();
   const today = format.date(useNow());
   const [correcting, setCorrecting] = useState(false);
   const { typeConfidence, closedAt } = incident;
@@ -43,6 +45,13 @@ export function IncidentSummary({ incident, version, canAct, children }: Inciden
     { label: t('detail.lanes'), value: format.number(incident.lanes) },
   ];
 
+  const strategy = <Fragment key="strategy">{children}</Fragment>;
+  const evidence = (
+    <EvidenceCard key="evidence" detectionId={incident.detectionId}>
+      <Facts facts={facts} />
+    </EvidenceCard>
+  );
+
   return (
     <>
       <Row>
@@ -57,10 +66,8 @@ export function IncidentSummary({ incident, version, canAct, children }: Inciden
       {incident.looksCleared && !closedAt && (
         <Notice tone="good" icon="checkmark-circle-outline" text={t('detail.looksCleared')} />
       )}
-      {children}
-      <EvidenceCard detectionId={incident.detectionId}>
-        <Facts facts={facts} />
-      </EvidenceCard>
+      {/* Under a phone's map and the evidence, Apply would be off the screen. */}
+      {isDesk ? [evidence, strategy] : [strategy, evidence]}
       {correcting && (
         <CorrectionSheet id={incident.id} version={version} incident={incident} onClose={() => setCorrecting(false)} />
       )}

@@ -2,7 +2,7 @@ import type { JunctionSummary } from '@traffic/contract/junctions';
 import { useTranslation } from 'react-i18next';
 import { RecordCard } from '@/components/shared';
 import { useFormat } from '@/hooks/use-format';
-import { go, useOpenRecordId } from '@/hooks/use-go';
+import { go, useIsOpenRecord } from '@/hooks/use-go';
 import { useNow } from '@/hooks/use-now';
 import { contactLine, junctionBadge, stateLooks } from '@/utils/junction-look';
 
@@ -29,7 +29,7 @@ export function JunctionEntry({ junction }: { junction: JunctionSummary }) {
       title={name}
       subtitle={describe()}
       badge={junctionBadge(junction)}
-      selected={useOpenRecordId() === id}
+      selected={useIsOpenRecord(id)}
       onPress={() => go('Junction', { id })}
     />
   );

@@ -1,7 +1,7 @@
 // The live map and its controls: the phone's Map tab, and the middle of the desk.
 import { mapLevels, type MapLevel } from '@traffic/contract/map';
 import { networkEndpoints } from '@traffic/contract/network';
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, IconButton, Segmented } from '@/components/shared';
@@ -14,12 +14,11 @@ import { useMapTiles } from '@/hooks/use-map-tiles';
 import { useRead } from '@/hooks/use-read';
 import { useIsDesk } from '@/hooks/use-theme';
 import { useOffline } from '@/stores/connection';
-import { useLentOverlay } from '@/stores/lent-overlay';
 import { useLiveMapMemory } from '@/stores/live-map';
 import { FirstJunctionPrompt } from './first-junction-prompt';
 import { MapCanvas } from './map-canvas';
 import { FeedNotice, ForecastNotice, MapNotice } from './map-notices';
-import type { MapMarker, MapTap } from './map-props';
+import type { MapMarker, MapOverlay, MapTap } from './map-props';
 import { MapSearch, type FoundPlace } from './map-search';
 import { useMapStyles } from './styles/map.styles';
 import { TimeCard } from './time-card';
@@ -42,27 +41,39 @@ function withRecordMarkers(live: MapMarker[], ofRecord: MapMarker[]): MapMarker[
   return [...ofRecord.filter(({ position }) => !livePlaces.has(position.join())), ...merged];
 }
 
-export function LiveMap() {
+interface LiveMapProps {
+  /** Out of sight: it loads and draws nothing new. */
+  asleep?: boolean;
+  coveredRightPx?: number;
+  /** What the open record draws. */
+  lent?: MapOverlay;
+}
+
+export function LiveMap({ asleep = false, coveredRightPx = 0, lent }: LiveMapProps) {
   const { t } = useTranslation(['map', 'common']);
   const styles = useMapStyles();
   const isDesk = useIsDesk();
   const offline = useOffline();
   const { simulated } = useAccount().tenant;
   const summary = useRead(networkEndpoints.summary).data;
-  // The record's panel is drawn first, and the map follows.
-  const lent = useDeferredValue(useLentOverlay((state) => state.overlay));
   const level = useLiveMapMemory((memory) => memory.level);
   const [horizonMin, setHorizonMin] = useState(0);
   const [searching, setSearching] = useState(false);
   const [found, setFound] = useState<FoundPlace>();
 
   const [startAt] = useState(() => useLiveMapMemory.getState().view);
-  const camera = useMapCamera({ focus: lent?.focus, focusId: lent?.focusId, coveredPx: CONTROLS_HEIGHT, startAt });
+  const camera = useMapCamera({
+    focus: lent?.focus,
+    focusId: lent?.focusId,
+    coveredPx: CONTROLS_HEIGHT,
+    coveredRightPx,
+    startAt,
+  });
   const { view, size } = camera;
-  const roads = useMapTiles({ view, size, horizonMin, level, saved: true });
+  const roads = useMapTiles({ view, size, horizonMin, level, saved: true, asleep });
   const live = useLiveMarkers(level, camera);
   const isEmpty = summary?.bounds === null;
-  const dockOnTop = size !== undefined && size.width >= DOCK_ON_TOP_FROM && !searching;
+  const dockOnTop = size !== undefined && size.width - coveredRightPx >= DOCK_ON_TOP_FROM && !searching;
   useEffect(() => useLiveMapMemory.setState({ view: isEmpty ? undefined : view }), [isEmpty, view]);
 
   function chooseLevel(chosen: MapLevel) {
@@ -102,7 +113,7 @@ export function LiveMap() {
       markers={markers}
       onTap={lent?.onTap ?? openSegment}
     >
-      <View style={styles.controls}>
+      <View style={[styles.controls, { right: coveredRightPx }]}>
         <View style={styles.group}>
           <View style={styles.bar}>
             {searching ? (
@@ -142,11 +153,11 @@ export function LiveMap() {
               <IconButton icon="scan-outline" label={t('wholeNetwork')} onPress={camera.showNetwork} />
             </View>
           </View>
-          {!dockOnTop && <Dock style={styles.dock} />}
+          {!dockOnTop && !asleep && <Dock style={styles.dock} />}
           <TimeCard horizonMin={horizonMin} onChange={setHorizonMin} />
         </View>
+        {dockOnTop && !asleep && <Dock style={styles.dockOnTop} />}
       </View>
-      {dockOnTop && <Dock style={styles.dockOnTop} />}
     </MapCanvas>
   );
 }

@@ -10,6 +10,7 @@ import type { MapCamera } from '@/hooks/use-map-camera';
 import type { useMapTiles } from '@/hooks/use-map-tiles';
 import type { CityMapProps, MapLine, MapMarker } from './map-props';
 import { MapSurface } from './map-surface';
+import { RoadsCredit } from './roads-credit';
 import { useMapStyles } from './styles/map.styles';
 
 const FINGER_PX = 22;
@@ -82,6 +83,7 @@ export function MapCanvas(props: MapCanvasProps) {
         />
       )}
       {props.children}
+      <RoadsCredit rightPx={camera.coveredRightPx} />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import type { LonLat } from '@traffic/core/graph';
 import type { FeatureCollection } from 'geojson';
 import { Map as MapLibre, Marker, prewarm, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { usePalette } from '@/hooks/use-theme';
 import { useRead } from '@/hooks/use-read';
@@ -74,7 +74,7 @@ function useStyledMap(map: MapLibre | undefined) {
   return styled;
 }
 
-function PlacedPin({ map, marker }: { map: MapLibre; marker: MapMarker }) {
+const PlacedPin = memo(function PlacedPin({ map, marker }: { map: MapLibre; marker: MapMarker }) {
   const [element] = useState(() => document.createElement('div'));
   const placed = useRef<Marker>(undefined);
   const {
@@ -115,7 +115,7 @@ function PlacedPin({ map, marker }: { map: MapLibre; marker: MapMarker }) {
     </div>,
     element,
   );
-}
+});
 
 export function MapSurface(props: SurfaceProps) {
   const { label, destination, streets, runs, underlines, lines, markers } = props;

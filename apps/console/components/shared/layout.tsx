@@ -1,4 +1,4 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space } from '@/constants/theme';
 import { useCardStyles } from './styles/card.styles';
 
@@ -15,17 +15,19 @@ interface RowProps extends BoxProps {
   align?: ViewStyle['alignItems'];
 }
 
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});
+
 export function Column({ gap = space.between, grow, style, ...rest }: BoxProps) {
-  return <View style={[{ gap }, grow && { flex: 1 }, style]} {...rest} />;
+  return <View style={[{ gap }, grow && styles.grow, style]} {...rest} />;
 }
 
-export function Row({ gap = space.small, wrap, spread, align = 'center', style, ...rest }: RowProps) {
-  const row: ViewStyle = {
-    flexDirection: 'row',
-    alignItems: align,
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    justifyContent: spread ? 'space-between' : 'flex-start',
-  };
+export function Row({ gap = space.small, wrap, spread, align, style, ...rest }: RowProps) {
+  const row = [styles.row, wrap && styles.wrap, spread && styles.spread, align && { alignItems: align }];
   return <Column gap={gap} style={[row, style]} {...rest} />;
 }
 

@@ -1,6 +1,7 @@
 // Asks before a form's screen is left with typing that is not saved.
 import {
   NavigationRouteContext,
+  useIsFocused,
   useNavigation,
   usePreventRemove,
   type NavigationAction,
@@ -20,12 +21,13 @@ function Question({ inDeskPanel }: { inDeskPanel: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldMove, setHeldMove] = useState<NavigationAction>();
+  const replaceable = useIsFocused() && inDeskPanel;
   const stay = () => setHeldMove(undefined);
 
   usePreventRemove(true, ({ data }) =>
     leaving.afterSuccess ? navigation.dispatch(data.action) : setHeldMove(data.action),
   );
-  useEffect(() => (inDeskPanel ? askBeforeOpening(setHeldMove) : undefined), [inDeskPanel]);
+  useEffect(() => (replaceable ? askBeforeOpening(setHeldMove) : undefined), [replaceable]);
   useEffect(() => {
     if (Platform.OS !== 'web') return;
     const letBrowserAsk = (event: Event) => event.preventDefault();

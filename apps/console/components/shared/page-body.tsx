@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { usePageStyles } from './styles/page.styles';
 
@@ -10,6 +10,9 @@ export interface PageBodyProps {
 
 export function PageBody({ fill, children }: PageBodyProps) {
   const styles = usePageStyles();
+  // The header answers the click at once. The body follows in slices, which leave the console responsive.
+  const ready = useDeferredValue(true, false);
+  if (!ready) return null;
   if (fill) return <View style={styles.fill}>{children}</View>;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent} tabIndex={0}>

@@ -1,13 +1,14 @@
 // A bottom sheet on the phone, and a dialog on the desk.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motionMs, space } from '@/constants/theme';
 import { useIsDesk } from '@/hooks/use-theme';
 import { Button } from './button';
+import { SheetModal } from './sheet-modal';
 import { useSheetStyles } from './styles/sheet.styles';
 import { Text } from './text';
 import { Toasts } from './toasts';
@@ -37,7 +38,7 @@ export function Sheet({ title, open, onClose, dirty, actions, closeLabel, wide, 
   const still = useReducedMotion();
   if (!open) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <SheetModal aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -45,6 +46,7 @@ export function Sheet({ title, open, onClose, dirty, actions, closeLabel, wide, 
         >
           <View style={styles.backdrop} onStartShouldSetResponder={() => !dirty} onResponderRelease={onClose} />
           <Animated.View
+            testID="sheet-panel"
             style={[
               styles.panel,
               isDesk && [styles.dialog, wide && styles.wideDialog],
@@ -67,6 +69,6 @@ export function Sheet({ title, open, onClose, dirty, actions, closeLabel, wide, 
         </KeyboardAvoidingView>
         <Toasts />
       </GestureHandlerRootView>
-    </Modal>
+    </SheetModal>
   );
 }

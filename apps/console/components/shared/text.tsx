@@ -1,21 +1,37 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale, type Tone } from '@/constants/theme';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { typeScale } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-format';
-import { usePalette } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/use-theme';
+
+// From style sheets, which a browser turns into classes once. Inline styles would be compiled at every render.
+const variants = StyleSheet.create(typeScale);
+const layout = StyleSheet.create({ shrinking: { flexShrink: 1 }, centered: { textAlign: 'center' } });
+const useInks = themedStyles((palette) => ({
+  text: { color: palette.text },
+  quiet: { color: palette.quiet },
+  accent: { color: palette.accent },
+  danger: { color: palette.danger },
+  caution: { color: palette.caution },
+  good: { color: palette.good },
+  info: { color: palette.info },
+  priority: { color: palette.priority },
+  onTone: { color: palette.onTone },
+  onHeader: { color: palette.onHeader },
+  onHeaderQuiet: { color: palette.onHeaderQuiet },
+}));
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
-  tone?: Tone | 'text' | 'onTone' | 'onHeader' | 'onHeaderQuiet';
+  tone?: keyof ReturnType<typeof useInks>;
   centered?: boolean;
 }
 
 export function Text({ variant = 'body', tone, centered, style, ...rest }: TextProps) {
-  const palette = usePalette();
-  const color = palette[tone ?? (variant === 'secondary' || variant === 'label' ? 'quiet' : 'text')];
+  const ink = useInks()[tone ?? (variant === 'secondary' || variant === 'label' ? 'quiet' : 'text')];
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
-      style={[typeScale[variant], { color, flexShrink: 1 }, centered && { textAlign: 'center' }, style]}
+      style={[variants[variant], ink, layout.shrinking, centered && layout.centered, style]}
       {...rest}
     />
   );

@@ -1,10 +1,18 @@
 // What every tappable part is built on: it needs a label, and shows that it was pressed.
 import { useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { motionMs } from '@/constants/theme';
 
-const Shrinking = Animated.createAnimatedComponent(Pressable);
+// A browser runs the transition by itself, and wrapping every control would slow each screen's first render.
+const Shrinking = Platform.OS === 'web' ? Pressable : Animated.createAnimatedComponent(Pressable);
+
+const styles = StyleSheet.create({
+  easing: { transitionProperty: 'transform', transitionDuration: `${motionMs.press}ms` } as ViewStyle,
+  shrunk: { transform: [{ scale: 0.98 }] },
+  pressed: { opacity: 0.85 },
+  disabled: { opacity: 0.45 },
+});
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   label: string;
@@ -21,15 +29,7 @@ export function Touchable({ label, role = 'button', disabled, style, ...rest }: 
       disabled={disabled}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
-      style={[
-        style,
-        {
-          opacity: disabled ? 0.45 : pressed ? 0.85 : 1,
-          transform: [{ scale: pressed && !still ? 0.98 : 1 }],
-          transitionProperty: 'transform',
-          transitionDuration: motionMs.press,
-        },
-      ]}
+      style={[style, styles.easing, pressed && [styles.pressed, !still && styles.shrunk], disabled && styles.disabled]}
       {...rest}
     />
   );

@@ -3,6 +3,8 @@ export const rsmp = {
   intro: 'Enter how the plan is programmed in the cabinet. The console offers only what is mapped here.',
   planChanged: 'The plan has changed since this was mapped. Check every number before saving.',
   saved: 'Controller saved',
+  dial: 'Set the controller to connect to this server on TCP port {{port}}, with the site id “{{siteId}}”.',
+  listenerOff: 'This server accepts no RSMP connections. Its administrator has to set TRAFFIC_RSMP_PORT.',
   connection: 'Connection',
   name: 'Name',
   siteId: 'Site id',

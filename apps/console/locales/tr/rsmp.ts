@@ -6,6 +6,9 @@ export const rsmp: Translation<typeof english> = {
   intro: 'Planın kabinde nasıl programlandığını girin. Konsol yalnızca burada eşlenenleri sunar.',
   planChanged: 'Plan, bu eşlemeden sonra değişti. Kaydetmeden önce her numarayı denetleyin.',
   saved: 'Denetleyici kaydedildi',
+  dial: 'Kontrol cihazını bu sunucuya {{port}} numaralı TCP portundan, “{{siteId}}” saha kimliğiyle bağlanacak şekilde ayarlayın.',
+  listenerOff:
+    'Bu sunucu RSMP bağlantısı kabul etmiyor. Sunucu yöneticisinin TRAFFIC_RSMP_PORT ayarını yapması gerekir.',
   connection: 'Bağlantı',
   name: 'Ad',
   siteId: 'Saha kimliği',

@@ -11,6 +11,7 @@ import {
   type RoadGraph,
   type RoadNetwork,
 } from '../graph';
+import { openStreetMap } from '../text';
 import { looksSwapped } from './position';
 
 const FEATURES_PER_CHUNK = 1000;
@@ -46,11 +47,14 @@ const junctionFeature = ({ name, location, nodes }: JunctionSite) => ({
 export function* geoJsonChunksOf({
   graph,
   junctions,
+  fromOpenStreetMap,
 }: {
   graph: RoadGraph;
   junctions: Readonly<RoadNetwork['junctions']>;
+  fromOpenStreetMap?: boolean;
 }): Generator<string> {
-  let chunk = '{"type":"FeatureCollection","features":[';
+  const copyright = fromOpenStreetMap ? `"copyright":"${openStreetMap.credit.en}, ${openStreetMap.licenceUrl}",` : '';
+  let chunk = `{"type":"FeatureCollection",${copyright}"features":[`;
   let count = 0;
   let abroad = false;
   const add = (feature: object) => (chunk += `${count++ > 0 ? ',' : ''}\n${JSON.stringify(feature)}`);

@@ -1,2 +1,3 @@
+export * from './open-street-map';
 export * from './phrase';
 export * from './search-key';

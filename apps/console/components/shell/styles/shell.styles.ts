@@ -1,10 +1,14 @@
+import { Platform, StyleSheet } from 'react-native';
 import { desk, radius, space, withOpacity } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
 export const useShellStyles = themedStyles((palette) => ({
   root: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // Not `display: none`: a list that measures no height renders every one of its rows.
+  setAside: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+  // A browser then skips its layout, paint and focus, and keeps its scroll position. Elsewhere it is simply behind.
+  covered: { zIndex: -1, ...(Platform.OS === 'web' && { contentVisibility: 'hidden' }) },
   offline: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -34,9 +38,12 @@ export const useShellStyles = themedStyles((palette) => ({
   },
 
   desk: { flex: 1, flexDirection: 'row' },
+  panes: { flex: 1, flexDirection: 'row' },
+  pagePane: { width: '100%', flexShrink: 1, backgroundColor: palette.page },
   listPane: { width: desk.listWidth },
-  mapPane: { flex: 1, borderLeftWidth: 1, borderColor: palette.outline },
-  detailPane: { width: desk.detailWidth, borderLeftWidth: 1, borderColor: palette.outline },
+  mapPane: { ...StyleSheet.absoluteFill, borderLeftWidth: 1, borderColor: palette.outline },
+  mapBesideList: { left: desk.listWidth },
+  detailPane: { width: desk.detailWidth, marginLeft: 'auto', borderLeftWidth: 1, borderColor: palette.outline },
 
   dock: {
     flexDirection: 'row',

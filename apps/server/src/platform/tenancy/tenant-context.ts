@@ -23,6 +23,7 @@ export interface TenantContext {
   broker: TenantBroker;
   /** Shared by every tenant of the process, since a controller gives only its site id. */
   rsmpSites: RsmpSites;
+  rsmpPort: number | undefined;
   /** Sees and writes only this tenant's rows. */
   transaction<Result>(work: (tx: Tx) => Promise<Result>, options?: { acrossTenants?: boolean }): Promise<Result>;
   /** Timers log their failures and end with the tenant. */
@@ -43,6 +44,7 @@ export interface ProcessServices {
   database: Database;
   broker: Broker;
   rsmpSites: RsmpSites;
+  rsmpPort: number | undefined;
   metricsFor: ReturnType<typeof metricsByTenant>;
 }
 
@@ -124,6 +126,7 @@ export async function openTenantContext(services: ProcessServices, { tenant, epo
     stream,
     broker,
     rsmpSites: services.rsmpSites,
+    rsmpPort: services.rsmpPort,
     after,
     every,
     inBackground: (task) => void track(task),

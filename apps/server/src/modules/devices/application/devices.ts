@@ -75,6 +75,7 @@ export async function startDevices(context: TenantContext, lower: Lower) {
       place: segment === null ? (junction?.name ?? '') : roadNameOf(network.graph, segment),
       location: segment === null ? (junction?.location ?? [0, 0]) : startOf(network.graph, segment),
       hasCredential: hasCredential(device),
+      rsmpPort: record.protocol === 'rsmp' ? (context.rsmpPort ?? null) : null,
       link: health.link,
       lastSeenAt: health.lastSeenMs === null ? null : isoOf(health.lastSeenMs),
       faults: health.faults,

@@ -95,6 +95,7 @@ export function importing(context: TenantContext, network: NetworkState) {
     await network.commit({
       audit: { actor, action: 'network.imported', refId: job.id, summary: auditSummaries.imported(prepared.preview) },
       junctions: prepared.junctions,
+      fromOpenStreetMap: prepared.fromOpenStreetMap || (job.mode !== 'replace' && network.fromOpenStreetMap),
       roads: { graph, changedBlocks: prepared.blocks, onBlockSaved },
     });
   }

@@ -20,16 +20,16 @@ import type { JunctionRecord, NetworkEvents, NetworkView, Removal, RemovalGuard 
 import { unpackGraph, type Block } from '../infrastructure/blocks';
 import {
   readBlocks,
+  readEdition,
   readJunctions,
-  readVersion,
   writeBlock,
+  writeEdition,
   writeJunctions,
-  writeVersion,
+  type Edition,
 } from '../infrastructure/network-store';
 import { shareGraph } from '../infrastructure/share-graph';
 
-interface Snapshot {
-  version: number;
+interface Snapshot extends Edition {
   graph: RoadGraph;
   junctions: JunctionRecord[];
   junctionsById: Map<string, JunctionRecord>;
@@ -41,15 +41,17 @@ interface NetworkChange {
   junctions: readonly (JunctionRecord | JunctionSite)[];
   /** Left out when only junctions change. */
   roads?: { graph: RoadGraph; changedBlocks: Block[]; onBlockSaved?: () => void };
+  /** Left out, it stays as it is. */
+  fromOpenStreetMap?: boolean;
 }
 
-function snapshotOf(version: number, graph: RoadGraph, junctions: JunctionRecord[]): Snapshot {
+function snapshotOf(edition: Edition, graph: RoadGraph, junctions: JunctionRecord[]): Snapshot {
   const signalled = withSignals(
     graph,
     junctions.flatMap(({ nodes }) => nodes),
   );
   const junctionsById = new Map(junctions.map((junction) => [junction.id, junction]));
-  return { version, graph: shareGraph(signalled), junctions, junctionsById };
+  return { ...edition, graph: shareGraph(signalled), junctions, junctionsById };
 }
 
 export class NetworkState implements NetworkView {
@@ -65,12 +67,12 @@ export class NetworkState implements NetworkView {
   ) {}
 
   static async load(context: TenantContext, audit: Audit): Promise<NetworkState> {
-    const { version, blocks, junctions } = await context.transaction(async (tx) => ({
-      version: await readVersion(tx),
+    const { edition, blocks, junctions } = await context.transaction(async (tx) => ({
+      edition: await readEdition(tx),
       blocks: await readBlocks(tx),
       junctions: await readJunctions(tx),
     }));
-    const snapshot = snapshotOf(version, await unpackGraph(blocks), junctions);
+    const snapshot = snapshotOf(edition, await unpackGraph(blocks), junctions);
     // Built now, before any signal is under control, rather than on the first ambulance's first fix.
     if (blocks.length > 0) adoptIndex(snapshot.graph, buildIndex(snapshot.graph));
     return new NetworkState(context, audit, snapshot);
@@ -82,6 +84,10 @@ export class NetworkState implements NetworkView {
 
   get version(): number {
     return this.snapshot.version;
+  }
+
+  get fromOpenStreetMap(): boolean {
+    return this.snapshot.fromOpenStreetMap;
   }
 
   junctions = (): readonly JunctionRecord[] => this.snapshot.junctions;
@@ -112,18 +118,19 @@ export class NetworkState implements NetworkView {
   }
 
   /** Call inside `exclusively`. Memory changes only once the database has. */
-  async commit({ audit, junctions, roads }: NetworkChange): Promise<void> {
+  async commit({ audit, junctions, roads, fromOpenStreetMap = this.fromOpenStreetMap }: NetworkChange): Promise<void> {
     if (junctions.length > networkLimits.junctions) throw new Refusal('too_large', refusals.tooManyJunctions);
     const previous = this.snapshot;
     const { byId, changes } = reconcileJunctions(previous.junctionsById, junctions);
-    const next = snapshotOf(previous.version + 1, roads?.graph ?? previous.graph, [...byId.values()]);
+    const edition = { version: previous.version + 1, fromOpenStreetMap };
+    const next = snapshotOf(edition, roads?.graph ?? previous.graph, [...byId.values()]);
     await this.context.transaction(async (tx) => {
       for (const block of roads?.changedBlocks ?? []) {
         await writeBlock(tx, block);
         roads?.onBlockSaved?.();
       }
       await writeJunctions(tx, changes);
-      await writeVersion(tx, next.version);
+      await writeEdition(tx, edition);
       await this.audit.record(tx, audit);
       tx.afterCommit(() => (this.snapshot = next));
       tx.afterCommit(() => this.events.emit('changed', next.graph, previous.graph));

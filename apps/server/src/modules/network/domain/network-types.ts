@@ -33,6 +33,8 @@ export interface NetworkView {
   readonly graph: RoadGraph;
   /** Rises whenever a segment or a junction changes, and survives a restart. */
   readonly version: number;
+  /** Some of the roads are, so whatever shows them has to say so. */
+  readonly fromOpenStreetMap: boolean;
   readonly events: EventEmitter<NetworkEvents>;
   junctions: () => readonly JunctionRecord[];
   junction(id: string): JunctionRecord | undefined;

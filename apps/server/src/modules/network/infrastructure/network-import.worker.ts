@@ -23,6 +23,7 @@ export interface PreparedImport {
   index: ArrayBuffer;
   archived: Uint32Array;
   junctions: (JunctionRecord | JunctionSite)[];
+  fromOpenStreetMap: boolean;
 }
 
 const READING_SHARE = 0.6;
@@ -50,6 +51,7 @@ async function prepare({ file, mode, blocks, junctions, progress }: ImportJob): 
     index: buildIndex(graph),
     archived: Uint32Array.from(archived),
     junctions: [...kept, ...added],
+    fromOpenStreetMap: incoming.fromOpenStreetMap,
   };
 }
 

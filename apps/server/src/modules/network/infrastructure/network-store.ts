@@ -7,16 +7,21 @@ import { junctionSites, networkBlocks, networkVersions } from './tables';
 
 const JUNCTIONS_PER_STATEMENT = 200;
 
-export async function readVersion(tx: Tx): Promise<number> {
-  const [row] = await tx.select().from(networkVersions).where(eq(networkVersions.tenantId, tx.tenantId));
-  return row?.version ?? 0;
+export interface Edition {
+  version: number;
+  fromOpenStreetMap: boolean;
 }
 
-export async function writeVersion(tx: Tx, version: number): Promise<void> {
+export async function readEdition(tx: Tx): Promise<Edition> {
+  const [row] = await tx.select().from(networkVersions).where(eq(networkVersions.tenantId, tx.tenantId));
+  return { version: row?.version ?? 0, fromOpenStreetMap: row?.fromOpenStreetMap ?? false };
+}
+
+export async function writeEdition(tx: Tx, edition: Edition): Promise<void> {
   await tx
     .insert(networkVersions)
-    .values({ version })
-    .onConflictDoUpdate({ target: networkVersions.tenantId, set: { version } });
+    .values(edition)
+    .onConflictDoUpdate({ target: networkVersions.tenantId, set: edition });
 }
 
 export const readBlocks = (tx: Tx): Promise<Block[]> =>

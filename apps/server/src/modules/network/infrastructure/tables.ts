@@ -1,10 +1,12 @@
 import type { Approach, LonLat } from '@traffic/core/graph';
-import { integer, jsonb, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, integer, jsonb, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, sequence, tenantTable } from '../../../platform';
 
-export const networkVersions = tenantTable('network_versions', { version: integer().notNull() }, (table) => [
-  primaryKey({ columns: [table.tenantId] }),
-]);
+export const networkVersions = tenantTable(
+  'network_versions',
+  { version: integer().notNull(), fromOpenStreetMap: boolean().notNull().default(false) },
+  (table) => [primaryKey({ columns: [table.tenantId] })],
+);
 
 /** The segments; see blocks.ts. */
 export const networkBlocks = tenantTable(

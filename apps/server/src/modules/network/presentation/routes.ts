@@ -12,8 +12,8 @@ import { segmentView, siteView, summaryView, wholeRoadView } from './views';
 type NetworkRoutes = Routes<{ network: Network }>;
 
 /** A fast reader would otherwise keep the thread for the whole of a large export. */
-async function* exportOf({ graph, junctions }: Network) {
-  for (const chunk of geoJsonChunksOf({ graph, junctions: junctions() })) {
+async function* exportOf({ graph, junctions, fromOpenStreetMap }: Network) {
+  for (const chunk of geoJsonChunksOf({ graph, junctions: junctions(), fromOpenStreetMap })) {
     yield chunk;
     await breathe();
   }

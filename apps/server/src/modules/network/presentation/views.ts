@@ -56,6 +56,7 @@ export function summaryView(network: NetworkView): NetworkSummary {
   return {
     ...totals,
     version: network.version,
+    fromOpenStreetMap: network.fromOpenStreetMap,
     junctions: network.junctions().length,
     bounds: places.length > 0 ? boundsOf(places) : null,
   };

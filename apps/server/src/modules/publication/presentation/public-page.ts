@@ -1,6 +1,6 @@
 // The published estimate as one self-contained page, with no script.
 import type { Estimate, PublicEstimate } from '@traffic/contract/publication';
-import type { Language } from '@traffic/core/text';
+import { openStreetMap, type Language } from '@traffic/core/text';
 import { MINUTE_MS } from '@traffic/core/time';
 import escapeHtml from 'escape-html';
 import { messages, pageText } from '../messages';
@@ -28,6 +28,7 @@ export interface PageSettings {
   city: string;
   timezone: string;
   language: Language;
+  fromOpenStreetMap: boolean;
 }
 
 const localeOf = { en: 'en-GB', tr: 'tr-TR' };
@@ -68,7 +69,8 @@ function publishedContent({ issuedAt, measuredShare, outOfDate, estimates }: Pub
   return `<p>${pageText.issued(time, measuredShare.toLocaleString(locale, { style: 'percent' }))[language]}</p>
     ${outOfDate ? `<p><strong>${pageText.outOfDate[language]}</strong></p>` : ''}
     ${estimates.map((estimate) => estimateSection(estimate, issuedAt, settings)).join('')}
-    <p><a href="traffic.json">JSON</a> · <a href="traffic.geojson">GeoJSON</a></p>`;
+    <p><a href="traffic.json">JSON</a> · <a href="traffic.geojson">GeoJSON</a></p>
+    ${settings.fromOpenStreetMap ? `<p><a href="${openStreetMap.licenceUrl}">${openStreetMap.credit[language]}</a></p>` : ''}`;
 }
 
 export function publicPage(published: PublicEstimate | undefined, settings: PageSettings): string {

@@ -1,6 +1,7 @@
 import { publicationEndpoints } from '@traffic/contract/publication';
 import { Refusal } from '@traffic/core/text';
 import { Download, type Routes } from '../../../platform';
+import type { NetworkView } from '../../network';
 import type { Publication } from '../application/publication';
 import { messages } from '../messages';
 import { publicPage } from './public-page';
@@ -11,7 +12,7 @@ function published(publication: Publication) {
   return current;
 }
 
-export function publicationRoutes(routes: Routes<{ publication: Publication }>): void {
+export function publicationRoutes(routes: Routes<{ publication: Publication; network: NetworkView }>): void {
   routes.handle(publicationEndpoints.review, ({ city }) => city.publication.review());
   routes.handle(publicationEndpoints.decide, ({ city, actor, body }) => city.publication.decide(actor, body));
   routes.handle(publicationEndpoints.list, ({ city, query }) => city.publication.list(query));
@@ -35,7 +36,13 @@ export function publicationRoutes(routes: Routes<{ publication: Publication }>):
   });
 
   routes.handle(publicationEndpoints.publicPage, ({ city, context: { tenant }, query, language }) => {
-    const settings = { city: tenant.name, timezone: tenant.timezone, language: query.language ?? language };
+    const { fromOpenStreetMap } = city.network;
+    const settings = {
+      city: tenant.name,
+      timezone: tenant.timezone,
+      language: query.language ?? language,
+      fromOpenStreetMap,
+    };
     return new Download(publicPage(city.publication.published()?.estimate, settings));
   });
 }

@@ -16,6 +16,13 @@ import { readOsmXml } from './osm-xml';
 /** The share of the work that parsing takes; the rest is cutting and connecting. */
 const PARSING_SHARE = 0.3;
 
+/** As overpass-turbo, QGIS, ogr2ogr and this server's own export leave them, near the top of a GeoJSON file. */
+const OPENSTREETMAP_MARKS = /openstreetmap|"(osm_id|@id|full_id)"/i;
+const MARKS_WITHIN_BYTES = 64 * 1024;
+
+type NetworkWithSource = ImportedNetwork & { fromOpenStreetMap: boolean };
+const ofOpenStreetMap = (network: ImportedNetwork): NetworkWithSource => ({ ...network, fromOpenStreetMap: true });
+
 export function refuseOversizedFile(sizeBytes: number): void {
   if (sizeBytes > MAX_NETWORK_FILE_BYTES) throw new Refusal('too_large', fileMessages.tooLarge);
 }
@@ -58,16 +65,19 @@ function parseJson(text: string): unknown {
 }
 
 /** Keeps its thread busy, for seconds on a large city, so the server calls it in a worker. */
-export async function readNetworkFile(bytes: Uint8Array, onProgress?: ProgressListener): Promise<ImportedNetwork> {
+export async function readNetworkFile(bytes: Uint8Array, onProgress?: ProgressListener): Promise<NetworkWithSource> {
   const file = unpacked(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
   const parsing = (share: number) => onProgress?.(PARSING_SHARE * share);
   const building = (share: number) => onProgress?.(PARSING_SHARE + (1 - PARSING_SHARE) * share);
-  if (file.toString('latin1', 6, 15) === 'OSMHeader') return (await readOsmPbf(file, parsing)).toNetwork(building);
+  if (file.toString('latin1', 6, 15) === 'OSMHeader')
+    return ofOpenStreetMap((await readOsmPbf(file, parsing)).toNetwork(building));
 
   const opening = file.toString('utf8', 0, 4096).trimStart()[0];
   if (opening === undefined) throw new Refusal('invalid', fileMessages.empty);
-  if (opening === '<') return readOsmXml(textOf(file), parsing).toNetwork(building);
+  if (opening === '<') return ofOpenStreetMap(readOsmXml(textOf(file), parsing).toNetwork(building));
   if (opening !== '{' && opening !== '[') throw new Refusal('invalid', fileMessages.unknownFormat);
   const json = parseJson(textOf(file));
-  return isOverpassResult(json) ? networkFromOverpass(json, building) : networkFromGeoJson(json, building);
+  if (isOverpassResult(json)) return ofOpenStreetMap(networkFromOverpass(json, building));
+  const fromOpenStreetMap = OPENSTREETMAP_MARKS.test(file.toString('latin1', 0, MARKS_WITHIN_BYTES));
+  return { ...networkFromGeoJson(json, building), fromOpenStreetMap };
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "network_versions" ADD COLUMN "from_open_street_map" boolean DEFAULT false NOT NULL;
