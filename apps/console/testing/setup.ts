@@ -54,6 +54,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// Jest's own screen is large enough to count as a tablet.
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: phone, screen: phone });
+
 jest.useFakeTimers();
 configure({ asyncUtilTimeout: 5_000 });
 beforeEach(() => jest.clearAllMocks());
