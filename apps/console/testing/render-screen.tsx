@@ -84,7 +84,8 @@ export function renderScreen(screen: ReactElement, { role = 'operator', answers 
   useSession.setState({ restored: true, serverUrl: 'http://server.test', token: 'token', account });
   useConnection.setState({ networkUp: !offline, serverAnswers: true, streamOpen: false });
   const dispatch = jest.spyOn(navigator, 'dispatch').mockImplementation(() => {});
-  jest.spyOn(navigator, 'canGoBack').mockReturnValue(false);
+  // A lone screen has no navigator to ask, and so nowhere to go back to.
+  jest.spyOn(navigator, 'canGoBack').mockImplementation(() => navigator.current?.canGoBack() ?? false);
   const opened = () =>
     dispatch.mock.calls.map(([{ payload }]) =>
       payload.params?.screen ? [payload.params.screen, payload.params.params] : [payload.name, payload.params],
