@@ -11,8 +11,8 @@ const GIVING_WAY_SEC = 8;
 /** For a right angle. A left turn waits for oncoming traffic. */
 const TURN_SEC = { left: 12, right: 4 };
 
-const hasChoice = ({ leaving: { start }, toNode }: RoadGraph, segment: number) =>
-  start[toNode[segment]! + 1]! - start[toNode[segment]!]! > 1;
+/** With no other way to go, a change of direction is only a bend. */
+const hasChoice = (graph: RoadGraph, segment: number) => segmentsAfter(graph, segment).length > 1;
 
 /** The road ahead of a driver, as far as it is known. */
 export interface Onward {
@@ -29,9 +29,7 @@ export function mayTurn(graph: RoadGraph, from: number, onward: Onward): boolean
   for (let at: Onward | null = onward; at && passedM <= U_TURN.withinM; at = at.next) {
     if (hasFlag(graph, at.segment, 'roundabout')) break;
     const lengthM = graph.lengthM[at.segment]!;
-    // With no other way to go, it is only a hairpin bend.
-    if (lengthM >= SHORTEST_M && angleBetweenDeg(heading, bearingOf(graph, at.segment)) > U_TURN.deg)
-      return segmentsAfter(graph, from).length === 1;
+    if (lengthM >= SHORTEST_M && angleBetweenDeg(heading, bearingOf(graph, at.segment)) > U_TURN.deg) return false;
     passedM += lengthM;
   }
   return true;
