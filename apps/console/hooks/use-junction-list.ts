@@ -8,7 +8,10 @@ import { useRead } from './use-read';
 type Group = ReturnType<typeof groupOf>;
 
 const ATTENTION_FIRST: Group[] = ['fault', 'no_contact', 'manual'];
-const byName = new Intl.Collator('tr', { numeric: true }).compare;
+const { compare } = new Intl.Collator('tr', { numeric: true });
+/** A junction of unnamed roads goes by its coordinates, which would otherwise head the list. */
+const isUnnamed = (name: string) => /^-?\d+\.\d+, /.test(name);
+const byName = (one: string, other: string) => Number(isUnnamed(one)) - Number(isUnnamed(other)) || compare(one, other);
 
 function groupOf({ state, obstacle }: JunctionSummary) {
   if (obstacle === 'no_controller' || obstacle === 'draft_plan') return 'not_set_up';

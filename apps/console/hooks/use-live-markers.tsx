@@ -23,13 +23,14 @@ export const LIVE_APPROACHES_FROM_ZOOM = 15;
 const MOST_LIVE_JUNCTIONS = 12;
 /** Beyond this many in view, junctions that need no attention would only hide the roads. */
 const MOST_QUIET_JUNCTIONS = 120;
+const FULL_PINS_FROM_ZOOM = 12;
 const MARGIN_PX = 200;
 const NONE: never[] = [];
 
 const isQuiet = ({ state }: JunctionSummary) => state === 'normal' || state === 'coordinated';
 
 /** Apart from the view, so that moving the map leaves each pin's marker as it was and does not render it again. */
-function useJunctionPins(junctions: JunctionSummary[]) {
+function useJunctionPins(junctions: JunctionSummary[], distant: boolean) {
   const { t } = useTranslation('junctions');
   return junctions.map((junction) => {
     const { id, name, location, state } = junction;
@@ -40,6 +41,7 @@ function useJunctionPins(junctions: JunctionSummary[]) {
       label: `${name}, ${t(`states.${state}`)}`,
       tone: state === 'normal' ? 'accent' : tone,
       icon: isQuiet(junction) ? undefined : icon,
+      distant,
       onPress: () => go('Junction', { id }),
     };
     return { junction, marker };
@@ -53,7 +55,7 @@ export function useLiveMarkers(level: MapLevel, { view, uncovered, size }: MapCa
   const junctions = useRead(junctionEndpoints.list).data ?? NONE;
   const incidents = useRead(incidentEndpoints.list).data ?? NONE;
   const corridors = useRead(corridorEndpoints.list, undefined, { enabled: level === 'macro' }).data;
-  const pins = useJunctionPins(junctions);
+  const pins = useJunctionPins(junctions, view !== undefined && view.zoom < FULL_PINS_FROM_ZOOM);
   const { vehicles, calls } = usePriorityNow();
 
   const reach = view && size && boundsOfView(view, size, MARGIN_PX);

@@ -2,12 +2,15 @@
 import type { IncidentDetail } from '@traffic/contract/incidents';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { EvidenceCard } from '@/components/evidence/evidence-card';
 import { Button, Column, Facts, Notice, Row, Text } from '@/components/shared';
 import { useFormat, useLanguage } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useIsDesk } from '@/hooks/use-theme';
 import { CorrectionSheet } from './correction-sheet';
+
+const EVIDENCE_FIRST_FROM_HEIGHT = 900;
 
 interface IncidentSummaryProps {
   incident: IncidentDetail;
@@ -21,7 +24,8 @@ export function IncidentSummary({ incident, version, canAct, children }: Inciden
   const { t } = useTranslation('incidents');
   const format = useFormat();
   const language = useLanguage();
-  const isDesk = useIsDesk();
+  const { height } = useWindowDimensions();
+  const roomForBoth = useIsDesk() && height >= EVIDENCE_FIRST_FROM_HEIGHT;
   const today = format.date(useNow());
   const [correcting, setCorrecting] = useState(false);
   const { typeConfidence, closedAt } = incident;
@@ -66,8 +70,8 @@ export function IncidentSummary({ incident, version, canAct, children }: Inciden
       {incident.looksCleared && !closedAt && (
         <Notice tone="good" icon="checkmark-circle-outline" text={t('detail.looksCleared')} />
       )}
-      {/* Under a phone's map and the evidence, Apply would be off the screen. */}
-      {isDesk ? [evidence, strategy] : [strategy, evidence]}
+      {/* Under the evidence on a phone or a laptop, Apply would be off the screen. */}
+      {roomForBoth ? [evidence, strategy] : [strategy, evidence]}
       {correcting && (
         <CorrectionSheet id={incident.id} version={version} incident={incident} onClose={() => setCorrecting(false)} />
       )}

@@ -131,7 +131,15 @@ export function GoogleSurface(props: SurfaceProps & { onLoaded(): void }) {
       ))}
       {markers.map((marker) => (
         <GooglePin
-          key={[marker.id, marker.tone, marker.icon, marker.text, marker.caption, palette.surface].join()}
+          key={[
+            marker.id,
+            marker.tone,
+            marker.icon,
+            marker.text,
+            marker.caption,
+            marker.distant,
+            palette.surface,
+          ].join()}
           marker={marker}
         />
       ))}

@@ -5,10 +5,10 @@ import { usePalette } from '@/hooks/use-theme';
 import type { MapMarker } from './map-props';
 import { usePinStyles } from './styles/pin.styles';
 
-function Face({ marker: { tone, icon, text, prominent } }: { marker: MapMarker }) {
+function Face({ marker: { tone, icon, text, prominent, distant } }: { marker: MapMarker }) {
   const styles = usePinStyles();
   const color = usePalette()[tone];
-  if (!icon && !text) return <View style={[styles.ring, { borderColor: color }]} />;
+  if (!icon && !text) return <View style={[styles.ring, distant && styles.dot, { borderColor: color }]} />;
   return (
     <View style={prominent && [styles.halo, { backgroundColor: withOpacity(color, 0.2) }]}>
       <View style={[styles.disc, prominent && styles.largeDisc, { backgroundColor: color }]}>

@@ -24,6 +24,8 @@ export interface MapMarker {
   caption?: string;
   /** Larger, with a halo. */
   prominent?: boolean;
+  /** A ring shrinks to a dot. */
+  distant?: boolean;
   /** Drawn in place of the pin. */
   content?: ReactNode;
   /** Moves smoothly to each new position, as a vehicle does. */

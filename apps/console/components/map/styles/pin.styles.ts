@@ -11,6 +11,7 @@ export const usePinStyles = themedStyles((palette) => ({
   target: { ...centred, minWidth: 24, minHeight: 24, borderRadius: radius.pill, pointerEvents: 'auto' },
   untouchable: { pointerEvents: 'none' },
   ring: { width: 12, height: 12, borderRadius: radius.pill, borderWidth: 2, backgroundColor: palette.surface },
+  dot: { width: 6, height: 6, borderWidth: 1.5 },
   disc: {
     ...centred,
     minWidth: 26,
