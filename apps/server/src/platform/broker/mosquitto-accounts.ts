@@ -9,6 +9,7 @@ import { deviceTopic, type Broker } from './broker';
 const CONTROL_TOPIC = '$CONTROL/dynamic-security/v1';
 const REPLY_TOPIC = `${CONTROL_TOPIC}/response`;
 const REPLY_PATIENCE_MS = 5_000;
+const JOINING_ATTEMPTS = 3;
 const SERVER_ROLE = 'traffic-server';
 const HARMLESS_ERRORS = /not found|already/i;
 
@@ -58,15 +59,22 @@ export async function mosquittoAccounts(
     return replies;
   }
 
-  await client.subscribeAsync(REPLY_TOPIC);
-  const [, self] = await administer([
-    roleFor(SERVER_ROLE, deviceTopic('+', '+', 'down', '#'), deviceTopic('+', '+', 'up', '#')),
-    { command: 'getClient', username },
-  ]);
-  if (!self?.data?.client?.roles.some(({ rolename }) => rolename === SERVER_ROLE)) {
-    // The plugin disconnects a client whose roles change, before it can reply.
+  async function hasServerRole(): Promise<boolean> {
+    await client.subscribeAsync(REPLY_TOPIC);
+    const [, self] = await administer([
+      roleFor(SERVER_ROLE, deviceTopic('+', '+', 'down', '#'), deviceTopic('+', '+', 'up', '#')),
+      { command: 'getClient', username },
+    ]);
+    return self?.data?.client?.roles.some(({ rolename }) => rolename === SERVER_ROLE) ?? false;
+  }
+
+  // When a user's roles change, the plugin disconnects it before it can reply, and so every other process starting now.
+  for (let attempt = 1; ; attempt++) {
     const reconnected = new Promise((resolve) => client.once('connect', resolve));
-    send([{ command: 'addClientRole', username, rolename: SERVER_ROLE }]);
+    const hasRole = await hasServerRole().catch(() => undefined);
+    if (hasRole) break;
+    if (attempt === JOINING_ATTEMPTS) throw new Error('The server was not given its role');
+    if (hasRole === false) send([{ command: 'addClientRole', username, rolename: SERVER_ROLE }]);
     await Promise.race([reconnected, sleep(REPLY_PATIENCE_MS, undefined, { ref: false })]);
   }
 
