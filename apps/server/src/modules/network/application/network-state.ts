@@ -27,7 +27,6 @@ import {
   writeJunctions,
   type Edition,
 } from '../infrastructure/network-store';
-import { shareGraph } from '../infrastructure/share-graph';
 
 interface Snapshot extends Edition {
   graph: RoadGraph;
@@ -51,7 +50,7 @@ function snapshotOf(edition: Edition, graph: RoadGraph, junctions: JunctionRecor
     junctions.flatMap(({ nodes }) => nodes),
   );
   const junctionsById = new Map(junctions.map((junction) => [junction.id, junction]));
-  return { ...edition, graph: shareGraph(signalled), junctions, junctionsById };
+  return { ...edition, graph: signalled, junctions, junctionsById };
 }
 
 export class NetworkState implements NetworkView {
