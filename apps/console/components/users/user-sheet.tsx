@@ -17,7 +17,8 @@ export function UserSheet({ user, onClose }: { user: User; onClose(): void }) {
   const isOwn = useAccount().user.id === user.id;
   const [asking, setAsking] = useState<'deactivate' | 'remove'>();
   const [issued, setIssued] = useState<IssuedCode>();
-  const form = useZodForm(schema, { displayName: user.displayName, role: user.role });
+  const [opened] = useState({ displayName: user.displayName, role: user.role });
+  const form = useZodForm(schema, opened);
   const update = useAction(userEndpoints.update, { form, success: t('common:saved'), onDone: onClose });
   const setActive = useAction(userEndpoints.update, { success: t('common:saved'), onDone: onClose });
   const issueCode = useAction(userEndpoints.issueCode, { onDone: setIssued });
@@ -42,11 +43,10 @@ export function UserSheet({ user, onClose }: { user: User; onClose(): void }) {
     );
   }
   // Only what was changed here is sent, so that it cannot undo what another supervisor did meanwhile.
-  const { dirtyFields } = form.formState;
   const submit = form.handleSubmit(({ displayName, role }) =>
     update.run({
       params,
-      body: { ...(dirtyFields.displayName && { displayName }), ...(dirtyFields.role && { role }) },
+      body: { ...(displayName !== opened.displayName && { displayName }), ...(role !== opened.role && { role }) },
     }),
   );
   const save = <Button label={t('common:save')} action={update} onPress={submit} />;
