@@ -19,9 +19,7 @@ export function exposureOf(situation: Situation, model: QueueModel, sources: Map
     // One driver who is bound for the queue stops a whole lane, and then everybody behind waits too.
     const reachedMin = queued.has(segment) ? 0 : Math.max(fullAfterMin.get(next) ?? 0, lanes / (growth * share));
     const filling = (growth / model.arriving) * Math.max(model.arriving * share, usualFlow(graph, segment));
-    const fillsInMin = queued.has(segment)
-      ? 0
-      : (JAM_VEHICLES_PER_KM * queueRoomKm(situation, segment)) / filling;
+    const fillsInMin = queued.has(segment) ? 0 : (JAM_VEHICLES_PER_KM * queueRoomKm(situation, segment)) / filling;
     fullAfterMin.set(branch, reachedMin + fillsInMin);
     // The later the queue gets there, the fewer it catches, and the less each of them waits.
     exposures.set(segment, Math.max(0, 1 - reachedMin / ASSUMED_REMAINING_MIN) ** 2);
