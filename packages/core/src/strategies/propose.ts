@@ -1,5 +1,5 @@
 // Works out a strategy for an incident, around any device that cannot take an order now.
-import type { Steps } from '../collections';
+import { finish, type Steps } from '../collections';
 import type { StrategyType } from '../incidents';
 import { planAlternativeRoute } from './alternative-route';
 import { messages } from './messages';
@@ -42,9 +42,5 @@ export function* proposeInSteps(
 }
 
 export function propose(...question: Parameters<typeof proposeInSteps>): StrategyOutcome {
-  const steps = proposeInSteps(...question);
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
+  return finish(proposeInSteps(...question));
 }
