@@ -1,3 +1,4 @@
+import { providerIdOf } from '@traffic/core/graph';
 import { speedKmhOf } from '@traffic/core/readings';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -31,7 +32,7 @@ describe('history on the embedded database', () => historyChecks(() => standIn))
 test('a gzipped CSV keeps its good rows and reports the others by line', async () => {
   const city = await cityWithRoad(standIn);
   const { network } = await modulesOf(city);
-  const [id, now] = [network.graph.providerIds[0], minuteAt(city.clock.now())];
+  const [id, now] = [providerIdOf(network.graph, 0), minuteAt(city.clock.now())];
   const rows = [
     'segment_id,minute,speed_kmh,coverage,sample_count',
     `${id},${minuteToIso(now - 1)},22.4,0.6,3`,

@@ -1,5 +1,6 @@
 // Feeds readings to a test city through the real route.
 import { feedEndpoints, type FeedReceipt } from '@traffic/contract/feed';
+import { providerIdOf } from '@traffic/core/graph';
 import { minuteAt, minuteToIso } from '@traffic/core/time';
 import type { TestCity } from './stand-in';
 
@@ -16,10 +17,10 @@ export interface TestReading {
 type FedCity = Pick<TestCity, 'feed' | 'clock' | 'inside'>;
 
 export async function feedReadings(city: FedCity, readings: TestReading[]): Promise<FeedReceipt> {
-  const { providerIds } = (await city.inside()).city.network.graph;
+  const { graph } = (await city.inside()).city.network;
   const nowMinute = minuteAt(city.clock.now());
   const rows = readings.map(({ segment, speedKmh, coverage = 1, sampleCount = 5, minutesAgo = 1 }) => ({
-    segment_id: typeof segment === 'number' ? providerIds[segment] : segment,
+    segment_id: typeof segment === 'number' ? providerIdOf(graph, segment) : segment,
     minute: minuteToIso(nowMinute - minutesAgo),
     speed_kmh: speedKmh,
     coverage,

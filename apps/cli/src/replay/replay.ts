@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { Analyser } from '@traffic/core/analysis';
 import type { TrackedQueue } from '@traffic/core/detection';
 import { horizonsMin, type CityForecast } from '@traffic/core/forecasting';
-import type { RoadGraph } from '@traffic/core/graph';
+import { providerIdOf, textsOf, type RoadGraph } from '@traffic/core/graph';
 import { unpackMinute, type PackedMinute } from '@traffic/core/readings';
 import { minuteAt, minuteToIso } from '@traffic/core/time';
 import { stringify } from 'csv-stringify/sync';
@@ -23,13 +23,13 @@ export interface Replay {
   forecastsFromMinute?: number;
 }
 
-const incidentRow = ({ providerIds }: RoadGraph, queue: TrackedQueue) => [
+const incidentRow = (graph: RoadGraph, queue: TrackedQueue) => [
   queue.id,
   minuteToIso(minuteAt(queue.detectedAtMs)),
   minuteToIso(minuteAt(queue.onsetAtMs)),
   queue.type,
   queue.severity,
-  queue.segments.map((segment) => providerIds[segment]).join(' '),
+  queue.segments.map((segment) => providerIdOf(graph, segment)).join(' '),
 ];
 
 /** Only the ids can need quoting, so they are quoted once rather than in each of millions of rows. */
@@ -48,7 +48,7 @@ export async function replay({ graph, minutes, timezone, out, forecastsFromMinut
   const analyser = new Analyser(graph, timezone);
   const raised = new Map<string, unknown[]>();
   const forecastsFile = forecastsFromMinute === undefined ? undefined : await open(join(out, 'forecasts.csv'), 'w');
-  const quotedIds = forecastsFile ? graph.providerIds.map((id) => stringify([[id]], { eof: false })) : [];
+  const quotedIds = forecastsFile ? textsOf(graph.providerIds).map((id) => stringify([[id]], { eof: false })) : [];
   let forecasts = 0;
   try {
     await forecastsFile?.appendFile(FORECASTS_HEADER);

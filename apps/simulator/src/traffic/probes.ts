@@ -1,6 +1,6 @@
 // Floating car data as a provider would send it: from a few of the cars, with noise, and only where one drove.
 import { READINGS_CSV_HEADER } from '@traffic/contract/feed';
-import type { RoadGraph } from '@traffic/core/graph';
+import { providerIdOf, type RoadGraph } from '@traffic/core/graph';
 import type { Random } from '@traffic/core/random';
 import type { MinuteReadings } from '@traffic/core/readings';
 import type { Car } from './roads';
@@ -55,7 +55,7 @@ export function readingsCsv(graph: RoadGraph, minutes: readonly MinuteReadings[]
   for (const { minute, segments, speedKmh, coverage, sampleCount } of minutes) {
     const time = new Date(minute * 60_000).toISOString();
     segments.forEach((segment, row) => {
-      const id = `"${graph.providerIds[segment]!.replaceAll('"', '""')}"`;
+      const id = `"${providerIdOf(graph, segment).replaceAll('"', '""')}"`;
       rows.push(`${id},${time},${speedKmh[row]!.toFixed(1)},${coverage[row]!.toFixed(1)},${sampleCount[row]}`);
     });
   }

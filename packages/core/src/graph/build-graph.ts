@@ -3,6 +3,7 @@ import { finish, type Steps } from '../collections';
 import {
   freeFlowOf,
   pointsOf,
+  providerIdOf,
   roadClasses,
   roadClassOf,
   roadNameOf,
@@ -12,6 +13,8 @@ import {
   type RoadClass,
   type RoadGraph,
 } from './road-graph';
+import { sharedColumn } from './shared-column';
+import { TextColumnBuilder, textColumnOf } from './text-column';
 
 export interface SegmentDraft {
   providerId: string;
@@ -29,12 +32,6 @@ export interface SegmentDraft {
 
 /** New contents by segment number. Numbers past the end of the graph are new, and must leave no gap. */
 export type Revision = ReadonlyMap<number, SegmentDraft>;
-
-/** In shared memory, so that posting a graph to a worker copies only its names and ids. */
-const sharedColumn = <Column>(
-  Kind: { new (buffer: SharedArrayBuffer): Column; BYTES_PER_ELEMENT: number },
-  length: number,
-) => new Kind(new SharedArrayBuffer(length * Kind.BYTES_PER_ELEMENT));
 
 /** Groups the segments that are not archived by the node that `nodeOf` gives each. */
 function groupByNode(nodeOf: Uint32Array, flags: Uint8Array, nodeCount: number): Adjacency {
@@ -67,7 +64,7 @@ export function blankGraph(segmentCount: number, pointCount: number): RoadGraph 
     flags: sharedColumn(Uint8Array, segmentCount),
     nameIndex: sharedColumn(Uint32Array, segmentCount),
     names: [],
-    providerIds: [],
+    providerIds: textColumnOf([]),
     pointStart: sharedColumn(Uint32Array, segmentCount + 1),
     coordinates: sharedColumn(Float64Array, 2 * pointCount),
     leaving: nothing,
@@ -98,7 +95,7 @@ export function withSignals(graph: RoadGraph, signalledNodes: Iterable<number>):
 }
 
 export const draftOf = (graph: RoadGraph, segment: number): SegmentDraft => ({
-  providerId: graph.providerIds[segment]!,
+  providerId: providerIdOf(graph, segment),
   roadName: roadNameOf(graph, segment),
   points: pointsOf(graph, segment),
   fromNode: graph.fromNode[segment]!,
@@ -131,13 +128,14 @@ function* withDrafts(
     graph[column].set(previous[column]);
     yield;
   }
-  const providerIds = previous.providerIds.slice();
+  const ids = new TextColumnBuilder(graph.segmentCount);
   const nameIndexes = new Map(previous.names.map((name, index) => [name, index]));
   yield;
 
   let done = 0;
   const keepUpTo = (end: number) => {
     if (end === done) return;
+    ids.copyUpTo(previous.providerIds, end);
     const shift = graph.pointStart[done]! - previousStart[done]!;
     graph.coordinates.set(
       previous.coordinates.subarray(2 * previousStart[done]!, 2 * previousStart[end]!),
@@ -152,7 +150,7 @@ function* withDrafts(
     if (!nameIndexes.has(draft.roadName)) nameIndexes.set(draft.roadName, nameIndexes.size);
     graph.nameIndex[segment] = nameIndexes.get(draft.roadName)!;
     graph.roadClass[segment] = roadClasses.indexOf(draft.roadClass);
-    providerIds[segment] = draft.providerId;
+    ids.add(draft.providerId);
     let point = graph.pointStart[segment]!;
     for (const [lon, lat] of draft.points) {
       graph.coordinates[2 * point] = lon;
@@ -162,6 +160,7 @@ function* withDrafts(
   });
   keepUpTo(graph.segmentCount);
   yield;
+  const providerIds = ids.finish();
   return yield* connect({ ...graph, nodeCount: previous.nodeCount, providerIds, names: [...nameIndexes.keys()] });
 }
 

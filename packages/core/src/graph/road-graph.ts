@@ -1,6 +1,7 @@
 // The road network as flat arrays indexed by segment number, so that a million segments fit in memory and cross
 // to a worker thread in one copy.
 import type { Bounds, LonLat } from '../geo';
+import { textAt, type TextColumn } from './text-column';
 
 export type { LonLat };
 
@@ -54,7 +55,7 @@ export interface RoadGraph {
   nameIndex: Uint32Array;
   names: string[];
   /** The id that readings use for each segment. */
-  providerIds: string[];
+  providerIds: TextColumn;
   /** Segment s has the points `pointStart[s]` up to `pointStart[s + 1]`; point p is at `coordinates[2 * p]`. */
   pointStart: Uint32Array;
   coordinates: Float64Array;
@@ -113,6 +114,8 @@ export const segmentsBefore = (graph: RoadGraph, segment: number): number[] =>
   neighboursOf(graph, segment, graph.entering, graph.fromNode[segment]!);
 
 export const roadNameOf = (graph: RoadGraph, segment: number): string => graph.names[graph.nameIndex[segment]!]!;
+
+export const providerIdOf = (graph: RoadGraph, segment: number): string => textAt(graph.providerIds, segment);
 
 export function pointsOf(graph: RoadGraph, segment: number): LonLat[] {
   const points: LonLat[] = [];

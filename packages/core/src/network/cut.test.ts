@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { draftOf, endOf, segmentsAfter, startOf } from '../graph';
+import { draftOf, endOf, segmentsAfter, startOf, textsOf } from '../graph';
 import { cityOfSize, sampleNetwork, sampleRoad, signalGrid, straightRoad } from '../sample-networks';
 import { geoJsonChunksOf, networkFromGeoJson } from '.';
 
 const read = (...features) => networkFromGeoJson(sampleNetwork(features));
-const draftsOf = ({ graph }) => graph.providerIds.map((_, segment) => draftOf(graph, segment));
+const draftsOf = ({ graph }) => textsOf(graph.providerIds).map((_, segment) => draftOf(graph, segment));
 
 describe('cutting', () => {
   test.each([
@@ -128,7 +128,7 @@ describe('cutting', () => {
         const again = networkFromGeoJson(JSON.parse([...geoJsonChunksOf(network)].join(''))).graph;
         expect(again.providerIds).toEqual(graph.providerIds);
         expect(again.lengthM).toEqual(graph.lengthM);
-        graph.providerIds.forEach((_, segment) =>
+        textsOf(graph.providerIds).forEach((_, segment) =>
           expect(segmentsAfter(again, segment)).toEqual(segmentsAfter(graph, segment)),
         );
       }),

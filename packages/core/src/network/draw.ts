@@ -1,6 +1,15 @@
 // Adds a road drawn on the map, joined to the roads that it touches.
 import { cutLine, lineLengthM, nearestOnLine, type LonLat } from '../geo';
-import { draftOf, hasFlag, reverseOf, type Revision, type RoadGraph, type SegmentDraft } from '../graph';
+import {
+  draftOf,
+  findTexts,
+  hasFlag,
+  providerIdOf,
+  reverseOf,
+  type Revision,
+  type RoadGraph,
+  type SegmentDraft,
+} from '../graph';
 import { Refusal } from '../text';
 import { cutRoad, isTooShort, shapeId, tidyLine, wholeMetres } from './cut';
 import { networkLimits } from './limits';
@@ -52,16 +61,14 @@ function splitAt(whole: SegmentDraft, joints: Map<number, LonLat>): SegmentDraft
 
 /** New numbers, except that a deleted segment drawn again gets back its number and its history. */
 function numbersFor(graph: RoadGraph, drafts: SegmentDraft[]): number[] {
-  const known = new Map<string, number | undefined>(drafts.map(({ providerId }) => [providerId, undefined]));
-  const doubled = known.size < drafts.length;
-  graph.providerIds.forEach((id, segment) => {
-    if (known.has(id)) known.set(id, segment);
-  });
-  if (doubled || [...known.values()].some((segment) => segment !== undefined && !hasFlag(graph, segment, 'archived'))) {
+  const ids = drafts.map(({ providerId }) => providerId);
+  const known = findTexts(graph.providerIds, ids);
+  const doubled = new Set(ids).size < ids.length;
+  if (doubled || [...known.values()].some((segment) => !hasFlag(graph, segment, 'archived'))) {
     throw new Refusal('conflict', refusalMessages.roadExists, 'points');
   }
   let next = graph.segmentCount;
-  const numbers = drafts.map(({ providerId }) => known.get(providerId) ?? next++);
+  const numbers = ids.map((id) => known.get(id) ?? next++);
   if (next > networkLimits.segments) throw new Refusal('too_large', refusalMessages.tooManySegments);
   return numbers;
 }
@@ -96,7 +103,7 @@ export function drawRoad(graph: RoadGraph, sketch: RoadSketch, maySplit?: (segme
   const revision = new Map<number, SegmentDraft>();
   for (const [segment, at] of joints) {
     const [longest, ...rest] = splitAt(draftOf(graph, segment), at);
-    revision.set(segment, { ...longest!, providerId: graph.providerIds[segment]! });
+    revision.set(segment, { ...longest!, providerId: providerIdOf(graph, segment) });
     drafts.push(...rest);
   }
   const numbers = numbersFor(graph, drafts);

@@ -1,6 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buildGraph, draftOf, endOf, hasFlag, reviseGraph, segmentFlags, segmentsAfter, startOf, walk } from '../graph';
+import {
+  buildGraph,
+  draftOf,
+  endOf,
+  hasFlag,
+  providerIdOf,
+  reviseGraph,
+  segmentFlags,
+  segmentsAfter,
+  startOf,
+  textsOf,
+  walk,
+} from '../graph';
 import { sampleNetwork, samplePoint, sampleRoad, signalGrid, straightRoad } from '../sample-networks';
 import { Refusal } from '../text';
 import { drawRoad, mergeGraphs, networkFromGeoJson, newJunctions, refitJunctions, totalsOf, wholeRoadOf } from '.';
@@ -53,7 +65,7 @@ describe('drawing', () => {
     ]);
     expect(lengths).toEqual([50, 10, 50, 10]);
     expect(split.toSorted()).toEqual([1, 6]);
-    expect([graph.lengthM[1], graph.providerIds[1]]).toEqual([30, street.providerIds[1]]);
+    expect([graph.lengthM[1], providerIdOf(graph, 1)]).toEqual([30, providerIdOf(street, 1)]);
     expect([reaches(graph, 0, 3), reaches(graph, 0, drawn[3]), reaches(graph, drawn[0], 7)]).toEqual([
       true,
       true,
@@ -119,7 +131,7 @@ describe('drawing', () => {
             if (!(error instanceof Refusal)) throw error;
           }
         }
-        expect(new Set(graph.providerIds).size).toBe(graph.segmentCount);
+        expect(new Set(textsOf(graph.providerIds)).size).toBe(graph.segmentCount);
         expect([reaches(graph, 0, 3), reaches(graph, 4, 7)]).toEqual([true, true]);
         graph.lengthM.forEach((lengthM, segment) => {
           expect(lengthM >= 1 && lengthM <= 50).toBe(true);

@@ -3,6 +3,7 @@ import {
   freeFlowOf,
   hasFlag,
   pointsOf,
+  providerIdOf,
   roadClassOf,
   roadNameOf,
   turnBans,
@@ -21,7 +22,7 @@ const nodeName = (node: number) => `n${node}`;
 const segmentFeature = (graph: RoadGraph, segment: number) => ({
   type: 'Feature',
   properties: {
-    segment_id: graph.providerIds[segment],
+    segment_id: providerIdOf(graph, segment),
     name: roadNameOf(graph, segment),
     highway: roadClassOf(graph, segment) + (hasFlag(graph, segment, 'link') ? '_link' : ''),
     junction: hasFlag(graph, segment, 'roundabout') ? 'roundabout' : undefined,

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { draftOf, segmentsAfter } from '../graph';
+import { draftOf, segmentsAfter, textsOf } from '../graph';
 import { sampleNetwork, samplePoint, sampleRoad, straightRoad } from '../sample-networks';
 import { Refusal } from '../text';
 import { geoJsonChunksOf, networkFromGeoJson, totalsOf } from '.';
 
 const read = (...features) => networkFromGeoJson(sampleNetwork(features));
-const draftsOf = ({ graph }) => graph.providerIds.map((_, segment) => draftOf(graph, segment));
+const draftsOf = ({ graph }) => textsOf(graph.providerIds).map((_, segment) => draftOf(graph, segment));
 const line = (coordinates, properties = {}) => ({
   type: 'Feature',
   properties,

@@ -7,6 +7,7 @@ import {
   pointsOf,
   segmentFlags,
   startOf,
+  textsOf,
   type Revision,
   type RoadGraph,
   type SegmentDraft,
@@ -71,8 +72,8 @@ const sameFacts = (a: SegmentDraft, b: SegmentDraft) =>
  * is there twice. With `replace` it is archived in any case.
  */
 export function mergeGraphs(stored: RoadGraph, file: RoadGraph, replace: boolean): Merge {
-  const numbers = new Map(stored.providerIds.map((id, segment) => [id, segment]));
-  const knownAs = file.providerIds.map((id) => numbers.get(id));
+  const numbers = new Map(textsOf(stored.providerIds).map((id, segment) => [id, segment]));
+  const knownAs = textsOf(file.providerIds).map((id) => numbers.get(id));
   const revision = new Map<number, SegmentDraft>();
   const merge: Merge = {
     revision,

@@ -1,6 +1,5 @@
 // Starts the analyser's thread from what is stored: when it is first needed, and again after it has failed.
 import type { KnownCause } from '@traffic/core/detection';
-import type { RoadGraph } from '@traffic/core/graph';
 import { minuteAt, MINUTES_PER_DAY } from '@traffic/core/time';
 import { RECENT_MIN } from '@traffic/core/usual';
 import { Mutex } from 'async-mutex';
@@ -14,9 +13,6 @@ import type { AnalysisStore } from './analysis-store';
 const CATCH_UP_MIN = MINUTES_PER_DAY;
 
 export type RemoteAnalyser = RunningWorker<AnalyserApi>['call'];
-
-/** The columns are shared memory, and a million provider ids are not worth copying. */
-const forWorker = (graph: RoadGraph): RoadGraph => ({ ...graph, providerIds: [] });
 
 export async function analyserThread(
   context: TenantContext,
@@ -36,7 +32,7 @@ export async function analyserThread(
     const throughMinute = Math.max(0, ...parts.map((part) => part.throughMinute));
     const saved = { throughMinute, tracks: await store.trackedNow(), lessons: await store.lessons() };
     told = { graph: network.graph, knownCauses: new Map() };
-    await analyser.begin(forWorker(told.graph), context.tenant.timezone, saved);
+    await analyser.begin(told.graph, context.tenant.timezone, saved);
     for (const { name } of parts) await analyser.restore(await store.part(name));
 
     const toMinute = minuteAt(context.clock.now()) + 1;
@@ -53,7 +49,7 @@ export async function analyserThread(
       worker = spawnWorker<AnalyserApi>(import.meta.url, 'analyser');
       await load(worker.call);
     }
-    if (told.graph !== network.graph) await worker.call.setGraph(forWorker((told.graph = network.graph)));
+    if (told.graph !== network.graph) await worker.call.setGraph((told.graph = network.graph));
     for (const [source, causes] of knownCauses) {
       if (told.knownCauses.get(source) !== causes) await worker.call.setKnownCauses(source, causes);
       told.knownCauses.set(source, causes);

@@ -6,7 +6,7 @@ import { packBlocks, unpackGraph } from './blocks';
 
 test('a graph of several blocks comes back exactly', async () => {
   const { graph } = networkFromGeoJson(cityOfSize(5000));
-  const blocks = packBlocks(graph, graph.providerIds.keys());
+  const blocks = packBlocks(graph, graph.flags.keys());
   expect(blocks).toHaveLength(2);
   expect(await unpackGraph(blocks.toReversed())).toEqual(withSignals(graph, []));
 });

@@ -2,7 +2,7 @@
 // segments are 245 rows, and an edit rewrites only the blocks that it touches.
 import { setImmediate as breathe } from 'node:timers/promises';
 import { deflateSync, inflateSync } from 'node:zlib';
-import { blankGraph, connect, plainColumns, type RoadGraph } from '@traffic/core/graph';
+import { blankGraph, connect, plainColumns, TextColumnBuilder, textsOf, type RoadGraph } from '@traffic/core/graph';
 import { STEPS_PER_DEGREE } from '@traffic/core/network';
 import { finishInSlices } from '../../../platform/in-slices';
 
@@ -32,7 +32,7 @@ function packBlock(graph: RoadGraph, block: number): Block {
   const stepsAt = (index: number) => Math.round((degrees[index] ?? 0) * STEPS_PER_DEGREE);
   const contents = {
     ...Object.fromEntries(storedColumns.map((column) => [column, Array.from(graph[column].subarray(from, to))])),
-    providerIds: graph.providerIds.slice(from, to),
+    providerIds: textsOf(graph.providerIds, from, to),
     names: Array.from(graph.nameIndex.subarray(from, to), (index) => graph.names[index]!),
     pointCounts: Array.from(starts.subarray(1), (end, index) => end - starts[index]!),
     steps: Array.from(degrees, (_, index) => stepsAt(index) - stepsAt(index - 2)),
@@ -51,12 +51,13 @@ export function packBlocks(graph: RoadGraph, segments: Iterable<number>): Block[
 export async function unpackGraph(blocks: readonly Block[]): Promise<RoadGraph> {
   const total = (count: 'segmentCount' | 'pointCount') => blocks.reduce((sum, block) => sum + block[count], 0);
   const graph = blankGraph(total('segmentCount'), total('pointCount'));
+  const ids = new TextColumnBuilder(graph.segmentCount);
   const nameIndexes = new Map<string, number>();
   for (const { block, data } of blocks.toSorted((a, b) => a.block - b.block)) {
     const contents = JSON.parse(inflateSync(data).toString()) as BlockContents;
     const from = block * BLOCK_SEGMENTS;
     for (const column of storedColumns) graph[column].set(contents[column], from);
-    graph.providerIds.push(...contents.providerIds);
+    for (const id of contents.providerIds) ids.add(id);
     contents.names.forEach((name, index) => {
       if (!nameIndexes.has(name)) nameIndexes.set(name, nameIndexes.size);
       graph.nameIndex[from + index] = nameIndexes.get(name)!;
@@ -69,5 +70,5 @@ export async function unpackGraph(blocks: readonly Block[]): Promise<RoadGraph> 
     });
     await breathe();
   }
-  return finishInSlices(connect({ ...graph, names: [...nameIndexes.keys()] }));
+  return finishInSlices(connect({ ...graph, providerIds: ids.finish(), names: [...nameIndexes.keys()] }));
 }

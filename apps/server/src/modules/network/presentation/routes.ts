@@ -2,7 +2,7 @@
 import { Readable } from 'node:stream';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { importEndpoints, junctionSiteEndpoints, networkEndpoints, segmentEndpoints } from '@traffic/contract/network';
-import { hasFlag, type RoadGraph } from '@traffic/core/graph';
+import { findTexts, hasFlag, type RoadGraph } from '@traffic/core/graph';
 import { geoJsonChunksOf, snapToRoad } from '@traffic/core/network';
 import { Download, found, type Routes } from '../../../platform';
 import type { Network } from '../application/start-network';
@@ -59,7 +59,7 @@ function segmentRoutes(routes: NetworkRoutes) {
     const { segments, next } =
       providerId === undefined
         ? pageOfSegments(graph, from, limit)
-        : { segments: [graph.providerIds.indexOf(providerId)].filter((segment) => segment >= 0), next: null };
+        : { segments: [...findTexts(graph.providerIds, [providerId]).values()], next: null };
     return { items: segments.map((segment) => segmentView(network, context.tenant.id, segment)), next };
   });
   routes.handle(segmentEndpoints.get, ({ city: { network }, context, params }) =>

@@ -1,27 +1,13 @@
 // The tenant's worker thread: started when first needed, and replaced after a fault.
 import type { RoadGraph } from '@traffic/core/graph';
 import { Refusal } from '@traffic/core/text';
-import { transfer } from 'comlink';
-import { inSlices, spawnWorker, type RunningWorker, type TenantContext } from '../../../platform';
-import { joinIds } from '../domain/feed/segment-finder';
+import { spawnWorker, type RunningWorker, type TenantContext } from '../../../platform';
 import type { ReadingsWorker } from './readings.worker';
 
 type Worker = RunningWorker<ReadingsWorker>;
 
 /** Pass the graph when the job needs to look up segment ids. */
 export type OnThread = <Result>(job: (worker: Worker['call']) => Promise<Result>, graph?: RoadGraph) => Promise<Result>;
-
-const IDS_PER_PIECE = 8192;
-
-async function joinedIdsOf({ providerIds }: RoadGraph): Promise<Uint8Array[]> {
-  const pieces: Uint8Array[] = [];
-  const firsts = Array.from({ length: Math.ceil(providerIds.length / IDS_PER_PIECE) }, (_, n) => n * IDS_PER_PIECE);
-  await inSlices(firsts, (first) => pieces.push(joinIds(providerIds.slice(first, first + IDS_PER_PIECE))));
-  return transfer(
-    pieces,
-    pieces.map(({ buffer }) => buffer as ArrayBuffer),
-  );
-}
 
 export function readingsThread({ tenant, onStop }: TenantContext): OnThread {
   let running: { worker: Worker; graph?: RoadGraph } | undefined;
@@ -36,7 +22,7 @@ export function readingsThread({ tenant, onStop }: TenantContext): OnThread {
     const thread = (running ??= { worker: spawnWorker<ReadingsWorker>(import.meta.url, 'readings') });
     try {
       if (graph && (graph.providerIds !== thread.graph?.providerIds || graph.flags !== thread.graph.flags)) {
-        await thread.worker.call.useSegments(tenant.id, await joinedIdsOf(graph), graph.flags);
+        await thread.worker.call.useSegments(tenant.id, graph.providerIds, graph.flags);
         thread.graph = graph;
       }
       return await job(thread.worker.call);

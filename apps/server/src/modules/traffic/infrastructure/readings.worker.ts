@@ -1,12 +1,12 @@
 // Parsing, deflating and adding up readings, away from the thread that controls signals.
 import { MAX_FEED_BYTES } from '@traffic/contract/feed';
-import { segmentNumberOf, segmentFlags } from '@traffic/core/graph';
+import { segmentNumberOf, segmentFlags, type TextColumn } from '@traffic/core/graph';
 import { keepSegments, type PackedMinute } from '@traffic/core/readings';
 import { transfer } from 'comlink';
 import { serveAtLowPriority } from '../../../platform/workers';
 import { parseReadings } from '../domain/feed/parse-readings';
 import type { RowRules } from '../domain/feed/row-collector';
-import { joinedIdFinder, type SegmentFinder } from '../domain/feed/segment-finder';
+import { segmentFinder, type SegmentFinder } from '../domain/feed/segment-finder';
 import type { Chunk } from '../domain/history/chunk';
 import { compactChunks, decodeMinutes, encodeMinutes } from '../domain/history/frames';
 import { TileSet } from '../domain/history/tiles';
@@ -24,9 +24,8 @@ const withMinutes = <Result>(result: Result, minutes: PackedMinute[]) =>
   minutes.length <= MAX_MINUTES_HANDED_OVER ? transfer(result, memoryOf(minutes)) : result;
 
 const api = {
-  /** The ids come joined in pieces, which cross far faster than a million strings. */
-  useSegments(tenantId: string, joinedIds: Uint8Array[], flags: Uint8Array) {
-    const byProviderId = joinedIdFinder(Buffer.concat(joinedIds), flags);
+  useSegments(tenantId: string, providerIds: TextColumn, flags: Uint8Array) {
+    const byProviderId = segmentFinder({ providerIds, flags });
     const byPublicId = (id: string) => {
       const segment = id.length === tenantId.length ? segmentNumberOf(tenantId, id) : undefined;
       const inUse = segment !== undefined && segment < flags.length && !(flags[segment]! & segmentFlags.archived);

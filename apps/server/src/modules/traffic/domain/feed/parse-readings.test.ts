@@ -1,3 +1,4 @@
+import { textColumnOf } from '@traffic/core/graph';
 import { gzipSync } from 'node:zlib';
 import { unpackMinute } from '@traffic/core/readings';
 import { Refusal } from '@traffic/core/text';
@@ -9,7 +10,7 @@ import { segmentFinder } from './segment-finder';
 
 const HEADER = 'segment_id,minute,speed_kmh,coverage,sample_count';
 const AT = '2027-01-06T05:14:00Z';
-const segmentOf = segmentFinder({ providerIds: ['a41', 'a42', 'gone'], flags: Uint8Array.of(0, 0, 1) });
+const segmentOf = segmentFinder({ providerIds: textColumnOf(['a41', 'a42', 'gone']), flags: Uint8Array.of(0, 0, 1) });
 
 const parse = (file, options = {}) =>
   parseReadings(Buffer.from(file), { segmentOf, timezone: 'Europe/Istanbul', ...options });
@@ -158,7 +159,7 @@ test('finds every id, and nothing else', () => {
   const id = fc.string({ unit: fc.constantFrom(...'ab1İ'), minLength: 1, maxLength: 4 });
   fc.assert(
     fc.property(fc.uniqueArray(id, { maxLength: 100 }), id, (providerIds, other) => {
-      const find = segmentFinder({ providerIds, flags: new Uint8Array(providerIds.length) });
+      const find = segmentFinder({ providerIds: textColumnOf(providerIds), flags: new Uint8Array(providerIds.length) });
       for (const wanted of [...providerIds, other]) {
         expect(find(Buffer.from(`,${wanted},`), 1, Buffer.byteLength(wanted) + 1) ?? -1).toBe(
           providerIds.indexOf(wanted),

@@ -7,10 +7,6 @@ const LOOK_AHEAD = 16;
 /** The segment number for the id in some UTF-8, or in a part of it. */
 export type SegmentFinder = (bytes: Buffer, start?: number, end?: number) => number | undefined;
 
-/** No id can hold a NUL, since the database cannot store one. */
-export const joinIds = (providerIds: readonly string[]): Uint8Array =>
-  new TextEncoder().encode(`${providerIds.join('\0')}\0`);
-
 /** FNV-1a. */
 function hashOf(bytes: Uint8Array, start: number, end: number): number {
   let hash = 0x811c9dc5;
@@ -19,9 +15,9 @@ function hashOf(bytes: Uint8Array, start: number, end: number): number {
   return (hash ^ (hash >>> 15)) | (1 << 29);
 }
 
-/** An open-addressing hash table over the joined ids. Archived segments are left out. */
-export function joinedIdFinder(ids: Uint8Array, flags: Uint8Array): SegmentFinder {
-  const starts = new Uint32Array(flags.length + 1);
+/** An open-addressing hash table over the packed ids. Archived segments are left out. */
+export function segmentFinder({ providerIds, flags }: Pick<RoadGraph, 'providerIds' | 'flags'>): SegmentFinder {
+  const { start: starts, bytes: ids } = providerIds;
   const hashes = new Int32Array(flags.length);
   const slotCount = Math.ceil(1.5 * flags.length) + 1;
   // A slot is a hash, a segment and where its id starts, side by side: fetching from memory is most of a look-up's cost.
@@ -29,10 +25,8 @@ export function joinedIdFinder(ids: Uint8Array, flags: Uint8Array): SegmentFinde
   const firstSlot = (hash: number) => 3 * ((hash >>> 0) % slotCount);
   const slotAfter = (slot: number) => (slot + 3 < slots.length ? slot + 3 : 0);
   for (let segment = 0; segment < flags.length; segment++) {
-    const end = ids.indexOf(0, starts[segment]);
-    starts[segment + 1] = end + 1;
     if (flags[segment]! & segmentFlags.archived) continue;
-    const hash = (hashes[segment] = hashOf(ids, starts[segment]!, end));
+    const hash = (hashes[segment] = hashOf(ids, starts[segment]!, starts[segment + 1]! - 1));
     let slot = firstSlot(hash);
     while (slots[slot] !== 0) slot = slotAfter(slot);
     slots[slot] = hash;
@@ -61,6 +55,3 @@ export function joinedIdFinder(ids: Uint8Array, flags: Uint8Array): SegmentFinde
     }
   };
 }
-
-export const segmentFinder = ({ providerIds, flags }: Pick<RoadGraph, 'providerIds' | 'flags'>): SegmentFinder =>
-  joinedIdFinder(joinIds(providerIds), flags);
