@@ -1,5 +1,5 @@
 // The roads and colours of a map's view.
-import { useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, type QueryFunctionContext, type UseQueryResult } from '@tanstack/react-query';
 import { colourRunsOf, streetsOf, tilesOfView, type MapView, type Size } from '@traffic/core/map';
 import { MINUTE_MS } from '@traffic/core/time';
 import { useEffect, useMemo, useState } from 'react';
@@ -30,13 +30,12 @@ interface TileOptions extends MapLayer {
 }
 
 export function useMapTiles({ view, size, horizonMin, level, saved, asleep = false }: TileOptions) {
-  const cache = useQueryClient();
   const wanted = view && size ? tilesOfView(view, size) : [];
   const { loaded, waiting, failed } = progressOf(
     useQueries({
       queries: wanted.map((tile) => ({
         queryKey: [horizonMin === 0 ? 'map' : 'map-forecast', tile, horizonMin, level],
-        queryFn: ({ signal }: { signal: AbortSignal }) => loadTile(cache, tile, { horizonMin, level }, signal),
+        queryFn: (read: QueryFunctionContext) => loadTile(tile, { horizonMin, level }, read),
         enabled: !asleep,
         refetchInterval: REFRESH_MS,
         gcTime: KEEP_UNUSED_TILE_MS,

@@ -1,5 +1,5 @@
 // A tile is two downloads: its colours every minute, and its roads once for each edition of the network.
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryFunctionContext } from '@tanstack/react-query';
 import { mapEndpoints, type MapLevel } from '@traffic/contract/map';
 import { decodeColourTile, decodeRoadTile, type MapTile, type TileId } from '@traffic/core/map';
 import { call } from './call';
@@ -19,14 +19,17 @@ export interface LoadedTile extends MapTile {
 }
 
 export async function loadTile(
-  cache: QueryClient,
   params: TileId,
   layer: MapLayer,
-  signal: AbortSignal,
+  { client: cache, queryKey, signal }: QueryFunctionContext,
 ): Promise<LoadedTile> {
   const colourBytes = await call(mapEndpoints.colours, { params, query: layer }, { signal });
   const colours = decodeColourTile(colourBytes);
   const { edition } = colours;
+  // The cache soon forgets roads that nothing observes, and the same roads decoded anew would all be drawn again.
+  const shown = cache.getQueryData<LoadedTile>(queryKey);
+  if (shown?.roads.edition === edition) return { ...shown, colours, bytes: { ...shown.bytes, colours: colourBytes } };
+
   const { roads, roadBytes } = await cache.fetchQuery({
     queryKey: ['map-roads', edition, params],
     async queryFn() {
