@@ -24,6 +24,26 @@ test('Check 3: Speed colour', async ({ page, city, signIn }) => {
   await expectRoads(page, 'red');
 });
 
+test('after a quick run along the slider, the roads have the colours of where it stopped', async ({
+  page,
+  city,
+  signIn,
+}) => {
+  await importNetwork(city, street);
+  await feedSpeeds(city, (_, minutesAgo) => (minutesAgo === 1 ? 15 : 48), 60);
+  await (await city.inside()).city.analysis.settled();
+  await signIn('operator');
+  await expectRoads(page, 'red');
+
+  for (const [last, colour] of [
+    ['End', 'green'],
+    ['Home', 'red'],
+  ] as const) {
+    for (const key of ['End', 'Home', 'End', 'Home', last]) await page.getByRole('slider').press(key);
+    await expectRoads(page, colour);
+  }
+});
+
 test('Check 4: Stale data', async ({ page, city, signIn }) => {
   await importNetwork(city, street);
   await feedSpeeds(city, 30);

@@ -2,75 +2,57 @@
 import { mapEndpoints } from '@traffic/contract/map';
 import type { LonLat } from '@traffic/core/graph';
 import type { FeatureCollection } from 'geojson';
-import { Map as MapLibre, Marker, prewarm, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
-import 'maplibre-gl/dist/maplibre-gl.css';
-import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { Marker, type GeoJSONSource, type Map as MapLibre, type StyleSpecification } from 'maplibre-gl';
+import { memo, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { usePalette } from '@/hooks/use-theme';
 import { useRead } from '@/hooks/use-read';
 import { MapPin } from './map-pin';
 import type { MapLine, MapMarker } from './map-props';
-import { lineFeatures, mapStyle, nameFeatures, roadFeatures, type SourceName } from './maplibre-style';
+import { lineFeatures, mapStyle, type LineSourceName } from './maplibre-style';
+import { openMap, type OpenMap } from './open-map';
 import { PlainSurface } from './plain-surface';
-import { MAX_ZOOM, MIN_ZOOM, type SurfaceProps } from './surface-props';
+import type { SurfaceProps } from './surface-props';
 
 const GLIDE_MS = 900;
 
-setWorkerUrl('/maplibre-gl-worker.mjs');
-// Starts the worker during Sign-in, and keeps it between maps.
-prewarm();
-
-function createMap(container: HTMLElement, { centre, zoom }: SurfaceProps['view']): MapLibre | undefined {
-  try {
-    const map = new MapLibre({
-      container,
-      center: centre,
-      zoom,
-      minZoom: MIN_ZOOM,
-      maxZoom: MAX_ZOOM,
-      maxPitch: 0,
-      dragRotate: false,
-      renderWorldCopies: false,
-      attributionControl: false,
-      fadeDuration: 0,
-    });
-    map.touchZoomRotate.disableRotation();
-    map.keyboard.disableRotation();
-    return map;
-  } catch {
-    return undefined;
-  }
-}
-
 /** `styled` is another object each time that a style has loaded, whose sources then need their data again. */
-function useSource(styled: { map: MapLibre } | undefined, name: SourceName, data: FeatureCollection) {
-  useEffect(() => void styled?.map.getSource<GeoJSONSource>(name)?.setData(data), [styled, name, data]);
-}
-
-/** Screens build their lines anew at each render, and setting equal data would redraw the whole map each time. */
-function useLineSource(styled: { map: MapLibre } | undefined, name: SourceName, lines: MapLine[]) {
+function useLineSource(styled: { map: MapLibre } | undefined, name: LineSourceName, lines: MapLine[]) {
+  // Screens build their lines anew at each render, and setting equal data would redraw the whole map each time.
   const described = JSON.stringify(lineFeatures(lines, usePalette()));
-  useSource(
-    styled,
-    name,
-    useMemo(() => JSON.parse(described) as FeatureCollection, [described]),
+  useEffect(
+    () => void styled?.map.getSource<GeoJSONSource>(name)?.setData(JSON.parse(described) as FeatureCollection),
+    [styled, name, described],
   );
 }
 
-function useStyledMap(map: MapLibre | undefined) {
+function useRoads(opened: OpenMap | undefined, { streets, runs, underlines, lines }: SurfaceProps) {
+  const hasContent = [streets, runs, underlines, lines].some(({ length }) => length > 0);
+  useEffect(() => opened?.roads.show('streets', streets), [opened, streets]);
+  useEffect(() => opened?.roads.show('runs', runs), [opened, runs]);
+  useEffect(() => void (hasContent && opened?.roads.begin()), [opened, hasContent]);
+  // Laying out names takes as long as all the lines, so they wait for the first roads.
+  useEffect(() => void opened?.veil.lifted.then(() => opened.roads.show('names', streets)), [opened, streets]);
+}
+
+function useStyledMap(opened: OpenMap | undefined) {
   const palette = usePalette();
-  const styleUrl = useRead(mapEndpoints.settings).data?.styleUrl;
+  const styleUrl = useRead(mapEndpoints.settings).data?.styleUrl ?? undefined;
   const [styled, setStyled] = useState<{ map: MapLibre }>();
   useEffect(() => {
-    if (!map) return;
+    if (!opened) return;
+    const { map, roads, veil } = opened;
+    const styleOver = (backdrop?: StyleSpecification) => mapStyle(palette, roads.protocol, backdrop);
     const loaded = map.on('style.load', () => setStyled({ map }));
-    const showPlain = () => map.setStyle(mapStyle(palette), { diff: false });
-    if (!styleUrl) showPlain();
-    else map.setStyle(styleUrl, { diff: false, transformStyle: (_, backdrop) => mapStyle(palette, backdrop) });
+    const showPlain = () => map.setStyle(styleOver(), { diff: false, validate: false });
+    if (styleUrl) {
+      veil.lift();
+      map.setStyle(styleUrl, { diff: false, transformStyle: (_, backdrop) => styleOver(backdrop) });
+    } else showPlain();
     // Without its backdrop the map still has to show the roads.
     const failed = map.on('error', () => styleUrl && !map.getSource('runs') && showPlain());
     return () => [loaded, failed].forEach((listener) => listener.unsubscribe());
-  }, [map, palette, styleUrl]);
+  }, [opened, palette, styleUrl]);
   return styled;
 }
 
@@ -118,21 +100,23 @@ const PlacedPin = memo(function PlacedPin({ map, marker }: { map: MapLibre; mark
 });
 
 export function MapSurface(props: SurfaceProps) {
-  const { label, destination, streets, runs, underlines, lines, markers } = props;
+  const { label, destination, underlines, lines, markers } = props;
   const container = useRef<HTMLDivElement>(null);
-  const [map, setMap] = useState<MapLibre | 'unsupported'>();
-  const working = map === 'unsupported' ? undefined : map;
+  const [attempt, setAttempt] = useState<OpenMap | 'unsupported'>();
+  const opened = attempt === 'unsupported' ? undefined : attempt;
+  const working = opened?.map;
 
-  const start = useEffectEvent(() => createMap(container.current!, props.view));
+  const start = useEffectEvent(() => openMap(container.current!, props.view));
   const rest = useEffectEvent((moved: MapLibre) =>
     props.onViewChange({ centre: moved.getCenter().toArray(), zoom: moved.getZoom() }),
   );
   const tap = useEffectEvent((position: LonLat) => props.onTap(position));
 
   useEffect(() => {
-    const created = start();
+    const started = start();
+    const created = started?.map;
     // eslint-disable-next-line react-hooks/set-state-in-effect -- MapLibre can be made only once its container exists.
-    setMap(created ?? 'unsupported');
+    setAttempt(started ?? 'unsupported');
     created?.on('moveend', () => rest(created));
     created?.on(
       'click',
@@ -142,34 +126,25 @@ export function MapSurface(props: SurfaceProps) {
   }, []);
 
   useEffect(() => working?.getCanvas().setAttribute('aria-label', label), [working, label]);
-  useEffect(
-    () => void working?.easeTo({ center: destination.centre, zoom: destination.zoom, duration: 450 }),
-    [working, destination],
-  );
+  useEffect(() => {
+    const view = { center: destination.centre, zoom: destination.zoom };
+    // With nothing drawn yet, there is no movement to see.
+    if (working?.getSource('runs')) working.easeTo({ ...view, duration: 450 });
+    else working?.jumpTo(view);
+  }, [working, destination]);
 
-  const styled = useStyledMap(working);
-  useSource(
-    styled,
-    'streets',
-    useMemo(() => roadFeatures(streets), [streets]),
-  );
-  useSource(
-    styled,
-    'runs',
-    useMemo(() => roadFeatures(runs), [runs]),
-  );
-  useSource(
-    styled,
-    'names',
-    useMemo(() => nameFeatures(streets), [streets]),
-  );
+  useRoads(opened, props);
+  const styled = useStyledMap(opened);
   useLineSource(styled, 'underlines', underlines);
   useLineSource(styled, 'lines', lines);
 
-  if (map === 'unsupported') return <PlainSurface {...props} />;
+  // A hundred pins are drawn in slices, between which the roads can load.
+  const pinned = useDeferredValue(working);
+
+  if (attempt === 'unsupported') return <PlainSurface {...props} />;
   return (
     <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }}>
-      {working && markers.map((marker) => <PlacedPin key={marker.id} map={working} marker={marker} />)}
+      {pinned && markers.map((marker) => <PlacedPin key={marker.id} map={pinned} marker={marker} />)}
     </div>
   );
 }

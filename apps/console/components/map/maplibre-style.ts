@@ -1,50 +1,32 @@
-// The web map's layers, and how runs become their data. No hosted tiles: the city's own roads are the backdrop.
-import type { Run } from '@traffic/core/map';
+// The web map's layers. No hosted tiles: the city's own roads are the backdrop.
 import type { Feature, FeatureCollection } from 'geojson';
 import type {
   ExpressionSpecification,
   LayerSpecification,
   LineLayerSpecification,
+  SourceSpecification,
   StyleSpecification,
 } from 'maplibre-gl';
 import { fonts, type Palette } from '../../constants/theme';
 import type { MapLine } from './map-props';
-import {
-  baseWidthOf,
-  FULL_GREY_FROM_ZOOM,
-  groupedByKind,
-  OVERLAY_LINE_WIDTH,
-  UNDERLINE,
-  zoomStops,
-} from './road-style';
+import { FULL_GREY_FROM_ZOOM, OVERLAY_LINE_WIDTH, UNDERLINE, zoomStops } from './road-style';
+import { TILE_LAYER } from './vector-tiles';
 
-export const sourceNames = ['streets', 'names', 'runs', 'underlines', 'lines'] as const;
-export type SourceName = (typeof sourceNames)[number];
+/** Each has a source of the same name. */
+export const roadLayers = ['streets', 'runs'] as const;
+export type RoadSourceName = (typeof roadLayers)[number] | 'names';
+export type LineSourceName = 'underlines' | 'lines';
 
-const NAMES_FROM_ZOOM = { main: 12.5, street: 14.5 };
+export const NAMES_FROM_ZOOM = { main: 12.5, street: 14.5 };
+/** Further out nobody can see the shape of an end or a corner, and round ones are most of the triangles. */
+const ROUND_FROM_ZOOM = 14;
+
+/** Closer views enlarge these tiles. */
+const CLOSEST_TILE_ZOOM = 17;
+
+export const roadTilesUrl = (protocol: string, name: RoadSourceName) => `${protocol}://${name}/{z}/{x}/{y}`;
 
 const collection = (features: Feature[]): FeatureCollection => ({ type: 'FeatureCollection', features });
-
-/** A handful of multi-lines, however many segments are in view. */
-export const roadFeatures = (runs: readonly Run[]): FeatureCollection =>
-  collection(
-    groupedByKind(runs).map(({ kind, runs: alike }) => ({
-      type: 'Feature',
-      properties: { ...kind, width: baseWidthOf(kind) },
-      geometry: { type: 'MultiLineString', coordinates: alike.map(({ points }) => points) },
-    })),
-  );
-
-export const nameFeatures = (streets: readonly Run[]): FeatureCollection =>
-  collection(
-    streets
-      .filter(({ name }) => name !== '')
-      .map(({ name, main, points }) => ({
-        type: 'Feature',
-        properties: { name, main },
-        geometry: { type: 'LineString', coordinates: points },
-      })),
-  );
 
 export const lineFeatures = (lines: readonly MapLine[], palette: Palette): FeatureCollection =>
   collection(
@@ -65,7 +47,7 @@ const byZoom = (valueAt: (stop: (typeof zoomStops)[number]) => unknown) =>
 
 const lineLayer = (
   id: string,
-  source: SourceName,
+  source: RoadSourceName | LineSourceName,
   paint: LineLayerSpecification['paint'],
   more = {},
 ): LineLayerSpecification => ({
@@ -87,16 +69,28 @@ const roadStroke = {
   ]),
 };
 
+const roundWhenClose = (otherwise: string) => ['step', ['zoom'], otherwise, ROUND_FROM_ZOOM, 'round'];
+const roadShape = {
+  'source-layer': TILE_LAYER,
+  layout: { 'line-cap': roundWhenClose('butt'), 'line-join': roundWhenClose('miter') },
+};
+
 export const colourLayer = ({ road }: Palette): LineLayerSpecification =>
-  lineLayer('runs', 'runs', {
-    ...roadStroke,
-    'line-color': ['match', ['get', 'colour'], 'green', road.green, 'amber', road.amber, 'red', road.red, road.grey],
-  });
+  lineLayer(
+    'runs',
+    'runs',
+    {
+      ...roadStroke,
+      'line-color': ['match', ['get', 'colour'], 'green', road.green, 'amber', road.amber, 'red', road.red, road.grey],
+    },
+    roadShape,
+  );
 
 function nameLayer(palette: Palette, main: boolean): LayerSpecification {
   return {
     id: main ? 'main-road-names' : 'street-names',
     source: 'names',
+    'source-layer': TILE_LAYER,
     type: 'symbol',
     minzoom: NAMES_FROM_ZOOM[main ? 'main' : 'street'],
     filter: ['==', ['get', 'main'], main],
@@ -120,42 +114,54 @@ function nameLayer(palette: Palette, main: boolean): LayerSpecification {
 }
 
 /** `backdrop` is a self-hosted style. It brings its own ground and names. */
-export function mapStyle(palette: Palette, backdrop?: StyleSpecification): StyleSpecification {
+export function mapStyle(palette: Palette, protocol: string, backdrop?: StyleSpecification): StyleSpecification {
   const { mapStreet, road } = palette;
   const overlay = { 'line-color': ['get', 'color'] as ExpressionSpecification, 'line-width': OVERLAY_LINE_WIDTH };
-  const ground: LayerSpecification = {
-    id: 'ground',
-    type: 'background',
-    paint: { 'background-color': palette.mapGround },
-  };
-  const sources = sourceNames.map((name) => [name, { type: 'geojson', data: collection([]) }]);
+  const roads = (name: RoadSourceName): SourceSpecification => ({
+    type: 'vector',
+    tiles: [roadTilesUrl(protocol, name)],
+    maxzoom: CLOSEST_TILE_ZOOM,
+  });
+  const noLines: SourceSpecification = { type: 'geojson', data: collection([]) };
   return {
     ...backdrop,
     version: 8,
     transition: { duration: 0 },
-    sources: { ...backdrop?.sources, ...Object.fromEntries(sources) },
+    sources: {
+      ...backdrop?.sources,
+      streets: roads('streets'),
+      runs: roads('runs'),
+      names: roads('names'),
+      underlines: noLines,
+      lines: noLines,
+    },
     layers: [
-      ...(backdrop?.layers ?? [ground]),
+      ...(backdrop?.layers ?? []),
       lineLayer(
         'underlines',
         'underlines',
         { 'line-color': ['get', 'color'], 'line-width': UNDERLINE.width, 'line-opacity': UNDERLINE.opacity },
         { layout: { 'line-join': 'round' } },
       ),
-      lineLayer('streets', 'streets', {
-        ...roadStroke,
-        'line-color': [
-          'interpolate',
-          ['linear'],
-          ['zoom'],
-          12,
-          mapStreet,
-          FULL_GREY_FROM_ZOOM.main,
-          ['case', ['get', 'main'], road.grey, mapStreet],
-          FULL_GREY_FROM_ZOOM.street,
-          road.grey,
-        ],
-      }),
+      lineLayer(
+        'streets',
+        'streets',
+        {
+          ...roadStroke,
+          'line-color': [
+            'interpolate',
+            ['linear'],
+            ['zoom'],
+            12,
+            mapStreet,
+            FULL_GREY_FROM_ZOOM.main,
+            ['case', ['get', 'main'], road.grey, mapStreet],
+            FULL_GREY_FROM_ZOOM.street,
+            road.grey,
+          ],
+        },
+        roadShape,
+      ),
       colourLayer(palette),
       lineLayer('solid-lines', 'lines', overlay, { filter: ['!', ['get', 'dashed']] }),
       lineLayer('dashed-lines', 'lines', { ...overlay, 'line-dasharray': [1, 2] }, { filter: ['get', 'dashed'] }),
