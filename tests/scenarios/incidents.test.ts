@@ -92,6 +92,16 @@ test('an operator reports by a point on the map, corrects it, and a detector doe
   expect((await town.raise({ severity: 4 })).incident.severity).toBe(4);
 });
 
+test('a lowered severity rises again, with an alert, once the detector has agreed and then finds it worse', async () => {
+  const { city, town } = await setUp();
+  const { params, incident } = await town.raise({ severity: 4 });
+  await city.operator(incidentEndpoints.correct, { params, body: { version: incident.version, severity: 2 } });
+  const severities = [];
+  for (const severity of [4, 3, 4, 2, 4]) severities.push((await town.raise({ severity })).incident.severity);
+  expect(severities).toEqual([2, 2, 2, 2, 4]);
+  expect(await alertKinds(city)).toEqual(['incident_worsened', 'incident_detected']);
+});
+
 test('closing is final, names who did it, and moves the incident to the closed list', async () => {
   const { city, town } = await setUp();
   const { params, incident, resolve } = await town.raise();

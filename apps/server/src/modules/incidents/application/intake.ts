@@ -14,6 +14,7 @@ import { segmentInUse } from '../domain/place';
 import { incidents, type IncidentRecord } from '../infrastructure/tables';
 import { messages } from '../messages';
 import type { IncidentEdit, Ledger, NewIncident } from './ledger';
+import { severityJudge } from './severity';
 
 const URGENT_FROM_SEVERITY = 3;
 /** An unset clock says 1970, and the incident would count in every report since. */
@@ -56,21 +57,13 @@ async function update(edit: IncidentEdit, news: Pick<IncidentRecord, 'segments' 
   }
 }
 
-/** A detector never undoes a person's word, but it may still say that things have got worse. */
-function severityAfter(
-  { severity, overruledSeverity }: IncidentRecord,
-  news: { severity: number; looksCleared?: boolean },
-): number {
-  if (overruledSeverity === null) return news.looksCleared ? severity : news.severity;
-  return news.severity > overruledSeverity ? Math.max(severity, news.severity) : severity;
-}
-
 export function openIntake(
   context: TenantContext,
   ledger: Ledger,
   { network, analysis }: { network: Network; analysis: Analysis },
 ) {
   const { clock } = context;
+  const severityAfter = severityJudge(ledger);
   const openOnes = () => [...ledger.open.values()];
 
   function draft(
@@ -123,7 +116,7 @@ export function openIntake(
       if (incident.typeConfidence !== null) edit.set({ type: queue.type, typeConfidence: queue.typeConfidence });
       const { looksCleared } = queue.looksCleared === clearedByDetection.has(incident.id) ? incident : queue;
       tx.afterCommit(() => clearedByDetection[queue.looksCleared ? 'add' : 'delete'](incident.id));
-      await update(edit, { segments: queue.segments, severity: severityAfter(incident, queue), looksCleared });
+      await update(edit, { segments: queue.segments, severity: severityAfter(edit, 'detection', queue), looksCleared });
     });
   }
 
@@ -188,8 +181,8 @@ export function openIntake(
         if (isNew) await announce(edit, messages.posted, 'incident.detected');
         else {
           const overruledSeverity = incident.overruledSeverity ?? incident.severity;
-          const severity = severityAfter({ ...incident, overruledSeverity }, post);
           edit.set({ overruledSeverity, externalId: incident.externalId ?? post.externalId ?? null });
+          const severity = severityAfter(edit, 'detector', post);
           await update(edit, { segments, severity, looksCleared: post.cleared ?? false });
         }
         follow(edit);
