@@ -7,6 +7,7 @@ import { sessionEndpoints } from '@traffic/contract/identity';
 import { incidentEndpoints } from '@traffic/contract/incidents';
 import { junctionEndpoints } from '@traffic/contract/junctions';
 import { priorityEndpoints } from '@traffic/contract/priority';
+import { publicationEndpoints } from '@traffic/contract/publication';
 import { straightRoad } from '@traffic/core/sample-networks';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { runCommand, scratchFolder, startCommand } from '../support/command';
@@ -48,6 +49,9 @@ describe('traffic demo', SLOW, () => {
     await expect.poll(() => outOfControl(operator), patiently).toEqual([]);
     const outcomes = async () => (await operator(priorityEndpoints.events)).items.map(({ outcome }) => outcome);
     await expect.poll(outcomes, patiently).toContain('granted');
+    const { tenant } = await operator(sessionEndpoints.account);
+    const page = await operator(publicationEndpoints.publicPage, { params: { tenantId: tenant.id } });
+    expect(new TextDecoder().decode(page)).toContain('This city is simulated');
     const devices = await operator(deviceEndpoints.list);
     expect((await demo.stop()).code).toBe(0);
 

@@ -80,6 +80,7 @@ test('the media get the summary that was reviewed, in three forms, and nothing i
   const page = await (await open(publicPage, { language: 'tr' })).text();
   expect(page).toContain('&lt;b&gt;Bağdat&lt;/b&gt; &amp; Co');
   expect(page).toContain('Saat 09:14 için tahmin');
+  expect(page).not.toContain('benzetim');
   expect(page).not.toContain(city.supervisor.user.displayName);
   const audit = await city.supervisor(auditEndpoints.list, { query: { refId: record.id } });
   expect(audit.items).toMatchObject([{ action: 'publication.published' }]);

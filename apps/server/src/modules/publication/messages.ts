@@ -22,6 +22,10 @@ export const pageText = {
     en: `Estimated at ${time}. It describes the ${share} of the road network that had readings.`,
     tr: `Tahmin zamanı: ${time}. Yol ağının ölçüm alınan ${share} kadarını kapsar.`,
   }),
+  simulated: {
+    en: 'This city is simulated. None of its traffic is real.',
+    tr: 'Bu kent bir benzetimdir. Trafik verileri gerçek değildir.',
+  },
   outOfDate: { en: 'This estimate is more than an hour old.', tr: 'Bu tahminin üzerinden bir saatten fazla geçti.' },
   measuredAt: (time: string): Phrase => ({ en: `At ${time}`, tr: `Saat ${time}` }),
   forecastFor: (time: string): Phrase => ({ en: `Forecast for ${time}`, tr: `Saat ${time} için tahmin` }),

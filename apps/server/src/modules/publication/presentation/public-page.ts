@@ -29,6 +29,7 @@ export interface PageSettings {
   timezone: string;
   language: Language;
   fromOpenStreetMap: boolean;
+  simulated: boolean;
 }
 
 const localeOf = { en: 'en-GB', tr: 'tr-TR' };
@@ -85,6 +86,7 @@ export function publicPage(published: PublicEstimate | undefined, settings: Page
 <style>${STYLE}</style>
 <header><h1>${title}</h1></header>
 <main>
+  ${settings.simulated ? `<p><strong>${pageText.simulated[language]}</strong></p>` : ''}
   ${published ? publishedContent(published, settings) : `<p>${messages.nothingPublished[language]}</p>`}
   <p><a href="?language=${other}" lang="${other}">${pageText.otherLanguage[language]}</a></p>
 </main>

@@ -42,6 +42,7 @@ export function publicationRoutes(routes: Routes<{ publication: Publication; net
       timezone: tenant.timezone,
       language: query.language ?? language,
       fromOpenStreetMap,
+      simulated: tenant.simulated,
     };
     return new Download(publicPage(city.publication.published()?.estimate, settings));
   });
