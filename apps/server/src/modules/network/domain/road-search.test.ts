@@ -1,3 +1,4 @@
+import { finish } from '@traffic/core/collections';
 import { networkFromGeoJson } from '@traffic/core/network';
 import { sampleNetwork, sampleRoad } from '@traffic/core/sample-networks';
 import { expect, test } from 'vitest';
@@ -19,7 +20,7 @@ const { graph } = networkFromGeoJson(
     road(99, 50, '', 'trunk'),
   ]),
 );
-const found = (text) => searchRoads(graph, text, 10).map(({ name, lengthM }) => `${name} ${lengthM}`);
+const found = (text) => finish(searchRoads(graph, text, 10)).map(({ name, lengthM }) => `${name} ${lengthM}`);
 
 test('roads are found without accents, and namesakes far apart are told apart', () => {
   expect(found('INONU')).toEqual(['İnönü Sokağı 300', 'İnönü Sokağı 100', 'İsmet İnönü Bulvarı 200']);

@@ -1,9 +1,11 @@
 // Finds roads by name. A city has many streets of one name, so each stretch that lies apart is its own result.
+import type { Steps } from '@traffic/core/collections';
 import { boundsAround, boundsOf, boundsOverlap, distanceM, type Bounds, type LonLat } from '@traffic/core/geo';
 import { boundsOfSegment, hasFlag, roadClasses, startOf, type RoadGraph } from '@traffic/core/graph';
 import { searchKey } from '@traffic/core/text';
 
 const SAME_ROAD_GAP_M = 400;
+const SEGMENTS_PER_STEP = 32_768;
 
 export interface FoundRoad {
   name: string;
@@ -18,24 +20,35 @@ interface Stretch {
   bounds: Bounds;
 }
 
-const catalogues = new WeakMap<Uint32Array, { nameIndex: number; key: string }[]>();
+type Catalogue = { nameIndex: number; key: string }[];
+const catalogues = new WeakMap<Uint32Array, Catalogue>();
+
+function* visitSegmentsInUse(graph: RoadGraph, visit: (segment: number) => void): Steps<void> {
+  for (let first = 0; first < graph.segmentCount; first += SEGMENTS_PER_STEP) {
+    const end = Math.min(graph.segmentCount, first + SEGMENTS_PER_STEP);
+    for (let segment = first; segment < end; segment++) if (!hasFlag(graph, segment, 'archived')) visit(segment);
+    yield;
+  }
+}
 
 /** The names in use, most important road first. */
-function catalogueOf(graph: RoadGraph) {
+function* catalogueOf(graph: RoadGraph): Steps<Catalogue> {
   const known = catalogues.get(graph.nameIndex);
   if (known) return known;
   const rank = new Uint8Array(graph.names.length).fill(roadClasses.length);
   const count = new Uint32Array(graph.names.length);
-  for (let segment = 0; segment < graph.segmentCount; segment++) {
-    if (hasFlag(graph, segment, 'archived')) continue;
+  yield* visitSegmentsInUse(graph, (segment) => {
     const name = graph.nameIndex[segment]!;
     rank[name] = Math.min(rank[name]!, graph.roadClass[segment]!);
     count[name]!++;
+  });
+  const catalogue: Catalogue = [];
+  for (const [nameIndex, name] of graph.names.entries()) {
+    const key = searchKey(name);
+    if (key !== '' && count[nameIndex]! > 0) catalogue.push({ nameIndex, key });
+    yield;
   }
-  const catalogue = graph.names
-    .map((name, nameIndex) => ({ nameIndex, key: searchKey(name) }))
-    .filter(({ nameIndex, key }) => key !== '' && count[nameIndex]! > 0)
-    .sort((a, b) => rank[a.nameIndex]! - rank[b.nameIndex]! || count[b.nameIndex]! - count[a.nameIndex]!);
+  catalogue.sort((a, b) => rank[a.nameIndex]! - rank[b.nameIndex]! || count[b.nameIndex]! - count[a.nameIndex]!);
   catalogues.set(graph.nameIndex, catalogue);
   return catalogue;
 }
@@ -68,23 +81,22 @@ function describe(graph: RoadGraph, name: string, { segments, bounds }: Stretch)
 }
 
 /** Every word typed must be in the name. Names that begin with the text come first; with no text, the main roads. */
-export function searchRoads(graph: RoadGraph, text: string, limit: number): FoundRoad[] {
+export function* searchRoads(graph: RoadGraph, text: string, limit: number): Steps<FoundRoad[]> {
   const typed = searchKey(text);
   const words = typed.split(/\s+/);
-  const matches = catalogueOf(graph).filter(({ key }) => words.every((word) => key.includes(word)));
+  const matches = (yield* catalogueOf(graph)).filter(({ key }) => words.every((word) => key.includes(word)));
   const best = matches
     .sort((a, b) => Number(b.key.startsWith(typed)) - Number(a.key.startsWith(typed)))
     .slice(0, limit);
   const segmentsByName = new Array<number[] | undefined>(graph.names.length);
   for (const { nameIndex } of best) segmentsByName[nameIndex] = [];
-  for (let segment = 0; segment < graph.segmentCount; segment++) {
-    if (!hasFlag(graph, segment, 'archived')) segmentsByName[graph.nameIndex[segment]!]?.push(segment);
+  yield* visitSegmentsInUse(graph, (segment) => segmentsByName[graph.nameIndex[segment]!]?.push(segment));
+  const found: FoundRoad[] = [];
+  for (const { nameIndex } of best) {
+    for (const stretch of stretchesOf(graph, segmentsByName[nameIndex]!))
+      found.push(describe(graph, graph.names[nameIndex]!, stretch));
+    if (found.length >= limit) break;
+    yield;
   }
-  return best
-    .flatMap(({ nameIndex }) =>
-      stretchesOf(graph, segmentsByName[nameIndex]!).map((stretch) =>
-        describe(graph, graph.names[nameIndex]!, stretch),
-      ),
-    )
-    .slice(0, limit);
+  return found.slice(0, limit);
 }

@@ -4,7 +4,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { importEndpoints, junctionSiteEndpoints, networkEndpoints, segmentEndpoints } from '@traffic/contract/network';
 import { findTexts, hasFlag, type RoadGraph } from '@traffic/core/graph';
 import { geoJsonChunksOf, snapToRoad } from '@traffic/core/network';
-import { Download, found, type Routes } from '../../../platform';
+import { Download, finishInSlices, found, type Routes } from '../../../platform';
 import type { Network } from '../application/start-network';
 import { searchRoads } from '../domain/road-search';
 import { segmentView, siteView, summaryView, wholeRoadView } from './views';
@@ -36,8 +36,8 @@ function roadRoutes(routes: NetworkRoutes) {
     ({ city }) =>
       new Download(Readable.from(exportOf(city.network), { objectMode: false }), { fileName: 'network.geojson' }),
   );
-  routes.handle(networkEndpoints.searchRoads, ({ city: { network }, query }) =>
-    searchRoads(network.graph, query.search, query.limit).map(({ segment, ...road }) => ({
+  routes.handle(networkEndpoints.searchRoads, async ({ city: { network }, query }) =>
+    (await finishInSlices(searchRoads(network.graph, query.search, query.limit))).map(({ segment, ...road }) => ({
       ...road,
       segmentId: network.segmentId(segment),
     })),
