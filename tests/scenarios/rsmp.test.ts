@@ -1,6 +1,9 @@
 import { alertEndpoints } from '@traffic/contract/alerts';
+import { callerFor } from '@traffic/contract/client';
 import { deviceEndpoints } from '@traffic/contract/devices';
+import { priorityEndpoints, trackerEndpoints, vehicleEndpoints } from '@traffic/contract/priority';
 import { frameOf, MAX_MESSAGE_CHARS, versionMessage } from '@traffic/contract/rsmp';
+import { samplePoint } from '@traffic/core/sample-networks';
 import { connect } from 'node:net';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { addRsmpJunction, SECURITY_CODE, withRsmp } from '../support/rsmp';
@@ -38,6 +41,19 @@ test('emergency priority uses a priority request, and an emergency route only wh
   site.unsupported.add('M0022');
   await passAmbulance(city, site);
   expect(site.commandCodes()).toContain('M0005');
+});
+
+test('priority on an approach that is not mapped is denied as unsupported', async () => {
+  const site = await connectRsmpJunction(city, { approaches: Array(4).fill({ signalGroupId: '', route: null }) });
+  const body = { callSign: 'AMB 1', kind: 'ambulance', trackerId: 'one', active: true } as const;
+  const { secret } = await city.supervisor(vehicleEndpoints.create, { body });
+  const [lon, lat] = samplePoint(250, 0);
+  await callerFor({ serverUrl: city.url, token: secret })(trackerEndpoints.sendFix, {
+    body: { lon, lat, speedKmh: 43, headingDeg: 90 },
+  });
+  await site
+    .eventually(async () => (await city.operator(priorityEndpoints.events)).items)
+    .toMatchObject([{ outcome: 'denied', cause: 'unsupported' }]);
 });
 
 test('nothing is switched on whose status cannot be read back, since it could never be switched off', async () => {

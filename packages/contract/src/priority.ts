@@ -42,6 +42,7 @@ export const priorityCauses = [
   'no_contact',
   'fault',
   'local_control',
+  'unsupported',
   'vehicle_removed',
   'server_restart',
 ] as const;

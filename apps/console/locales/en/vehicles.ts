@@ -76,6 +76,7 @@ export const vehicles = {
     no_contact: 'no contact with the controller',
     fault: 'controller fault',
     local_control: 'under local control',
+    unsupported: 'the controller is not set up for this direction',
     vehicle_removed: 'withdrawn by a supervisor',
     server_restart: 'the server restarted',
   },

@@ -85,6 +85,7 @@ export const vehicles: Translation<typeof english> = {
     no_contact: 'kontrol cihazıyla bağlantı yok',
     fault: 'kontrol cihazı arızası',
     local_control: 'yerel kontrolde',
+    unsupported: 'kontrol cihazı bu yön için ayarlı değil',
     vehicle_removed: 'amir geri çekti',
     server_restart: 'sunucu yeniden başladı',
   },

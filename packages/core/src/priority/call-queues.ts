@@ -1,7 +1,7 @@
 // Each junction's calls, first come, first served. Calls on the approach being served share its green.
 import type { StopAhead } from './signal-map';
 
-export type DenialCause = 'no_contact' | 'fault' | 'local_control';
+export type DenialCause = 'no_contact' | 'fault' | 'local_control' | 'unsupported';
 
 export type EndCause =
   | DenialCause

@@ -161,6 +161,7 @@ export class PriorityControl {
       case 'no_contact':
       case 'fault':
       case 'local_control':
+      case 'unsupported':
         if (obstacle) this.obstructed.add(call);
         return !obstacle && (this.obstructed.has(call) || nowMs - ended!.atMs >= CALL_AGAIN_SEC * 1000);
       default:

@@ -48,6 +48,10 @@ export const problemTitles: Partial<Record<PriorityCause, Phrase>> = {
   no_contact: { en: 'No priority: no contact with the controller', tr: 'Öncelik yok: kontrol cihazıyla bağlantı yok' },
   fault: { en: 'No priority: the controller has a fault', tr: 'Öncelik yok: kontrol cihazı arızalı' },
   local_control: { en: 'No priority: the junction is under local control', tr: 'Öncelik yok: kavşak yerel kontrolde' },
+  unsupported: {
+    en: 'No priority: the controller is not set up to give it from this direction',
+    tr: 'Öncelik yok: kontrol cihazı bu yön için ayarlı değil',
+  },
 };
 
 export const vehicleAt = (callSign: string, junctionName: string): Phrase => ({

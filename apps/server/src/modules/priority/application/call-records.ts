@@ -27,6 +27,7 @@ const unservedOutcomes: Partial<Record<EndCause, EventRecord['outcome']>> = {
   no_contact: 'denied',
   fault: 'denied',
   local_control: 'denied',
+  unsupported: 'denied',
 };
 
 export function callRecordsOf(clock: Clock, { network, fleet, eventLog, runs, control }: Parts) {

@@ -14,7 +14,7 @@ interface Call {
 
 function denialAt({ obstacle, controller }: RunningJunction, approach: number): PriorityAnswer | undefined {
   if (obstacle) return obstacle === 'fault' || obstacle === 'local_control' ? obstacle : 'no_contact';
-  return offers(controller!.capabilities.priorityApproaches, approach) ? undefined : 'local_control';
+  return offers(controller!.capabilities.priorityApproaches, approach) ? undefined : 'unsupported';
 }
 
 export function startPriorityClaims({ clock }: TenantContext, board: JunctionBoard, devices: Devices) {
@@ -37,7 +37,8 @@ export function startPriorityClaims({ clock }: TenantContext, board: JunctionBoa
     if (denial) end(junction, denial);
     else if (priority.expiresAtMs <= clock.now()) end(junction, 'withdrawn');
     else if (answer?.accepted) call.settle('granted');
-    else if (answer) end(junction, answer.reason === 'local_control' ? 'local_control' : 'fault');
+    else if (answer)
+      end(junction, answer.reason === 'local_control' || answer.reason === 'unsupported' ? answer.reason : 'fault');
   }
   devices.events.on('answer', ({ junctionId }) => board.withJunction(junctionId, review));
   board.events.on('mode', (junctionId) => board.withJunction(junctionId, review));

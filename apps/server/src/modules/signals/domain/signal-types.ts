@@ -35,7 +35,7 @@ export interface PriorityClaim {
 }
 
 /** `withdrawn`: it was released, replaced or expired before the controller answered. */
-export type PriorityAnswer = 'granted' | 'no_contact' | 'fault' | 'local_control' | 'withdrawn';
+export type PriorityAnswer = 'granted' | 'no_contact' | 'fault' | 'local_control' | 'unsupported' | 'withdrawn';
 
 export interface SignalEvents {
   /** `progressOf` this owner has changed. */
