@@ -1,4 +1,5 @@
 import { callerFor } from '@traffic/contract/client';
+import { API_PREFIX } from '@traffic/contract/endpoint';
 import { auditEndpoints, keyEndpoints, sessionEndpoints, userEndpoints } from '@traffic/contract/identity';
 import { junctionChannel } from '@traffic/contract/junctions';
 import { priorityChannel } from '@traffic/contract/priority';
@@ -62,6 +63,19 @@ test('a code works once, however it is typed, and expires', async () => {
     tx.execute(`UPDATE users SET code_expires_at = code_expires_at - interval '7 days'`),
   );
   await expect(redeem(late.code)).rejects.toMatchObject({ status: 400 });
+});
+
+test('a key in place of a token, and a body that is not JSON, are each named as the cause', async () => {
+  await expect(city.feed(sessionEndpoints.account)).rejects.toMatchObject({
+    status: 401,
+    message: expect.stringContaining('not a key'),
+  });
+  const asXml = await fetch(city.url + API_PREFIX + sessionEndpoints.signIn.path, {
+    method: 'POST',
+    headers: { 'content-type': 'application/xml' },
+    body: '{}',
+  });
+  expect(await asXml.json()).toMatchObject({ code: 'invalid', message: expect.stringContaining('application/json') });
 });
 
 test('deactivation ends sessions and open streams at once', async () => {

@@ -4,6 +4,14 @@ import { Refusal, verbatim, type Phrase } from '@traffic/core/text';
 export const messages = {
   signInAgain: { en: 'Your session has ended. Sign in again', tr: 'Oturumunuz sona erdi. Yeniden giriş yapın' },
   badKey: { en: 'The key is missing, wrong or revoked', tr: 'Anahtar eksik, yanlış veya iptal edilmiş' },
+  keyForUser: {
+    en: 'This address needs the token of a signed-in user, not a key',
+    tr: 'Bu adres için anahtar değil, giriş yapmış bir kullanıcının belirteci gerekir',
+  },
+  needsJson: {
+    en: 'Send the body as JSON, with the header Content-Type: application/json',
+    tr: 'Gövdeyi JSON olarak, Content-Type: application/json başlığıyla gönderin',
+  },
   notAllowed: { en: 'Your role may not do this', tr: 'Rolünüzün buna yetkisi yok' },
   notFound: { en: 'There is no such record', tr: 'Böyle bir kayıt yok' },
   noSuchAddress: { en: 'There is nothing at this address', tr: 'Bu adreste bir şey yok' },

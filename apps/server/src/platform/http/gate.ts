@@ -59,7 +59,10 @@ export async function admit<City>(
     return { ...place, key };
   }
   const actor = place && (await gate.actorOf(place.city, secret));
-  if (!place || !actor) throw new Refusal('unauthenticated', messages.signInAgain);
+  if (!place || !actor) {
+    const isKey = place && gate.keyHolderOf(place.city, secret);
+    throw new Refusal('unauthenticated', isKey ? messages.keyForUser : messages.signInAgain);
+  }
   if (!mayCall(actor.role, declared)) throw new Refusal('forbidden', messages.notAllowed);
   return { ...place, actor };
 }

@@ -42,6 +42,7 @@ export function parseInput(schema: z.ZodType | undefined, input: unknown): unkno
 function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (error.statusCode === 413) return new Refusal('too_large', messages.tooLarge(request.routeOptions.bodyLimit));
+  if (error.statusCode === 415) return new Refusal('invalid', messages.needsJson);
   if (error.statusCode === 429) return new Refusal('too_many', messages.tooManyRequests);
   if (error.statusCode && error.statusCode < 500) return new Refusal('invalid', messages.malformed(error.message));
   return undefined;

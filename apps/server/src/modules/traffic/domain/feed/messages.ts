@@ -24,6 +24,10 @@ export const fileMessages = {
     en: 'No header row with segment_id, minute, speed_kmh and coverage was found. Use UTF-8 CSV or JSON.',
     tr: 'segment_id, minute, speed_kmh ve coverage içeren bir başlık satırı bulunamadı. UTF-8 CSV ya da JSON kullanın.',
   },
+  oneLine: {
+    en: 'The header and the readings are all on one line. With curl, send the file with --data-binary, since -d drops line breaks.',
+    tr: 'Başlık ve ölçümler tek bir satırda. curl -d satır sonlarını siler; dosyayı --data-binary ile gönderin.',
+  },
   missingColumns: (line: number, names: string[]) => ({
     en: `The header on line ${line} lacks: ${names.join(', ')}.`,
     tr: `${line}. satırdaki başlıkta eksik sütun var: ${names.join(', ')}.`,
@@ -69,7 +73,7 @@ export const places = {
 
 export const rowMessages = {
   cellCount: (found: number, expected: number) => ({
-    en: `${found} cells where the header has ${expected}. With decimal commas, separate the cells with semicolons.`,
+    en: `${found} ${found === 1 ? 'cell' : 'cells'} where the header has ${expected}. With decimal commas, separate the cells with semicolons.`,
     tr: `başlıkta ${expected} hücre varken burada ${found} hücre var. Ondalık virgül kullanıyorsanız hücreleri noktalı virgülle ayırın.`,
   }),
   openQuote: {

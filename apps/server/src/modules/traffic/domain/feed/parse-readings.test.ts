@@ -127,6 +127,8 @@ test.each([
   ['{"rows": []}', /must be a list/],
   ['['.repeat(100_000), /must be a list/],
   [`[{"segment_id": "a41", "minute": "${AT}", "coverage": 1}]`, /Reading 1: speed_kmh/],
+  [clean.replaceAll('\n', ''), /all on one line/],
+  [`${HEADER}${`a41,${AT},22.4,0.6,3`.repeat(5000)}`, /all on one line/],
   [`${HEADER}\nx,${AT},1,1,1`, /No reading could be used. Line 2: the network has no segment "x"/],
 ])('refuses an unusable file, naming the cause (%#)', (file, cause) => {
   expect(() => parse(file, { maxBytes: 2 << 20 })).toThrow(cause);

@@ -9,6 +9,7 @@ import { MAX_MALFORMED_ROWS, type RowCollector } from './row-collector';
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_BYTES = 64 * 1024;
 const MAX_ROW_CHARS = 64 * 1024;
+const MOST_MISSING_IN_A_HEADER = 2;
 
 interface Header {
   line: number;
@@ -20,6 +21,8 @@ interface Header {
 }
 
 type RowHandler = (line: number, cells: string[]) => void;
+
+const isNumber = (cell: string) => /^\s*\d+([.,]\d+)?\s*$/.test(cell);
 
 function findHeader(file: Buffer): Header {
   let line = 0;
@@ -33,8 +36,11 @@ function findHeader(file: Buffer): Header {
       const headings = text.replace(/"[^"]*"/g, (quoted) => quoted.replaceAll(separator, ' ')).split(separator);
       const columns = headings.map(columnNamed);
       const missing = requiredColumns.filter((name) => !columns.includes(name));
+      if (missing.length > MOST_MISSING_IN_A_HEADER) continue;
+      // Its readings would pass for extra columns of a file with no rows.
+      if (!match[2] && headings.some(isNumber)) throw new Refusal('invalid', fileMessages.oneLine);
       if (missing.length > 0) {
-        if (missing.length <= 2) nearest ??= new Refusal('invalid', fileMessages.missingColumns(line, missing));
+        nearest ??= new Refusal('invalid', fileMessages.missingColumns(line, missing));
         continue;
       }
       const repeated = columns.find((name, at) => name && columns.indexOf(name) !== at);
