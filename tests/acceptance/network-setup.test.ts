@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
+import { corridorEndpoints } from '@traffic/contract/corridors';
 import { networkEndpoints, segmentEndpoints } from '@traffic/contract/network';
 import { samplePoint, signalGrid } from '@traffic/core/sample-networks';
 import { SimulatedController } from '@traffic/simulator/field';
 import { readFile } from 'node:fs/promises';
+import { importNetwork } from '../support/network';
 import { DESK, expect, expectAccessible, expectRoads, mapCanvas, test } from './support';
 
 const button = (page: Page, name: string | RegExp) =>
@@ -134,4 +136,16 @@ test('a supervisor gets from nothing to a working junction', async ({ page, city
     clearInterval(ticking);
     await controller.link.disconnect();
   }
+});
+
+test('a corridor is made by tapping its junctions on the map', async ({ page, city, signIn }) => {
+  const { junctions } = await importNetwork(city, signalGrid({ rows: 1, columns: 3 }));
+  const [west, middle] = junctions.sort((one, other) => one.location[0] - other.location[0]);
+  await signIn('supervisor', '/setup/corridors');
+  await field(page, 'Name').fill('Sahil');
+  await button(page, middle.name).click();
+  await button(page, west.name).click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Sahil' })).toBeVisible();
+  expect(await city.supervisor(corridorEndpoints.list)).toMatchObject([{ junctionIds: [middle.id, west.id] }]);
 });

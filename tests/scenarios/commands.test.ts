@@ -25,6 +25,7 @@ test('network inspect prints only its JSON, and refuses a corrupt file in one li
   const { code, stdout } = await inspect(network);
   expect([code, JSON.parse(stdout)]).toEqual([0, { segments: 96, lengthKm: 4.8, junctions: 4, warnings: [] }]);
   expect(await inspect(network.slice(0, -40))).toEqual(refusal('JSON'));
+  expect(await runCommand(['network', 'inspect', 'absent.pbf'])).toEqual(refusal('no such file or folder: absent.pbf'));
 });
 
 test('tenant create names a wrong time zone, and reset-password gives a new code for a known account', async () => {

@@ -27,6 +27,9 @@ try {
   // A failed query's own message lists its values.
   const { message } = ((expected ? undefined : (error as Error).cause) ?? error) as Error;
   if (process.env.TRAFFIC_LOG_LEVEL === 'debug') console.error(error);
-  console.error(expected ? message : `Unexpected fault: ${message} (TRAFFIC_LOG_LEVEL=debug shows where)`);
+  const { code, path, syscall } = error as NodeJS.ErrnoException;
+  if (code === 'ENOENT' && (syscall === 'open' || syscall === 'stat'))
+    console.error(`There is no such file or folder: ${path}`);
+  else console.error(expected ? message : `Unexpected fault: ${message} (TRAFFIC_LOG_LEVEL=debug shows where)`);
   process.exit(1);
 }

@@ -75,3 +75,10 @@ test('a supervisor adds a junction and reorders without dragging', async () => {
     expect(sent(api.update)[0]?.body.junctionIds).toEqual([0, 2, 1].map((index) => junctions[index].id)),
   );
 });
+
+test('the form points out an order that no road follows, until the order is changed', async () => {
+  renderScreen(<CorridorSetupScreen id={corridor.id} />, { role: 'supervisor', answers });
+  expect(await screen.findByText(/^No mapped road leads through/)).toBeOnTheScreen();
+  fireEvent.press(await screen.findByRole('button', { name: 'Move Göztepe up' }));
+  expect(screen.queryByText(/^No mapped road leads through/)).toBeNull();
+});

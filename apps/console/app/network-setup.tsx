@@ -1,20 +1,18 @@
 import { networkEndpoints } from '@traffic/contract/network';
 import { useTranslation } from 'react-i18next';
 import { CorridorsCard } from '@/components/network/corridors-card';
+import { EquipmentCard } from '@/components/network/equipment-card';
 import { JunctionsCard } from '@/components/network/junctions-card';
 import { RoadsCard } from '@/components/network/roads-card';
-import { Button, Card, Empty, LinkRow, Loaded, Page } from '@/components/shared';
+import { useNetworkStyles } from '@/components/network/styles/network.styles';
+import { Button, Column, Empty, Loaded, Page, Row } from '@/components/shared';
+import { space } from '@/constants/theme';
 import { go } from '@/hooks/use-go';
 import { useRead } from '@/hooks/use-read';
 
-const equipment = [
-  ['Devices', 'hardware-chip-outline', 'devicesHint'],
-  ['Vehicles', 'medkit-outline', 'vehiclesHint'],
-  ['Keys', 'key-outline', 'keysHint'],
-] as const;
-
 export function NetworkSetupScreen() {
   const { t } = useTranslation(['network', 'common']);
+  const styles = useNetworkStyles();
   const read = useRead(networkEndpoints.summary);
   return (
     <Page title={t('common:screens.NetworkSetup')}>
@@ -26,23 +24,21 @@ export function NetworkSetupScreen() {
                 <Button icon="add" label={t('hub.addJunction')} needsServer onPress={() => go('JunctionSetup')} />
               </Empty>
             )}
-            <RoadsCard summary={summary} />
-            {summary.junctions > 0 && <JunctionsCard />}
-            {summary.junctions > 0 && <CorridorsCard />}
+            <Row wrap align="flex-start" gap={space.between}>
+              <Column style={styles.hubColumn}>
+                <RoadsCard summary={summary} />
+                <EquipmentCard />
+              </Column>
+              {summary.junctions > 0 && (
+                <Column style={styles.hubColumn}>
+                  <JunctionsCard />
+                  <CorridorsCard />
+                </Column>
+              )}
+            </Row>
           </>
         )}
       </Loaded>
-      <Card label={t('hub.equipment')}>
-        {equipment.map(([name, icon, hint]) => (
-          <LinkRow
-            key={name}
-            icon={icon}
-            title={t(`common:screens.${name}`)}
-            subtitle={t(`hub.${hint}`)}
-            onPress={() => go(name)}
-          />
-        ))}
-      </Card>
     </Page>
   );
 }

@@ -39,3 +39,11 @@ test('deleting a group renumbers the phases and conflicts, and a plan on the str
     phases: [{ protectedGroups: [0, 1] }, { protectedGroups: [2], yellowSec: 4 }],
   });
 });
+
+test('a time out of range is named in its phase, and the bar of the saved plan stays', async () => {
+  await open('draft');
+  fireEvent.changeText(screen.getAllByLabelText('Yellow (s)')[0], '1');
+  expect(await screen.findByText(/^Phase “Bağdat Caddesi”: .*yellow/i)).toBeOnTheScreen();
+  expect(screen.getByText('Correct the phases that are marked above.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Cycle \d+ s, as last saved$/)).toBeOnTheScreen();
+});

@@ -31,7 +31,7 @@ export function RoadsScreen({ segmentId }: { segmentId?: string }) {
         ) : (
           <>
             <Button icon="pencil-outline" label={t('roads.draw')} needsServer onPress={startDrawing} />
-            <RoadFinder onChoose={chooseRoad} />
+            <RoadFinder hint={t('roads.pick')} onChoose={chooseRoad} />
           </>
         )}
       </MapWithPanel>

@@ -1,13 +1,14 @@
 // What the Analytics screen is asking about, and the answer.
 import {
   analyticsEndpoints,
+  directions,
   exportFileName,
   rangeFaultOf,
   type DayRange,
   type ReportQuery,
   type ReportSubject,
 } from '@traffic/contract/analytics';
-import { corridorEndpoints } from '@traffic/contract/corridors';
+import { corridorEndpoints, type CorridorDetail } from '@traffic/contract/corridors';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +36,10 @@ export interface RoadChoice {
   direction: ReportQuery['direction'];
 }
 
+/** A one-way corridor has a road to report on in one direction only. */
+const directionsOf = ({ segmentIds, stops }: CorridorDetail) =>
+  directions.filter((direction) => (direction === 'outbound' ? segmentIds.length > 0 : stops[0]!.inboundSec !== null));
+
 export function useAnalytics(opened: Pick<RoadChoice, 'corridorId' | 'segmentId'>) {
   const { t } = useTranslation('analytics');
   const language = useLanguage();
@@ -43,21 +48,25 @@ export function useAnalytics(opened: Pick<RoadChoice, 'corridorId' | 'segmentId'
   const [changes, setChanges] = useState<Partial<RoadChoice>>({});
 
   const corridors = useRead(corridorEndpoints.list);
-  const choice: RoadChoice = {
+  const asked: RoadChoice = {
     kind: opened.segmentId ? 'segment' : 'corridor',
     corridorId: opened.corridorId ?? corridors.data?.[0]?.id,
     segmentId: opened.segmentId,
     direction: 'outbound',
     ...changes,
   };
-  const id = choice.kind === 'corridor' ? choice.corridorId : choice.segmentId;
+  const id = asked.kind === 'corridor' ? asked.corridorId : asked.segmentId;
+  const onCorridor = asked.kind === 'corridor' && id !== undefined;
+  const corridor = useRead(corridorEndpoints.get, { params: { id: id ?? '' } }, { enabled: onCorridor });
+  const drivable = onCorridor && corridor.data ? directionsOf(corridor.data) : [];
+  const choice = { ...asked, direction: drivable.length === 1 ? drivable[0]! : asked.direction };
   const rangeFault = rangeFaultOf(range.from, range.to);
   const params = { kind: choice.kind, id: id ?? '' };
   const query = { ...range, direction: choice.direction };
   const report = useRead(
     analyticsEndpoints.report,
     { params, query },
-    { enabled: id !== undefined && !rangeFault, everyMs: REFRESH_MS },
+    { enabled: id !== undefined && !rangeFault && !corridor.isLoading, everyMs: REFRESH_MS },
   );
 
   const exporting = useAction(analyticsEndpoints.exportCsv, {
@@ -69,6 +78,8 @@ export function useAnalytics(opened: Pick<RoadChoice, 'corridorId' | 'segmentId'
 
   return {
     corridors,
+    stops: corridor.data?.stops,
+    isOneWay: drivable.length === 1,
     choice,
     choose: (change: Partial<RoadChoice>) => setChanges({ ...changes, ...change }),
     hasRoad: id !== undefined,

@@ -59,6 +59,7 @@ export function useDeviceForm(device: Device | undefined, atJunctionId: string |
     segment: isSign ? segment : undefined,
     credential: added?.credential,
     action: device ? update : create,
+    placeAt: (id: string) => form.setValue('junctionId', id, { shouldValidate: true, shouldDirty: true }),
     placeOn: (id: string) => form.setValue('segmentId', id, { shouldValidate: true, shouldDirty: true }),
     save: form.handleSubmit((body) =>
       device

@@ -20,9 +20,9 @@ async function inspect(path: string, { json }: { json?: boolean }): Promise<void
 export function addNetworkCommand(program: Command): void {
   program
     .command('network')
-    .description('Work with road network files')
+    .description('work with road network files')
     .command('inspect')
-    .description('Show what an import would make, storing nothing')
+    .description('show what an import would make, storing nothing')
     .argument('<file>', '.osm.pbf, .osm, .osm.gz, Overpass JSON or GeoJSON')
     .option('--json', 'print the result as JSON')
     .action(inspect);

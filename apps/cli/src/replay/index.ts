@@ -33,7 +33,7 @@ function parseTime(text: string): ReplayOptions['forecastsFrom'] {
 export function addReplayCommand(program: Command): void {
   program
     .command('replay')
-    .description("Run past readings through the server's detection and forecasting, minute by minute")
+    .description("run past readings through the server's detection and forecasting, minute by minute")
     .requiredOption('--network <file>', 'OpenStreetMap or GeoJSON')
     .requiredOption('--readings <files...>', 'CSV, plain or gzipped, in any order')
     .requiredOption('--out <folder>', 'where incidents.csv and forecasts.csv are written')

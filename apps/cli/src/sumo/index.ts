@@ -11,7 +11,7 @@ export { runModel, type ModelRun, type RunHook } from './run-model';
 export function addSumoCommand(program: Command): void {
   program
     .command('sumo')
-    .description("Run a SUMO model's signals under the server's own control, keeping the config's options and outputs")
+    .description("run a SUMO model's signals under the server's own control, keeping the config's options and outputs")
     .argument('<config>', "the model's .sumocfg")
     .addOption(new Option('--mode <mode>', 'how the signals are run').choices(controlModes).makeOptionMandatory())
     .addOption(new Option('--sensing <kind>', 'what the control can see').choices(sensingKinds).default('tracked'))

@@ -7,7 +7,8 @@ import { dataOption, parsedBy } from '../shared';
 
 function printCode(email: string, { code, expiresAt }: { code: string; expiresAt: string }): void {
   console.log(`Invitation code for ${email}: ${code}`);
-  console.log(`Enter it on the console's sign-in page. It works once, until ${expiresAt}.`);
+  console.log(`On the console's sign-in page, choose "I have an invitation or reset code".`);
+  console.log(`It works once, until ${expiresAt.slice(0, 16).replace('T', ' ')} UTC.`);
 }
 
 export function addTenantCommand(program: Command): void {
@@ -26,6 +27,7 @@ export function addTenantCommand(program: Command): void {
       const created = await createTenantOffline(location, { name, timezone, supervisorEmail });
       console.log(`Created ${created.tenant.name} (${created.tenant.id})`);
       printCode(supervisorEmail, created);
+      console.log('"traffic serve" starts the console and prints its address.');
     });
 
   tenant

@@ -13,11 +13,11 @@ interface AnalyticsProps {
 }
 
 function Report(opened: AnalyticsProps) {
-  const { corridors, choice, choose, hasRoad, today, range, setRange, rangeFault, report, exporting, exportCsv } =
+  const { choose, hasRoad, today, range, setRange, rangeFault, report, exporting, exportCsv, ...road } =
     useAnalytics(opened);
   return (
     <>
-      <RoadPicker corridors={corridors} choice={choice} onChange={choose} />
+      <RoadPicker {...road} onChange={choose} />
       {hasRoad && <RangePicker today={today} range={range} fault={rangeFault} onChange={setRange} />}
       {hasRoad && !rangeFault && (
         <Loaded read={report}>

@@ -35,11 +35,20 @@ const report = {
 };
 const csv = Uint8Array.of(1, 2, 3);
 
-const show = (answer = report, corridors = [{ id: 'c1', name: 'Sahil Yolu' }]) =>
+const twoWay = {
+  segmentIds: ['s1'],
+  stops: [
+    { name: 'Moda', inboundSec: 144 },
+    { name: 'Bostancı', inboundSec: 0 },
+  ],
+};
+
+const show = (answer = report, corridors = [{ id: 'c1', name: 'Sahil Yolu' }], detail = twoWay) =>
   renderScreen(<AnalyticsScreen />, {
     role: 'planner',
     answers: [
       [corridorEndpoints.list, corridors],
+      [corridorEndpoints.get, detail],
       [analyticsEndpoints.report, answer],
       [analyticsEndpoints.exportCsv, csv],
     ],
@@ -63,6 +72,21 @@ test('exports the chosen range and hands the file to the share sheet', async () 
   await waitFor(() => expect(saveFile).toHaveBeenCalledWith('sahil-yolu-2027-01-05-2027-01-06.csv', 'text/csv', csv));
   const [{ query }] = sent(analyticsEndpoints.exportCsv);
   expect([daysInRange(query.from, query.to), query.language]).toEqual([90, 'en']);
+});
+
+test('names the junctions that each direction runs between', async () => {
+  show();
+  expect(await screen.findByText('From Moda to Bostancı')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('radio', { name: 'Inbound' }));
+  expect(await screen.findByText('From Bostancı to Moda')).toBeOnTheScreen();
+});
+
+test('reports on a one-way corridor in the direction that has a road', async () => {
+  const { sent } = show(report, undefined, { ...twoWay, segmentIds: [] });
+  expect(await screen.findByText('3 min 20 s')).toBeOnTheScreen();
+  expect(screen.getByText('One-way, from Bostancı to Moda')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Outbound' })).toBeNull();
+  expect(sent(analyticsEndpoints.report).map(({ query }) => query.direction)).toEqual(['inbound']);
 });
 
 test('says when the range has no readings', async () => {

@@ -1,6 +1,6 @@
 // Chooses the corridor or the segment that a report is about.
 import { directions, subjectKinds } from '@traffic/contract/analytics';
-import type { CorridorSummary } from '@traffic/contract/corridors';
+import type { CorridorStop, CorridorSummary } from '@traffic/contract/corridors';
 import { networkEndpoints, segmentEndpoints, type RoadMatch } from '@traffic/contract/network';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,37 +16,47 @@ const MATCHES_SHOWN = 6;
 
 interface RoadPickerProps {
   corridors: Read<CorridorSummary[]>;
+  /** Of the chosen corridor. */
+  stops: CorridorStop[] | undefined;
+  isOneWay: boolean;
   choice: RoadChoice;
   onChange(change: Partial<RoadChoice>): void;
 }
 
-function CorridorPicker({ corridors, choice, onChange }: RoadPickerProps) {
+function CorridorPicker({ corridors, stops, isOneWay, choice, onChange }: RoadPickerProps) {
   const { t } = useTranslation('analytics');
   const styles = useAnalyticsStyles();
+  const ends = [stops?.[0]?.name, stops?.at(-1)?.name];
+  const [from, to] = choice.direction === 'outbound' ? ends : ends.reverse();
   return (
     <Loaded read={corridors}>
       {(all) =>
         all.length === 0 ? (
           <Empty icon="swap-horizontal-outline" title={t('noCorridors')} hint={t('noCorridorsHint')} />
         ) : (
-          <Row wrap gap={space.between}>
-            <View style={styles.half}>
-              <Choice
-                label={t('kinds.corridor')}
-                options={all.map(({ id, name }) => ({ value: id, label: name }))}
-                value={choice.corridorId}
-                onChange={(corridorId) => onChange({ corridorId })}
-              />
-            </View>
-            <View style={styles.half}>
-              <Segmented
-                label={t('direction')}
-                options={directions.map((value) => ({ value, label: t(`directions.${value}`) }))}
-                value={choice.direction}
-                onChange={(direction) => onChange({ direction })}
-              />
-            </View>
-          </Row>
+          <>
+            <Row wrap gap={space.between}>
+              <View style={styles.half}>
+                <Choice
+                  label={t('kinds.corridor')}
+                  options={all.map(({ id, name }) => ({ value: id, label: name }))}
+                  value={choice.corridorId}
+                  onChange={(corridorId) => onChange({ corridorId })}
+                />
+              </View>
+              {!isOneWay && (
+                <View style={styles.half}>
+                  <Segmented
+                    label={t('direction')}
+                    options={directions.map((value) => ({ value, label: t(`directions.${value}`) }))}
+                    value={choice.direction}
+                    onChange={(direction) => onChange({ direction })}
+                  />
+                </View>
+              )}
+            </Row>
+            {from && to && <Text variant="secondary">{t(isOneWay ? 'oneWay' : 'fromTo', { from, to })}</Text>}
+          </>
         )
       }
     </Loaded>

@@ -4,14 +4,25 @@ import { distanceM } from '@traffic/core/geo';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { MapMarker } from '@/components/map/map-props';
 import { MapWithPanel } from '@/components/network/map-with-panel';
-import { Button, ChoiceSheet, ConfirmSheet, FieldFrame, LeaveGuard, NumberField, TextField } from '@/components/shared';
+import {
+  Button,
+  ChoiceSheet,
+  ConfirmSheet,
+  FieldFrame,
+  LeaveGuard,
+  Notice,
+  NumberField,
+  TextField,
+} from '@/components/shared';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { go, goBack, goInstead } from '@/hooks/use-go';
 import { useRead } from '@/hooks/use-read';
 import { useSeenVersion } from '@/hooks/use-seen-version';
 import { useZodForm } from '@/hooks/use-zod-form';
+import { junctionRings } from '@/utils/junction-rings';
 import { MemberList } from './member-list';
 
 const NEAR_PIXELS = 30;
@@ -32,17 +43,27 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
     fieldState,
   } = useController({ control, name: 'junctionIds' });
   const [sheet, setSheet] = useState<'add' | 'delete'>();
+  const [focus, setFocus] = useState(corridor?.path);
   const close = () => setSheet(undefined);
   const withVersion = useSeenVersion(corridor?.version ?? 0);
   const saved = { form, success: t('common:saved') };
-  const create = useAction(corridorEndpoints.create, { ...saved, onDone: ({ id }) => goInstead('Corridor', { id }) });
+  const create = useAction(corridorEndpoints.create, {
+    ...saved,
+    // One that follows no road is most often listed against a one-way street, which the form then points out.
+    onDone: ({ id, segmentIds }) => goInstead(segmentIds.length > 0 ? 'Corridor' : 'CorridorSetup', { id }),
+  });
   const update = useAction(corridorEndpoints.update, { ...saved, onDone: goBack });
   const remove = useAction(corridorEndpoints.remove, { success: t('setup.deleted'), onDone: () => go('Corridors') });
 
-  const members = ids.flatMap((id) => junctions.find((junction) => junction.id === id) ?? []);
-  const nearestTo = (from = members.at(-1)?.location) =>
-    junctions
-      .filter(({ id }) => !ids.includes(id))
+  const junctionsOf = (chosen: string[]) =>
+    chosen.flatMap((id) => junctions.find((junction) => junction.id === id) ?? []);
+  const members = junctionsOf(ids);
+  const others = junctions.filter(({ id }) => !ids.includes(id));
+  const lastPlace = members.at(-1)?.location;
+  const add = (id: string) => setIds([...ids, id]);
+  const followsNoRoad = corridor?.segmentIds.length === 0 && String(ids) === String(corridor.junctionIds);
+  const nearestTo = (from = lastPlace) =>
+    others
       .map((junction) => ({ ...junction, awayM: from ? distanceM(from, junction.location) : 0 }))
       .sort((one, other) => one.awayM - other.awayM);
   const save = form.handleSubmit((body) =>
@@ -55,22 +76,26 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
     <MapWithPanel
       map={{
         label: t('setup.map'),
-        focus: corridor?.path,
+        focus,
         lines:
           members.length > 1 ? [{ points: members.map(({ location }) => location), tone: 'info', dashed: true }] : [],
-        markers: members.map(({ id, name, location }, index) => ({
-          id,
-          position: location,
-          label: name,
-          text: String(index + 1),
-          tone: 'info',
-        })),
+        markers: [
+          ...junctionRings(others, lastPlace, add),
+          ...members.map(({ id, name, location }, index): MapMarker => ({
+            id,
+            position: location,
+            label: name,
+            text: String(index + 1),
+            tone: 'info',
+          })),
+        ],
         onTap({ position, metresPerPixel }) {
           const [nearest] = nearestTo(position);
-          if (nearest && nearest.awayM <= NEAR_PIXELS * metresPerPixel) setIds([...ids, nearest.id]);
+          if (nearest && nearest.awayM <= NEAR_PIXELS * metresPerPixel) add(nearest.id);
         },
       }}
     >
+      {followsNoRoad && <Notice text={t('setup.noRoad')} />}
       <TextField control={control} name="name" label={t('setup.name')} />
       <FieldFrame label={t('setup.junctions')} hint={t('setup.junctionsHint')} error={fieldState.error?.message}>
         {members.length > 0 && <MemberList members={members} onChange={setIds} />}
@@ -103,7 +128,10 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
           detail: awayM ? t('setup.away', { distance: format.distance(awayM) }) : undefined,
         }))}
         value={undefined}
-        onChange={(id: string) => setIds([...ids, id])}
+        onChange={(id: string) => {
+          add(id);
+          setFocus(junctionsOf([...ids, id]).map(({ location }) => location));
+        }}
       />
       {corridor && (
         <ConfirmSheet

@@ -8,6 +8,7 @@ import { useDeviceForm } from '@/hooks/use-device-form';
 import { useFormat } from '@/hooks/use-format';
 import { goInstead } from '@/hooks/use-go';
 import { deviceIcons } from '@/utils/device-look';
+import { junctionRings } from '@/utils/junction-rings';
 import { CredentialSheet } from './credential-sheet';
 import { SignPlace } from './sign-place';
 
@@ -15,10 +16,8 @@ import { SignPlace } from './sign-place';
 export function DeviceEditor({ device, junctionId }: { device?: Device; junctionId?: string }) {
   const { t } = useTranslation(['devices', 'common', 'rsmp']);
   const format = useFormat();
-  const { form, kind, isSign, junctions, site, segment, credential, action, placeOn, save, finish } = useDeviceForm(
-    device,
-    junctionId,
-  );
+  const { form, kind, isSign, junctions, site, segment, credential, action, placeAt, placeOn, save, finish } =
+    useDeviceForm(device, junctionId);
   const { control } = form;
   const placeError = useFormState({ control, name: 'segmentId' }).errors.segmentId?.message;
   const position = site?.location ?? segment?.geometry.coordinates[0];
@@ -26,6 +25,10 @@ export function DeviceEditor({ device, junctionId }: { device?: Device; junction
     value,
     label: format.phrase(approachLabel(approach)),
   }));
+  const others = isSign ? [] : junctions.filter(({ id }) => id !== site?.id);
+  const markers = junctionRings(others, position, placeAt);
+  if (position)
+    markers.push({ id: 'device', position, label: t(`kinds.${kind}`), tone: 'accent', icon: deviceIcons[kind] });
 
   return (
     <MapWithPanel
@@ -33,9 +36,7 @@ export function DeviceEditor({ device, junctionId }: { device?: Device; junction
         label: t('map'),
         focus: position && [position],
         segmentIds: segment && [segment.id],
-        markers: position && [
-          { id: 'device', position, label: t(`kinds.${kind}`), tone: 'accent', icon: deviceIcons[kind] },
-        ],
+        markers,
         onTap: (tap) => isSign && tap.segment && placeOn(tap.segment.id),
       }}
     >

@@ -29,6 +29,7 @@ export function SignPlace({ segment, error, onChoose }: SignPlaceProps) {
       <Button variant="outline" icon="search-outline" label={t('findRoad')} onPress={() => setFinding(true)} />
       <Sheet title={t('findRoad')} open={finding} onClose={() => setFinding(false)}>
         <RoadFinder
+          hint={t('findRoadHint')}
           onChoose={({ segmentId }) => {
             setFinding(false);
             onChoose(segmentId);

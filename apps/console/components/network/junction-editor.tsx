@@ -1,3 +1,4 @@
+import { junctionEndpoints } from '@traffic/contract/junctions';
 import { junctionSiteEndpoints, type JunctionSiteView } from '@traffic/contract/network';
 import { destination, type LonLat } from '@traffic/core/geo';
 import { useState } from 'react';
@@ -8,6 +9,8 @@ import { Button, ConfirmSheet, LeaveGuard, TextField } from '@/components/shared
 import { useAction } from '@/hooks/use-action';
 import { goBack } from '@/hooks/use-go';
 import { useJunctionForm } from '@/hooks/use-junction-form';
+import { useRead } from '@/hooks/use-read';
+import { junctionRings } from '@/utils/junction-rings';
 import { ApproachFields } from './approach-fields';
 import { CommissioningSteps } from './commissioning-steps';
 import { MapWithPanel } from './map-with-panel';
@@ -27,6 +30,7 @@ export function JunctionEditor({ site }: { site?: JunctionSiteView }) {
   const remove = useAction(junctionSiteEndpoints.remove, { success: t('edit.deleted'), onDone: goBack });
   const placeError = useFormState({ control, name: 'location' }).errors.location?.message;
 
+  const others = useRead(junctionEndpoints.list).data?.filter(({ id }) => id !== site?.id) ?? [];
   const approaches = useWatch({ control, name: 'approaches' });
   const arms = approaches.flatMap(({ bearingDeg }, index) =>
     location && Number.isFinite(bearingDeg)
@@ -59,7 +63,7 @@ export function JunctionEditor({ site }: { site?: JunctionSiteView }) {
       map={{
         label: t('junction.map'),
         focus,
-        markers,
+        markers: [...junctionRings(others, location), ...markers],
         lines: arms.map(({ line }) => ({ points: line, tone: 'info' })),
         onTap: ({ position }) => void form.place(position),
       }}

@@ -6,7 +6,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useRead } from '@/hooks/use-read';
 
 /** The main roads, or those that match a search. */
-export function RoadFinder({ onChoose }: { onChoose(road: RoadMatch): void }) {
+export function RoadFinder({ hint, onChoose }: { hint: string; onChoose(road: RoadMatch): void }) {
   const { t } = useTranslation(['network', 'common']);
   const format = useFormat();
   const [search, setSearch] = useState('');
@@ -23,9 +23,7 @@ export function RoadFinder({ onChoose }: { onChoose(road: RoadMatch): void }) {
       <Loaded read={read}>
         {(roads) => (
           <>
-            <Text variant="secondary">
-              {roads.length === 0 && search !== '' ? t('common:noMatches') : t('roads.pick')}
-            </Text>
+            <Text variant="secondary">{roads.length === 0 && search !== '' ? t('common:noMatches') : hint}</Text>
             {roads.map((road) => (
               <LinkRow
                 key={road.segmentId}

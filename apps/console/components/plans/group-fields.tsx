@@ -2,6 +2,7 @@ import type { JunctionDetail } from '@traffic/contract/junctions';
 import { approachLabel } from '@traffic/core/graph';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNetworkStyles } from '@/components/network/styles/network.styles';
 import { Button, Card, Choice, Column, Divider, FieldFrame, IconButton, Row, TextField } from '@/components/shared';
 import { useFormat } from '@/hooks/use-format';
 import type { PlanForm } from '@/hooks/use-plan-form';
@@ -12,6 +13,7 @@ import { GroupTicks } from './group-ticks';
 export function GroupFields({ form, approaches }: { form: PlanForm; approaches: JunctionDetail['approaches'] }) {
   const { t } = useTranslation(['junctions', 'common']);
   const format = useFormat();
+  const styles = useNetworkStyles();
   const { control, plan, groupKeys } = form;
   const places = [
     ...approaches.map((approach, value) => ({
@@ -35,7 +37,7 @@ export function GroupFields({ form, approaches }: { form: PlanForm; approaches: 
       {plan.groups.map(({ name, approach }, group) => (
         <Fragment key={groupKeys[group] ?? group}>
           {group > 0 && <Divider />}
-          <Row align="flex-end">
+          <Row align="flex-start">
             <Column style={{ width: 72 }}>
               <TextField control={control} name={`groups.${group}.name`} label={t('editor.groupName')} />
             </Column>
@@ -47,12 +49,14 @@ export function GroupFields({ form, approaches }: { form: PlanForm; approaches: 
                 onChange={(chosen) => form.setApproach(group, chosen)}
               />
             </FieldFrame>
-            <IconButton
-              icon="trash-outline"
-              tone="danger"
-              label={`${t('common:delete')}: ${name}`}
-              onPress={() => form.restructure(removeGroup(plan, group))}
-            />
+            <Column style={styles.besideField}>
+              <IconButton
+                icon="trash-outline"
+                tone="danger"
+                label={`${t('common:delete')}: ${name}`}
+                onPress={() => form.restructure(removeGroup(plan, group))}
+              />
+            </Column>
           </Row>
           <GroupTicks
             label={t('editor.conflictsOf', { name })}

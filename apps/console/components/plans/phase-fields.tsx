@@ -3,6 +3,7 @@ import { Button, Card, NumberField, Row, TextField } from '@/components/shared';
 import type { PlanForm } from '@/hooks/use-plan-form';
 import { toggleGreen } from '@/utils/plan-edits';
 import { GroupTicks } from './group-ticks';
+import { PlanProblems } from './plan-problems';
 
 const TIME_ROWS = [
   ['greenSec', 'minGreenSec', 'maxGreenSec'],
@@ -63,6 +64,7 @@ export function PhaseFields({ form, index }: { form: PlanForm; index: number }) 
           onToggle={(group) => form.setGreens(index, toggleGreen(phase, kind, group))}
         />
       ))}
+      <PlanProblems problems={form.problems.filter(({ field }) => field.startsWith(`phases.${index}.`))} />
     </Card>
   );
 }

@@ -6,10 +6,10 @@ import { JunctionDiagram } from '@/components/junctions/junction-diagram';
 import { PlanBar } from '@/components/junctions/plan-bar';
 import { Button, Card, ConfirmSheet, LeaveGuard, Notice, NumberField, Row, Text, TextField } from '@/components/shared';
 import { useAction } from '@/hooks/use-action';
-import { useFormat } from '@/hooks/use-format';
 import { usePlanForm } from '@/hooks/use-plan-form';
 import { GroupFields } from './group-fields';
 import { PhaseFields } from './phase-fields';
+import { PlanProblems } from './plan-problems';
 
 interface PlanEditorProps {
   junction: JunctionDetail;
@@ -20,7 +20,6 @@ interface PlanEditorProps {
 
 export function PlanEditor({ junction, stored, picker }: PlanEditorProps) {
   const { t } = useTranslation(['junctions', 'common']);
-  const format = useFormat();
   const form = usePlanForm(junction, stored);
   const { control, plan, phases, problems, isDirty } = form;
   const [asking, setAsking] = useState<'confirm' | 'remove' | 'replace'>();
@@ -36,9 +35,9 @@ export function PlanEditor({ junction, stored, picker }: PlanEditorProps) {
     remove: { action: remove, onConfirm: () => remove.run({ params }), tone: 'danger' as const },
     replace: { action: form.action, onConfirm: () => form.save().then(close) },
   };
-  const verdict = problems.map(({ field, phrase }) => (
-    <Notice key={field + phrase.en} tone="danger" icon="warning-outline" text={format.phrase(phrase)} />
-  ));
+  // The bar stays while a half-typed time is out of range, so that the fields below it do not jump.
+  const drawn = isSafe ? plan : stored.plan;
+  const outsidePhases = problems.filter(({ field }) => !field.startsWith('phases.'));
 
   return (
     <>
@@ -49,8 +48,10 @@ export function PlanEditor({ junction, stored, picker }: PlanEditorProps) {
       />
       <Card>
         <JunctionDiagram approaches={junction.approaches} exitBearingsDeg={junction.exitBearingsDeg} />
-        {isSafe && <PlanBar plan={plan} greensSec={timingOf(plan).greensSec} />}
-        {isSafe && <Text variant="secondary">{t('splits.cycle', { seconds: cycleSecOf(plan) })}</Text>}
+        <PlanBar plan={drawn} greensSec={timingOf(drawn).greensSec} />
+        <Text variant="secondary">
+          {t(isSafe ? 'splits.cycle' : 'editor.savedCycle', { seconds: cycleSecOf(drawn) })}
+        </Text>
         <Row align="flex-start">
           <TextField grow control={control} name="name" label={t('editor.name')} />
           <NumberField grow control={control} name="offsetSec" label={t('editor.offsetSec')} />
@@ -73,7 +74,8 @@ export function PlanEditor({ junction, stored, picker }: PlanEditorProps) {
         }
       />
       <GroupFields form={form} approaches={junction.approaches} />
-      {verdict}
+      <PlanProblems problems={outsidePhases} />
+      {problems.length > outsidePhases.length && <Notice tone="danger" icon="arrow-up" text={t('editor.seePhases')} />}
       <Button
         variant={isDirty ? 'solid' : 'outline'}
         label={t('editor.save')}

@@ -1,7 +1,7 @@
 // The estimate for now and for an hour ahead, exactly as the media get it.
 import type { Estimate, EstimateSummary } from '@traffic/contract/publication';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, Facts, Row, Text } from '@/components/shared';
+import { Card, Column, Divider, Facts, Label, Row, Text } from '@/components/shared';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePublicationStyles } from './styles/publication.styles';
@@ -26,6 +26,7 @@ function EstimateCard({ horizonMin, speedKmh, flowingKm, slowKm, jammedKm, roads
       />
       <Divider />
       <Column gap={space.tight}>
+        {roads.length > 0 && <Label>{t('mostCongested')}</Label>}
         {roads.map((road) => (
           <Row spread key={road.name} align="flex-start">
             <Text>{road.name}</Text>

@@ -1,7 +1,7 @@
 import { userEndpoints, type User } from '@traffic/contract/identity';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, ConfirmSheet, Divider, Sheet } from '@/components/shared';
+import { Button, Column, ConfirmSheet, Divider, Sheet, Text } from '@/components/shared';
 import { space } from '@/constants/theme';
 import { useAccount } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
@@ -51,7 +51,10 @@ export function UserSheet({ user, onClose }: { user: User; onClose(): void }) {
   );
   const save = <Button label={t('common:save')} action={update} onPress={submit} />;
   return (
-    <Sheet open title={user.email} dirty={form.formState.isDirty} onClose={onClose} actions={save}>
+    <Sheet open title={user.displayName} dirty={form.formState.isDirty} onClose={onClose} actions={save}>
+      <Text variant="secondary" centered>
+        {user.email}
+      </Text>
       <UserFields control={form.control} />
       {!isOwn && (
         <Column gap={space.gutter} style={{ paddingBottom: space.between }}>

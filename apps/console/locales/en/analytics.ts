@@ -3,6 +3,8 @@ export const analytics = {
   kinds: { corridor: 'Corridor', segment: 'Segment' },
   direction: 'Direction',
   directions: { outbound: 'Outbound', inbound: 'Inbound' },
+  fromTo: 'From {{from}} to {{to}}',
+  oneWay: 'One-way, from {{from}} to {{to}}',
   findRoad: 'Find a road',
   pickOnMap: 'Map. Tap a road to choose a segment',
   noCorridors: 'No corridors yet',

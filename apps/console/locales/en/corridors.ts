@@ -49,6 +49,8 @@ export const corridors = {
     map: 'The corridor’s junctions. Tap a junction to add it.',
     name: 'Name',
     junctions: 'Junctions, in driving order',
+    noRoad:
+      'No mapped road leads through these junctions in this order, so the corridor has no travel time. On a one-way road, list them the way that traffic drives.',
     junctionsHint: 'At least two. Tap them on the map or add them here, and drag to reorder.',
     addJunction: 'Add a junction',
     away: '{{distance}} from the last one',

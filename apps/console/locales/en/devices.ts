@@ -59,5 +59,6 @@ export const devices = {
   allApproaches: 'Every approach',
   road: 'Road',
   roadHint: 'Tap the map where the sign stands, on the side whose drivers see it.',
+  findRoadHint: 'Choose the road, then tap the sign’s exact place on the map.',
   findRoad: 'Find a road',
 } as const;

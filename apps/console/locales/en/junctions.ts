@@ -193,6 +193,8 @@ export const junctions = {
     phase: 'Phase {{number}}',
     phaseName: 'Name',
     earlier: 'Move up',
+    savedCycle: 'Cycle {{seconds}} s, as last saved',
+    seePhases: 'Correct the phases that are marked above.',
     addPhase: 'Add a phase',
     greenSec: 'Green (s)',
     minGreenSec: 'Minimum (s)',

@@ -12,6 +12,7 @@ export const publication = {
   flowing: 'Flowing',
   slow: 'Slow',
   jammed: 'Jammed',
+  mostCongested: 'Most congested',
   congested: '{{length}} at {{speed}}',
   noCongestion: 'No congested roads',
   publish: 'Publish',

@@ -89,7 +89,7 @@ export const common: Translation<typeof english> = {
     PlanSetup: 'Sinyal planı',
     CorridorSetup: 'Koridor kurulumu',
     Devices: 'Cihazlar',
-    RsmpSetup: 'RSMP denetleyicisi',
+    RsmpSetup: 'RSMP cihazı',
     DeviceSetup: 'Cihaz kurulumu',
     Vehicles: 'Acil durum araçları',
     Import: 'Ağı içe aktar',

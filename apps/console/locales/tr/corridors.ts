@@ -52,6 +52,8 @@ export const corridors: Translation<typeof english> = {
     map: 'Koridorun kavşakları. Eklemek için bir kavşağa dokunun.',
     name: 'Ad',
     junctions: 'Sürüş sırasıyla kavşaklar',
+    noRoad:
+      'Haritada bu kavşaklardan bu sırayla geçen bir yol olmadığı için seyahat süresi ölçülemez. Yol tek yönlüyse kavşakları trafiğin aktığı yönde sıralayın.',
     junctionsHint: 'En az iki kavşak. Haritada dokunarak ya da buradan ekleyin; sıralamak için sürükleyin.',
     addJunction: 'Kavşak ekle',
     away: 'Son kavşağa {{distance}}',

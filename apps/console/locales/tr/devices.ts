@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const devices: Translation<typeof english> = {
   add: 'Cihaz ekle',
   search: 'Cihaz ara',
-  online: '{{total}} cihazdan {{online}} tanesi çevrim içi',
+  online: '{{online}}/{{total}} çevrim içi',
   none: 'Henüz cihaz yok',
   noneHint: 'Kontrol cihazları, panolar ve sensörler bir amir ekledikten sonra burada görünür.',
   kind: 'Tür',
@@ -62,5 +62,6 @@ export const devices: Translation<typeof english> = {
   allApproaches: 'Tüm kollar',
   road: 'Yol',
   roadHint: 'Haritada panonun durduğu yere, onu gören sürücülerin gittiği yönde dokunun.',
+  findRoadHint: 'Yolu seçin, sonra haritada panonun tam yerine dokunun.',
   findRoad: 'Yol bul',
 };

@@ -196,6 +196,8 @@ export const junctions: Translation<typeof english> = {
     phase: 'Faz {{number}}',
     phaseName: 'Ad',
     earlier: 'Yukarı taşı',
+    savedCycle: 'Son kaydedilen devre {{seconds}} sn',
+    seePhases: 'Yukarıda işaretlenen fazları düzeltin.',
     addPhase: 'Faz ekle',
     greenSec: 'Yeşil (sn)',
     minGreenSec: 'En az (sn)',

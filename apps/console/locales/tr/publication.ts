@@ -15,6 +15,7 @@ export const publication: Translation<typeof english> = {
   flowing: 'Akıcı',
   slow: 'Yavaş',
   jammed: 'Sıkışık',
+  mostCongested: 'En yoğun yollar',
   congested: '{{length}}, {{speed}}',
   noCongestion: 'Yoğunluk olan yol yok',
   publish: 'Yayımla',

@@ -2,20 +2,20 @@ import type { rsmp as english } from '../en/rsmp';
 import type { Translation } from '../translation';
 
 export const rsmp: Translation<typeof english> = {
-  instead: 'Bu denetleyici RSMP kullanıyor',
+  instead: 'Bu kontrol cihazı RSMP kullanıyor',
   intro: 'Planın kabinde nasıl programlandığını girin. Konsol yalnızca burada eşlenenleri sunar.',
   planChanged: 'Plan, bu eşlemeden sonra değişti. Kaydetmeden önce her numarayı denetleyin.',
-  saved: 'Denetleyici kaydedildi',
+  saved: 'Kontrol cihazı kaydedildi',
   dial: 'Kontrol cihazını bu sunucuya {{port}} numaralı TCP portundan, “{{siteId}}” saha kimliğiyle bağlanacak şekilde ayarlayın.',
   listenerOff:
     'Bu sunucu RSMP bağlantısı kabul etmiyor. Sunucu yöneticisinin TRAFFIC_RSMP_PORT ayarını yapması gerekir.',
   connection: 'Bağlantı',
   name: 'Ad',
   siteId: 'Saha kimliği',
-  siteIdHint: 'Denetleyicinin bağlanırken bildirdiği ad',
-  componentId: 'Denetleyicinin bileşen kimliği',
+  siteIdHint: 'Kontrol cihazının bağlanırken bildirdiği ad',
+  componentId: 'Kontrol cihazının bileşen kimliği',
   securityCode: 'Güvenlik kodu 2',
-  codeHint: 'Kabinde belirlenir. Denetleyici her komutta bunu ister.',
+  codeHint: 'Kabinde belirlenir. Cihaz her komutta bunu ister.',
   keepCode: 'Kayıtlı kodu korumak için boş bırakın',
   limits: 'Plan ve süre sınırları',
   timePlan: 'Merkeze ayrılan zaman planı',

@@ -47,7 +47,7 @@ export const vehicles: Translation<typeof english> = {
     osmAnd: 'Traccar Client veya OsmAnd için sunucu adresi',
     secret: 'Gizli anahtar',
     json: 'JSON adresi',
-    broker: 'MQTT aracısı',
+    broker: 'MQTT sunucusu',
     username: 'MQTT kullanıcı adı',
     topic: 'MQTT konusu',
     hint: 'Telefon uygulaması için ilk adres yeterlidir. Cihazı her saniye, en yüksek doğrulukla konum gönderecek şekilde ayarlayın.',

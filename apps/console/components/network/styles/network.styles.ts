@@ -8,6 +8,8 @@ export const useNetworkStyles = themedStyles((palette) => ({
   mapBeside: { flex: 1, borderLeftWidth: 1, borderColor: palette.outline },
   panelBelow: { flex: 5 },
   panelBeside: { width: desk.detailWidth },
+  /** Side by side on the desk, and stacked on a phone. */
+  hubColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
   heading: { width: 84 },
   track: { height: 8, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: palette.outline },
   filled: { height: 8, borderRadius: radius.pill, backgroundColor: palette.accent },
