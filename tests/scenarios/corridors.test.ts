@@ -137,6 +137,7 @@ test('junctions with no mapped road between them make a corridor that says so; r
     lengthM: 1000,
     segmentIds: [],
     baselineTravelSec: 72,
+    stops: [{}, { note: { en: expect.stringContaining('No road is mapped') } }],
   });
   await expect(add('Long', [near, far])).rejects.toThrow('more than 5 km apart');
   await expect(add('Loop', [near, junctionIds[0]!, near])).rejects.toThrow('listed twice');

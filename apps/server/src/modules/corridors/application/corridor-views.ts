@@ -76,7 +76,7 @@ export function corridorViews({ network, traffic, signals }: Lower, coordination
         outboundGreens: greensOf(route.outboundApproaches),
         inboundGreens: greensOf(route.inboundApproaches),
         metered: metered.includes(index),
-        note: noteOn(view, summary, Boolean(timing)) ?? (isUnmapped ? messages.noRoad : null),
+        note: isUnmapped ? messages.noRoad : noteOn(view, summary, Boolean(timing)),
       };
     });
 
