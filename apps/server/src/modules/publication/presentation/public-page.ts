@@ -19,7 +19,7 @@ const STYLE = `
   dt, thead { font-size: 0.8rem }
   dd { margin: 0; font-weight: 700 }
   table { width: 100%; font-size: 0.9rem; border-collapse: collapse }
-  th, td { padding: 0.4rem 0 0.4rem 0.5rem; text-align: right; border-top: 1px solid #5e948d55 }
+  th, td { padding: 0.4rem 0 0.4rem 0.9rem; text-align: right; border-top: 1px solid #5e948d55 }
   td { white-space: nowrap }
   th:first-child { padding-left: 0; text-align: left; overflow-wrap: anywhere }
   tbody th { font-weight: 400 }`;
@@ -38,7 +38,7 @@ function estimateSection(estimate: Estimate, issuedAt: string, { language, timez
   const locale = localeOf[language];
   const time = new Date(Date.parse(issuedAt) + estimate.horizonMin * MINUTE_MS);
   const clock = time.toLocaleTimeString(locale, { timeZone: timezone, timeStyle: 'short' });
-  const km = (value: number) => `${value.toLocaleString(locale)} km`;
+  const km = (value: number) => `${value.toLocaleString(locale, { maximumFractionDigits: value < 1 ? 2 : 1 })} km`;
   const kmh = (value: number) => `${value} ${pageText.kmh[language]}`;
 
   const facts = [

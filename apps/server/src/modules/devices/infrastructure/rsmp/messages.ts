@@ -9,10 +9,10 @@ export const messages = {
     en: `Number ${value} is used twice`,
     tr: `${value} numarası iki kez kullanılmış`,
   }),
-  needsSecurityCode: { en: 'Enter the controller’s security code 2', tr: 'Denetleyicinin 2. güvenlik kodunu girin' },
+  needsSecurityCode: { en: 'Enter the controller’s security code 2', tr: 'Kontrol cihazının 2. güvenlik kodunu girin' },
   siteTaken: {
     en: 'Another controller already has this site id',
-    tr: 'Bu saha kimliği başka bir denetleyicide kayıtlı',
+    tr: 'Bu saha kimliği başka bir kontrol cihazında kayıtlı',
   },
   needsCabinetLimit: {
     en: 'Inputs and emergency routes never end by themselves. Enter the time limit that the cabinet puts on them',
