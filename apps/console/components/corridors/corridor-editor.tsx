@@ -95,11 +95,11 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
         },
       }}
     >
-      {followsNoRoad && <Notice text={t('setup.noRoad')} />}
       <TextField control={control} name="name" label={t('setup.name')} />
       <FieldFrame label={t('setup.junctions')} hint={t('setup.junctionsHint')} error={fieldState.error?.message}>
         {members.length > 0 && <MemberList members={members} onChange={setIds} />}
       </FieldFrame>
+      {followsNoRoad && <Notice text={t('setup.noRoad')} />}
       <Button variant="outline" icon="add" label={t('setup.addJunction')} onPress={() => setSheet('add')} />
       <NumberField
         control={control}
