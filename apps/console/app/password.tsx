@@ -2,7 +2,8 @@ import { sessionEndpoints } from '@traffic/contract/identity';
 import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Page, Text, TextField } from '@/components/shared';
+import { Button, Column, Page, Text, TextField } from '@/components/shared';
+import { desk } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { goBack } from '@/hooks/use-go';
 import { useZodForm } from '@/hooks/use-zod-form';
@@ -22,23 +23,25 @@ export function PasswordScreen() {
   const secret = { control: form.control, secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false } as const;
   return (
     <Page title={t('common:screens.Password')}>
-      <TextField {...secret} name="currentPassword" label={t('password.current')} autoComplete="current-password" />
-      <TextField
-        {...secret}
-        name="password"
-        label={t('account:newPassword')}
-        hint={t('account:newPasswordHint')}
-        autoComplete="new-password"
-      />
-      <TextField
-        {...secret}
-        name="repeated"
-        label={t('password.repeat')}
-        autoComplete="new-password"
-        onSubmitEditing={() => change.disabled || submit()}
-      />
-      <Text variant="secondary">{t('password.hint')}</Text>
-      <Button label={t('common:save')} action={change} onPress={submit} />
+      <Column style={{ maxWidth: desk.detailWidth }}>
+        <TextField {...secret} name="currentPassword" label={t('password.current')} autoComplete="current-password" />
+        <TextField
+          {...secret}
+          name="password"
+          label={t('account:newPassword')}
+          hint={t('account:newPasswordHint')}
+          autoComplete="new-password"
+        />
+        <TextField
+          {...secret}
+          name="repeated"
+          label={t('password.repeat')}
+          autoComplete="new-password"
+          onSubmitEditing={() => change.disabled || submit()}
+        />
+        <Text variant="secondary">{t('password.hint')}</Text>
+        <Button label={t('common:save')} action={change} onPress={submit} />
+      </Column>
     </Page>
   );
 }

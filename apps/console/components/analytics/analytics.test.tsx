@@ -58,6 +58,7 @@ test("shows the first corridor's figures, charts, and each strategy beside the u
   const { opened } = show();
   expect(await screen.findByText('3 min 20 s')).toBeOnTheScreen();
   expect(screen.getByLabelText('Average speed (km/h), from 32 to 40')).toBeOnTheScreen();
+  expect(screen.getByText('Slowest: 5 Jan, at 32 km/h')).toBeOnTheScreen();
   expect(screen.getByText('Usual: 31 km/h')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('radio', { name: 'By hour of day' }));
   expect(screen.getByLabelText('Average speed (km/h), from 20 to 20')).toBeOnTheScreen();
@@ -87,6 +88,17 @@ test('reports on a one-way corridor in the direction that has a road', async () 
   expect(screen.getByText('One-way, from Bostancı to Moda')).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Outbound' })).toBeNull();
   expect(sent(analyticsEndpoints.report).map(({ query }) => query.direction)).toEqual(['inbound']);
+});
+
+test('does not call the minutes since a recent strategy its 30 minutes after', async () => {
+  const startedAgo = (minutes) => ({
+    ...report.strategies[0],
+    id: String(minutes),
+    startedAt: new Date(Date.now() - minutes * 60_000).toISOString(),
+  });
+  show({ ...report, strategies: [startedAgo(5), startedAgo(40)] });
+  expect(await screen.findByText(/^After, so far$/i)).toBeOnTheScreen();
+  expect(screen.getByText(/^30 min after$/i)).toBeOnTheScreen();
 });
 
 test('says when the range has no readings', async () => {

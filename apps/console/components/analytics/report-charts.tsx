@@ -3,7 +3,7 @@ import type { AnalyticsReport } from '@traffic/contract/analytics';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Chips, Empty, LineChart, Row, type ChartSeries } from '@/components/shared';
+import { Card, Chips, Empty, LineChart, Row, Text, type ChartSeries } from '@/components/shared';
 import { space } from '@/constants/theme';
 import { useFormat, useLanguage } from '@/hooks/use-format';
 import { useAnalyticsStyles } from './styles/analytics.styles';
@@ -17,10 +17,12 @@ interface ChartCardProps {
   name: string;
   values: (number | undefined)[];
   freeFlow: number;
+  /** The position of the slowest day or hour. */
+  slowest: number;
   labelAt(position: number): string;
 }
 
-function ChartCard({ title, name, values, freeFlow, labelAt }: ChartCardProps) {
+function ChartCard({ title, name, values, freeFlow, slowest, labelAt }: ChartCardProps) {
   const { t } = useTranslation('analytics');
   const format = useFormat();
   const styles = useAnalyticsStyles();
@@ -35,6 +37,7 @@ function ChartCard({ title, name, values, freeFlow, labelAt }: ChartCardProps) {
       <LineChart
         label={t('chartSummary', { title, lowest, highest })}
         series={series}
+        mark={{ x: slowest, label: labelAt(slowest) }}
         formatX={labelAt}
         formatY={(y) => format.number(y, 1)}
       />
@@ -44,6 +47,7 @@ function ChartCard({ title, name, values, freeFlow, labelAt }: ChartCardProps) {
 
 export function ReportCharts({ report }: { report: AnalyticsReport }) {
   const { t } = useTranslation('analytics');
+  const format = useFormat();
   const language = useLanguage();
   const [chosen, setChosen] = useState<(typeof groupings)[number]>();
   if (!report.overall) return <Empty icon="analytics-outline" title={t('noReadings')} hint={t('noReadingsHint')} />;
@@ -55,23 +59,30 @@ export function ReportCharts({ report }: { report: AnalyticsReport }) {
     grouping === 'days'
       ? dayjs(report.days[position]?.date).locale(language).format('D MMM')
       : `${String(position).padStart(2, '0')}:00`;
+  const speeds = figures.map((travel) => travel?.speedKmh);
+  const lowestKmh = Math.min(...speeds.filter((speed) => speed !== undefined));
+  const slowest = speeds.indexOf(lowestKmh);
   const [unit, unitSec] =
     report.overall.travelSec < IN_MINUTES_FROM_SEC ? (['seconds', 1] as const) : (['minutes', 60] as const);
 
   return (
     <>
-      <Chips
-        label={t('grouping')}
-        options={groupings.map((value) => ({ value, label: t(`groupings.${value}`) }))}
-        value={grouping}
-        onChange={setChosen}
-      />
+      <Row wrap spread>
+        <Chips
+          label={t('grouping')}
+          options={groupings.map((value) => ({ value, label: t(`groupings.${value}`) }))}
+          value={grouping}
+          onChange={setChosen}
+        />
+        <Text variant="secondary">{t('slowest', { when: labelAt(slowest), speed: format.speed(lowestKmh) })}</Text>
+      </Row>
       <Row wrap gap={space.between}>
         <ChartCard
           title={t('speedChart')}
           name={t('speed')}
-          values={figures.map((travel) => travel?.speedKmh)}
+          values={speeds}
           freeFlow={report.freeFlowKmh}
+          slowest={slowest}
           labelAt={labelAt}
         />
         <ChartCard
@@ -79,6 +90,7 @@ export function ReportCharts({ report }: { report: AnalyticsReport }) {
           name={t('travelTime')}
           values={figures.map((travel) => (travel ? travel.travelSec / unitSec : undefined))}
           freeFlow={report.freeFlowSec / unitSec}
+          slowest={slowest}
           labelAt={labelAt}
         />
       </Row>

@@ -79,6 +79,8 @@ function SegmentPicker({ choice: { segmentId }, onChange }: RoadPickerProps) {
     { enabled: Boolean(segmentId), keepPrevious: true },
   );
 
+  const position = chosen.data?.geometry.coordinates[0];
+
   function pick(road: RoadMatch) {
     setSearch('');
     onChange({ segmentId: road.segmentId });
@@ -104,6 +106,9 @@ function SegmentPicker({ choice: { segmentId }, onChange }: RoadPickerProps) {
           label={t('pickOnMap')}
           focus={chosen.data?.geometry.coordinates}
           segmentIds={segmentId ? [segmentId] : []}
+          markers={
+            position && [{ id: 'chosen', position, label: t('kinds.segment'), tone: 'accent', icon: 'stats-chart' }]
+          }
           onTap={({ segment }) => segment && onChange({ segmentId: segment.id })}
         />
       </View>

@@ -6,6 +6,7 @@ import { Button, Column, Divider, Label, RecordCard, Row, Text } from '@/compone
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { go } from '@/hooks/use-go';
+import { useNow } from '@/hooks/use-now';
 import { useTravelTimeText } from '@/hooks/use-travel-time-text';
 
 const PAGE_SIZE = 10;
@@ -28,6 +29,11 @@ export function StrategyEffects({ effects }: { effects: StrategyEffect[] }) {
   const { t } = useTranslation('analytics');
   const format = useFormat();
   const [shown, setShown] = useState(PAGE_SIZE);
+  const now = useNow(60_000);
+  const afterLabel = (startedAt: string) =>
+    now - Date.parse(startedAt) < AFTER_STRATEGY_MIN * 60_000
+      ? t('afterSoFar')
+      : t('after', { minutes: AFTER_STRATEGY_MIN });
   return (
     <>
       <Column gap={space.tight}>
@@ -47,7 +53,7 @@ export function StrategyEffects({ effects }: { effects: StrategyEffect[] }) {
           <Divider />
           <Row align="flex-start">
             <Period label={t('before', { minutes: BEFORE_STRATEGY_MIN })} {...before} />
-            <Period label={t('after', { minutes: AFTER_STRATEGY_MIN })} {...after} />
+            <Period label={afterLabel(startedAt)} {...after} />
           </Row>
         </RecordCard>
       ))}

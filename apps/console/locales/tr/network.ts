@@ -145,9 +145,9 @@ export const network: Translation<typeof english> = {
     none: 'Henüz anahtar yok',
     noneHint: 'Veri sağlayıcınızın ölçüm gönderebilmesi için bir anahtar gerekir.',
     deviceKeys: 'Cihazlar ve araç takip cihazları gizli anahtarlarını kendi ekranlarından alır.',
-    revoke: 'İptal et',
-    revokeNamed: 'İptal et: {{name}}',
+    revoke: 'Geçersiz kıl',
+    revokeNamed: '“{{name}}” anahtarını geçersiz kıl',
     revokeHint: 'Bu anahtarı kullanan her şey artık reddedilir. Bu işlem geri alınamaz.',
-    revoked: 'Anahtar iptal edildi',
+    revoked: 'Anahtar geçersiz kılındı',
   },
 };
