@@ -46,4 +46,5 @@ test('a time out of range is named in its phase, and the bar of the saved plan s
   expect(await screen.findByText(/^Phase “Bağdat Caddesi”: .*yellow/i)).toBeOnTheScreen();
   expect(screen.getByText('Correct the phases that are marked above.')).toBeOnTheScreen();
   expect(screen.getByText(/^Cycle \d+ s, as last saved$/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save the plan' })).toBeDisabled();
 });

@@ -43,7 +43,7 @@ export function PhaseFields({ form, index }: { form: PlanForm; index: number }) 
     >
       <TextField control={control} name={`phases.${index}.name`} label={t('editor.phaseName')} />
       {TIME_ROWS.map((times) => (
-        <Row key={times[0]} align="flex-start">
+        <Row key={times[0]} align="flex-end">
           {times.map((time) => (
             <NumberField
               key={time}

@@ -80,8 +80,8 @@ export function PlanEditor({ junction, stored, picker }: PlanEditorProps) {
         variant={isDirty ? 'solid' : 'outline'}
         label={t('editor.save')}
         action={form.action}
-        disabled={!isDirty}
-        onPress={() => (goesLive && isSafe ? setAsking('replace') : form.save())}
+        disabled={!isDirty || !isSafe}
+        onPress={() => (goesLive ? setAsking('replace') : form.save())}
       />
       {isDraft && (
         <Button
