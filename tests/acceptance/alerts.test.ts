@@ -21,6 +21,17 @@ test('with notifications denied and the stream down, alerts still arrive and ope
   await expect(page.getByRole('tab', { name: 'Alerts', exact: true })).toBeVisible();
 });
 
+test('a list restored from the device after a reload still takes in new alerts', async ({ page, city, signIn }) => {
+  const town = await buildIncidentTown(city);
+  await signIn('operator', '/alerts');
+  await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain('pageParams');
+  await page.reload();
+  await expect(page.getByText('No alerts yet')).toBeVisible();
+
+  await town.raise();
+  await expect(page.getByRole('button', { name: /Accident.*New$/ })).toBeVisible();
+});
+
 test('a severe incident sounds, and its toast opens it', async ({ page, city, signIn }) => {
   const town = await buildIncidentTown(city);
   await page.addInitScript(() => {

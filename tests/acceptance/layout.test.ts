@@ -43,6 +43,12 @@ test('the desk comes back from a page to the list and the map that it left', asy
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '+30 min');
 });
 
+test('a link to an incident that does not exist says so', async ({ page, signIn }) => {
+  await page.setViewportSize(DESK);
+  await signIn('operator', `/incidents/${crypto.randomUUID()}`);
+  await expect(page.getByText('There is no such incident')).toBeVisible();
+});
+
 test.describe('with motion', () => {
   test.use({ reducedMotion: 'no-preference' });
 

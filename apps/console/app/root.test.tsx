@@ -105,6 +105,40 @@ test('with notifications denied, Alerts explains it and still lists them', async
   expect(await screen.findByRole('button', { name: 'Back' })).toBeOnTheScreen();
 });
 
+test('one read that gets no answer does not make the console read everything over and over', async () => {
+  const after = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+  const sent = await openAs('operator', [
+    [alertEndpoints.list, () => after(100).then(() => Promise.reject(new TypeError('Failed to fetch')))],
+    [sessionEndpoints.account, () => after(300).then(() => timed('operator'))],
+  ]);
+  // In steps, so that the console renders between a failure and the next answer.
+  for (let step = 0; step < 50; step++) await pass(100);
+  expect(sent(alertEndpoints.list)).toHaveLength(2);
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('when the server comes back, the banner goes and everything is read again', async () => {
+  let down = false;
+  const unlessDown = (reply) => () => (down ? Promise.reject(new TypeError('Failed to fetch')) : reply());
+  const sent = await openAs('operator', [
+    [sessionEndpoints.account, unlessDown(() => timed('operator'))],
+    [sessionEndpoints.setPushToken, unlessDown(() => undefined)],
+  ]);
+  await pass(1_000);
+  down = true;
+  const [report] = NetInfo.addEventListener.mock.calls.at(-1);
+  act(() => report({ isConnected: false }));
+  await pass(2_000);
+  act(() => report({ isConnected: true }));
+  expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+
+  down = false;
+  const readBefore = sent(alertEndpoints.list).length;
+  await pass(6_000);
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+  expect(sent(alertEndpoints.list).length).toBeGreaterThan(readBefore);
+});
+
 test('losing the network shows the banner', async () => {
   await openAs('operator');
   const [report] = NetInfo.addEventListener.mock.calls.at(-1);

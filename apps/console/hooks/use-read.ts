@@ -32,6 +32,15 @@ export const readKey = (declared: Endpoint, input?: unknown) => [declared.topic,
 
 const useUsualPollMs = () => useConnection((state) => (state.streamOpen ? POLL_MS : POLL_WITHOUT_STREAM_MS));
 
+/**
+ * A query renders its screen again only for the properties that have been looked at. A screen's body is drawn after its
+ * header, so an answer that came in between would otherwise leave it loading for good.
+ */
+function followingOutcome<Result extends Read<unknown>>(read: Result): Result {
+  void [read.data, read.error];
+  return read;
+}
+
 /** Does nothing for a role that may not call the endpoint. */
 export function useRead<Declared extends Endpoint>(
   declared: Declared,
@@ -40,7 +49,7 @@ export function useRead<Declared extends Endpoint>(
 ): UseQueryResult<CallOutput<Declared>> {
   const allowed = useMayCall(declared);
   const usualMs = useUsualPollMs();
-  return useQuery<CallOutput<Declared>>({
+  const read = useQuery<CallOutput<Declared>>({
     queryKey: readKey(declared, input),
     queryFn: ({ signal }) => call(declared, input, { signal }),
     enabled: enabled && allowed,
@@ -51,6 +60,7 @@ export function useRead<Declared extends Endpoint>(
     placeholderData: keepPrevious ? (keepPreviousData as never) : undefined,
     meta: { transient: transient || Boolean(declared.download) },
   });
+  return followingOutcome(read);
 }
 
 interface Page<Item> {
@@ -69,9 +79,12 @@ export function usePagedRead<Declared extends Endpoint>(
   const { query } = (input ?? {}) as { query?: object };
   const read = useInfiniteQuery({
     queryKey: [...readKey(declared, input), 'pages'],
-    queryFn: ({ pageParam: before, signal }) =>
-      call(declared, { ...input, query: { ...query, before } } as never, { signal }) as Promise<Page<Item>>,
-    initialPageParam: undefined as number | undefined,
+    queryFn: ({ pageParam, signal }) => {
+      const page = { ...input, query: { ...query, before: pageParam ?? undefined } };
+      return call(declared, page as never, { signal }) as Promise<Page<Item>>;
+    },
+    // Null, which is what it would come back as from the copy on the device.
+    initialPageParam: null as number | null,
     getNextPageParam: (page) => page.next,
     enabled: enabled && allowed,
     refetchInterval: useUsualPollMs(),

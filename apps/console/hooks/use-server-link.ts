@@ -34,9 +34,14 @@ export function useServerLink(): void {
   const networkUp = useConnection((state) => state.networkUp);
   const offline = useOffline();
 
-  useQuery({
+  const missedCheckIn = useRef(false);
+  const { refetch: checkInNow } = useQuery({
     queryKey: ['session'],
-    queryFn: checkIn,
+    queryFn: () =>
+      checkIn().catch((error: unknown) => {
+        missedCheckIn.current = true;
+        throw error;
+      }),
     refetchInterval: offline ? PROBE_WHILE_OFFLINE_MS : POLL_MS,
     refetchIntervalInBackground: true,
     meta: { transient: true },
@@ -52,11 +57,15 @@ export function useServerLink(): void {
     return () => watch.remove();
   }, []);
 
-  const wasOffline = useRef(offline);
+  // A check-in tells an outage from one call that fails. Reading everything again after such a call would repeat it,
+  // and so go round without end.
   useEffect(() => {
-    if (wasOffline.current && !offline) void cache.invalidateQueries();
-    wasOffline.current = offline;
-  }, [cache, offline]);
+    if (offline) void checkInNow({ cancelRefetch: false });
+    else if (missedCheckIn.current) {
+      missedCheckIn.current = false;
+      void cache.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'session' });
+    }
+  }, [cache, checkInNow, offline]);
 
   useEffect(() => {
     if (!token || !networkUp) return;
