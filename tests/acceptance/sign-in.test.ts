@@ -40,9 +40,20 @@ test('a session that the server ends returns to Sign-in', async ({ page, city, s
   await expect(page.getByText('Your session has ended. Sign in again.')).toBeVisible();
 });
 
-test('signing out leaves nothing of the account in the browser', async ({ page, signIn }) => {
+test('signing out leaves nothing of the account in the browser, and the next sign-in opens the Map', async ({
+  page,
+  city,
+  signIn,
+}) => {
   await signIn('operator', '/more');
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+
+  await page.getByLabel('E-mail').fill(city.operator.email);
+  await page.keyboard.press('Enter');
+  await expect(page.locator('form input[type=password]')).toBeFocused();
+  await page.keyboard.type(PASSWORD);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Live map' })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { sessionEndpoints } from '@traffic/contract/identity';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { LanguageSwitch } from '@/components/account/language-switch';
 import { MoreMenu } from '@/components/account/more-menu';
 import { Button, Card, Page, RecordCard } from '@/components/shared';
@@ -10,6 +11,8 @@ import { forgetSession } from '@/services/session';
 /** Works offline too: the device forgets the session even if the server cannot be told. */
 async function signOut() {
   const told = call(sessionEndpoints.signOut);
+  // Sign-in opens the address that the browser is at, and the next person starts on the Map.
+  if (Platform.OS === 'web') history.replaceState(null, '', '/');
   await Promise.allSettled([told, forgetSession({ expired: false })]);
 }
 
