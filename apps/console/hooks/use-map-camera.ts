@@ -16,11 +16,18 @@ const CLEAR_SHARE = 0.86;
 const OPENING_CROP = { levels: 0.8, belowZoom: 13.5 };
 /** A focus that is already in view moves the map only if it would be this many zoom levels closer. */
 const WORTH_ZOOMING = 1.5;
+/** A record that has just been opened is left where it is only within this share of the width, around the middle. */
+const MIDDLE_SHARE = 0.4;
 
 export type MapCamera = ReturnType<typeof useMapCamera>;
 
 const holds = (outer: Bounds, inner: Bounds) =>
   outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3];
+
+const middleOf = ([west, south, east, north]: Bounds): Bounds => {
+  const middle: LonLat = [(west + east) / 2, (south + north) / 2];
+  return [...middle, ...middle];
+};
 
 const isSameView = (one: MapView, other: MapView) =>
   Math.abs(one.zoom - other.zoom) < 0.01 && distanceM(one.centre, other.centre) < 1;
@@ -79,8 +86,10 @@ export function useMapCamera({ focus, focusId, coveredPx = 0, coveredRightPx = 0
       const sameRecord = subject === followed.subject || (focusId !== undefined && focusId === followed.focusId);
       const leftAlone = sameRecord && movedByUser && !isNarrower;
       const inView = uncovered && holds(boundsOfView(uncovered, clear), focused);
+      const middle = uncovered && boundsOfView(uncovered, { ...clear, width: clear.width * MIDDLE_SHARE });
+      const opensAtEdge = focusId !== undefined && !(middle && holds(middle, middleOf(focused)));
       const worthMoving =
-        !inView || viewHolding(focused, clear, CLOSEST_FOCUS_ZOOM).zoom > uncovered.zoom + WORTH_ZOOMING;
+        !inView || opensAtEdge || viewHolding(focused, clear, CLOSEST_FOCUS_ZOOM).zoom > uncovered.zoom + WORTH_ZOOMING;
       if (worthMoving && !leftAlone) show(focused);
     } else if (!view || (subject !== followed.subject && followed.subject === 'nothing' && view.zoom < 8)) {
       const { centre, zoom } = viewHolding(network ?? TURKEY, clear, CLOSEST_NETWORK_ZOOM);

@@ -70,6 +70,27 @@ test('a junction pin says its state and opens the junction', async () => {
   expect(opened()).toEqual([['Junction', { id: 'junction-1' }]]);
 });
 
+test('Enter in the search goes to the name that begins with what was typed', async () => {
+  const junctions = ['Otogar', 'Gar'].map((name) => ({
+    id: name,
+    name,
+    state: 'normal',
+    location: samplePoint(50, 0),
+  }));
+  show({
+    answers: [
+      [junctionEndpoints.list, junctions],
+      [networkEndpoints.searchRoads, []],
+    ],
+  });
+  await screen.findByRole('button', { name: 'Gar, Normal' });
+  fireEvent.press(screen.getByRole('button', { name: 'Find a road or junction' }));
+  const box = screen.getByPlaceholderText('Find a road or junction');
+  fireEvent.changeText(box, 'gar');
+  fireEvent(box, 'submitEditing');
+  expect(await screen.findByRole('button', { name: 'Gar' })).toBeOnTheScreen();
+});
+
 test("a silent feed is said to be silent, in the municipality's time", async () => {
   show({ answers: [[trafficEndpoints.feedHealth, { state: 'silent', latestMinute: '2026-10-05T05:13:00Z' }]] });
   expect(await screen.findByText('No traffic data since 08:13, detection paused')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { junctionEndpoints } from '@traffic/contract/junctions';
 import { networkEndpoints } from '@traffic/contract/network';
 import type { Bounds } from '@traffic/core/geo';
 import { searchKey } from '@traffic/core/text';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { LinkRow, Loaded, SearchBox, Text, type IconName } from '@/components/shared';
@@ -35,6 +35,8 @@ export function MapSearch({ onPick }: { onPick(place: FoundPlace): void }) {
     { enabled: search !== '', keepPrevious: true, transient: true },
   );
 
+  const startsWithSearch = ({ name }: { name: string }) => Number(searchKey(name).startsWith(search));
+  const bestFirst = (one: { name: string }, other: { name: string }) => startsWithSearch(other) - startsWithSearch(one);
   const places = [
     ...(roads.data ?? []).map(({ segmentId, name, lengthM, bounds, location }): FoundPlace => ({
       key: segmentId,
@@ -46,6 +48,7 @@ export function MapSearch({ onPick }: { onPick(place: FoundPlace): void }) {
     })),
     ...junctions
       .filter(({ name }) => searchKey(name).includes(search))
+      .sort(bestFirst)
       .slice(0, MOST_OF_EACH)
       .map(({ id, name, location }): FoundPlace => ({
         key: id,
@@ -55,11 +58,16 @@ export function MapSearch({ onPick }: { onPick(place: FoundPlace): void }) {
         bounds: [...location, ...location],
         location,
       })),
-  ];
+  ].sort(bestFirst);
+
+  // Enter may come before the roads for what was typed, and then waits for them.
+  const [submitted, setSubmitted] = useState<string>();
+  const chosen = submitted === search && search !== '' && !roads.isFetching ? places[0] : undefined;
+  useEffect(() => chosen && onPick(chosen), [chosen, onPick]);
 
   return (
     <View style={styles.search}>
-      <SearchBox autoFocus label={t('search')} value={text} onChange={setText} />
+      <SearchBox autoFocus label={t('search')} value={text} onChange={setText} onSubmit={() => setSubmitted(search)} />
       {search !== '' && (
         <ScrollView
           keyboardShouldPersistTaps="handled"

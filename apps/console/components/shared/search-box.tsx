@@ -9,11 +9,13 @@ interface SearchBoxProps {
   label: string;
   value: string;
   onChange(text: string): void;
+  /** Enter, or the keyboard's search key. */
+  onSubmit?(): void;
   autoFocus?: boolean;
 }
 
 /** Compare what it holds through core's `searchKey`, so that "inonu" finds "İnönü". */
-export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps) {
+export function SearchBox({ label, value, onChange, onSubmit, autoFocus }: SearchBoxProps) {
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const palette = usePalette();
@@ -26,6 +28,7 @@ export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps)
         placeholderTextColor={palette.quiet}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={onSubmit}
         autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"
