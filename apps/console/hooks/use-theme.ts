@@ -13,10 +13,13 @@ export const useScheme = () => useSystemScheme();
 
 export const usePalette = (): Palette => palettes[useScheme()];
 
+const SMALL_PHONE_BELOW_WIDTH = 360;
+
 function measureWidths() {
   const { width, height } = Dimensions.get('screen');
   return {
     isDesk: Dimensions.get('window').width >= desk.fromWidth,
+    isSmallPhone: Dimensions.get('window').width < SMALL_PHONE_BELOW_WIDTH,
     canBeDesk: Platform.OS === 'web' || Math.max(width, height) >= desk.fromWidth,
   };
 }
@@ -26,6 +29,8 @@ Dimensions.addEventListener('change', () => useWidths.setState(measureWidths()))
 
 /** True on wide screens, where a rail replaces the tabs and list, map and detail sit side by side. */
 export const useIsDesk = (): boolean => useWidths(({ isDesk }) => isDesk);
+
+export const useIsSmallPhone = (): boolean => useWidths(({ isSmallPhone }) => isSmallPhone);
 
 /** A browser's window can be resized, and a tablet turned. */
 export const useCanBeDesk = (): boolean => useWidths(({ canBeDesk }) => canBeDesk);

@@ -51,6 +51,8 @@ export function createFormat(language: Language, timezone: string) {
     return t('units.days', { value: Math.round(minutes / (24 * 60)) });
   }
 
+  const isSameDay = (one: Instant, other: Instant) => local(one).isSame(local(other), 'day');
+
   return {
     phrase: (phrase: Phrase) => phrase[language],
     /** With a capital first letter. */
@@ -77,6 +79,9 @@ export function createFormat(language: Language, timezone: string) {
     timeWithSeconds: (at: Instant) => local(at).format('HH:mm:ss'),
     date: (at: Instant) => local(at).format('D MMM YYYY'),
     dateTime: (at: Instant) => local(at).format('D MMM HH:mm'),
+    /** The time, and the day too unless it is today; `now` comes from useNow. */
+    when: (at: Instant, now: number, { withSeconds = false } = {}) =>
+      local(at).format(`${isSameDay(at, now) ? '' : 'D MMM '}HH:mm${withSeconds ? ':ss' : ''}`),
     /** The municipality's wall clock as DateInput holds it: "2026-10-05T08:14". The first ten characters are the day. */
     toWallTime: (at: Instant) => local(at).format('YYYY-MM-DDTHH:mm'),
     fromWallTime: (wallTime: string) => dayjs.tz(wallTime, timezone).toISOString(),

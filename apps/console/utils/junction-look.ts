@@ -1,7 +1,6 @@
 // How a junction's state, phases and approaches are put into words and colours.
 import type { JunctionDetail, JunctionState, JunctionSummary } from '@traffic/contract/junctions';
 import { greenGroupsOf, type SignalPlan } from '@traffic/core/plans';
-import { DAY_MS } from '@traffic/core/time';
 import { t } from 'i18next';
 import type { BadgeProps, IconName } from '@/components/shared';
 import type { Tone } from '@/constants/theme';
@@ -28,8 +27,7 @@ export function junctionBadge({ state, obstacle }: Condition): BadgeProps {
 
 export const contactLine = (lastSeenAt: string | null, format: Format, nowMs: number): string => {
   if (lastSeenAt === null) return t('junctions:neverSeen');
-  const isRecent = nowMs - Date.parse(lastSeenAt) < DAY_MS;
-  return t('junctions:noContactSince', { time: isRecent ? format.time(lastSeenAt) : format.dateTime(lastSeenAt) });
+  return t('junctions:noContactSince', { time: format.when(lastSeenAt, nowMs) });
 };
 
 export const planInUse = ({ plans, planId }: JunctionDetail) => plans.find(({ id }) => id === planId)!;

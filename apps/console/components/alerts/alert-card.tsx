@@ -1,5 +1,4 @@
 import type { OperatorAlert } from '@traffic/contract/alerts';
-import { DAY_MS } from '@traffic/core/time';
 import { useTranslation } from 'react-i18next';
 import { RecordCard, type IconName } from '@/components/shared';
 import type { Tone } from '@/constants/theme';
@@ -23,12 +22,11 @@ export function AlertCard({ alert, now, onPress }: { alert: OperatorAlert; now: 
   const { t } = useTranslation('alerts');
   const format = useFormat();
   const { kind, title, detail, createdAt, read } = alert;
-  const when = now - Date.parse(createdAt) < DAY_MS ? format.time(createdAt) : format.dateTime(createdAt);
   return (
     <RecordCard
       {...looks[kind]}
       title={format.phrase(title)}
-      subtitle={`${when} · ${format.phrase(detail)}`}
+      subtitle={`${format.when(createdAt, now)} · ${format.phrase(detail)}`}
       badge={read ? undefined : { label: t('new'), tone: 'accent' }}
       onPress={onPress}
     />

@@ -2,28 +2,48 @@
 import { incidentEndpoints, type Incident } from '@traffic/contract/incidents';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chips, ConfirmSheet, Row } from '@/components/shared';
+import { Button, Chips, ConfirmSheet, RecordRow, Row } from '@/components/shared';
+import { useFormat } from '@/hooks/use-format';
 import { useIncidentAction, type IncidentSheetProps } from '@/hooks/use-incident';
+import { incidentIcons, placeLine, severityTone } from '@/utils/incident-look';
 
 const falseAlarmReasons = ['usual', 'nothing', 'data', 'known'] as const;
 
-function ResolveSheet({ hasStrategy, ...sheet }: IncidentSheetProps & { hasStrategy: boolean }) {
+type ClosingSheetProps = IncidentSheetProps & { incident: Incident };
+
+/** By the time that these buttons are in view, the road's name has scrolled out of it. */
+function WhichIncident({ incident }: { incident: Incident }) {
+  const { t } = useTranslation('incidents');
+  const format = useFormat();
+  return (
+    <RecordRow
+      icon={incidentIcons[incident.type]}
+      tone={severityTone(incident.severity)}
+      title={t(`types.${incident.type}`)}
+      subtitle={placeLine(incident, format)}
+    />
+  );
+}
+
+function ResolveSheet({ incident, ...sheet }: ClosingSheetProps) {
   const { t } = useTranslation('incidents');
   const resolve = useIncidentAction(incidentEndpoints.resolve, sheet, { success: t('detail.resolved') });
   return (
     <ConfirmSheet
       open
       title={t('detail.resolveTitle')}
-      message={t(hasStrategy ? 'detail.resolveEnds' : 'detail.resolveMessage')}
+      message={t(incident.appliedStrategyId ? 'detail.resolveEnds' : 'detail.resolveMessage')}
       confirmLabel={t('detail.resolve')}
       action={resolve}
       onConfirm={() => resolve.send({})}
       onClose={sheet.onClose}
-    />
+    >
+      <WhichIncident incident={incident} />
+    </ConfirmSheet>
   );
 }
 
-function FalseAlarmSheet(sheet: IncidentSheetProps) {
+function FalseAlarmSheet({ incident, ...sheet }: ClosingSheetProps) {
   const { t } = useTranslation(['incidents', 'common']);
   const [reason, setReason] = useState<string>();
   const mark = useIncidentAction(incidentEndpoints.markFalseAlarm, sheet, { success: t('detail.markedFalse') });
@@ -38,6 +58,7 @@ function FalseAlarmSheet(sheet: IncidentSheetProps) {
       onConfirm={() => mark.send({ reason })}
       onClose={sheet.onClose}
     >
+      <WhichIncident incident={incident} />
       <Chips
         label={t('common:reason')}
         options={labels.map((label) => ({ value: label, label }))}
@@ -51,7 +72,7 @@ function FalseAlarmSheet(sheet: IncidentSheetProps) {
 export function ClosingActions({ incident, version }: { incident: Incident; version: number }) {
   const { t } = useTranslation('incidents');
   const [opened, setOpened] = useState<'resolve' | 'falseAlarm'>();
-  const sheet = { id: incident.id, version, onClose: () => setOpened(undefined) };
+  const sheet = { id: incident.id, incident, version, onClose: () => setOpened(undefined) };
   return (
     <>
       <Row>
@@ -70,7 +91,7 @@ export function ClosingActions({ incident, version }: { incident: Incident; vers
           onPress={() => setOpened('falseAlarm')}
         />
       </Row>
-      {opened === 'resolve' && <ResolveSheet {...sheet} hasStrategy={incident.appliedStrategyId !== null} />}
+      {opened === 'resolve' && <ResolveSheet {...sheet} />}
       {opened === 'falseAlarm' && <FalseAlarmSheet {...sheet} />}
     </>
   );

@@ -2,7 +2,7 @@ import { incidentEndpoints, incidentStatuses, incidentTypes } from '@traffic/con
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FeedNotice } from '@/components/map/map-notices';
-import { Button, Chips, ChoiceChip, List } from '@/components/shared';
+import { Button, Chips, ChoiceChip, Column, List } from '@/components/shared';
 import { useMayCall } from '@/hooks/use-account';
 import { go } from '@/hooks/use-go';
 import { useIncidentList } from '@/hooks/use-incident-list';
@@ -61,7 +61,11 @@ export function IncidentList({ footer }: { footer?: ReactNode }) {
               tone: 'good',
               title: t('list.none'),
               hint: t('list.noneHint'),
-              children: <FeedNotice />,
+              children: (
+                <Column>
+                  <FeedNotice />
+                </Column>
+              ),
             }
       }
       header={header}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { EvidenceCard } from '@/components/evidence/evidence-card';
 import { Button, Column, Facts, Notice, Row, Text } from '@/components/shared';
-import { useFormat, useLanguage } from '@/hooks/use-format';
+import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useIsDesk } from '@/hooks/use-theme';
 import { CorrectionSheet } from './correction-sheet';
@@ -23,20 +23,19 @@ interface IncidentSummaryProps {
 export function IncidentSummary({ incident, version, canAct, children }: IncidentSummaryProps) {
   const { t } = useTranslation('incidents');
   const format = useFormat();
-  const language = useLanguage();
   const { height } = useWindowDimensions();
   const roomForBoth = useIsDesk() && height >= EVIDENCE_FIRST_FROM_HEIGHT;
-  const today = format.date(useNow());
+  const now = useNow();
   const [correcting, setCorrecting] = useState(false);
   const { typeConfidence, closedAt } = incident;
 
-  const direction = format.phrase(incident.direction).replace(/^./, (first) => first.toLocaleUpperCase(language));
+  const direction = format.sentence(format.phrase(incident.direction));
   const details = [
     direction,
     t('detail.segments', { count: incident.segmentIds.length }),
     typeConfidence !== null && t('detail.typeEstimate', { confidence: format.percent(typeConfidence) }),
   ];
-  const when = (at: string) => (format.date(at) === today ? format.time(at) : format.dateTime(at));
+  const when = (at: string) => format.when(at, now);
   const facts = [
     { label: t('detail.began'), value: when(incident.onsetEstimateAt) },
     {

@@ -139,6 +139,12 @@ test('an open Apply sheet warns when the same orders come to do harm', () => {
   expect(screen.getByText('Estimate: Likely to add delay.')).toBeOnTheScreen();
 });
 
+test.each(['Resolve', 'Mark false alarm'])('%s names the incident that it would close', async (action) => {
+  openIncident();
+  await press(action);
+  expect(await screen.findByText('Bağdat Caddesi, eastbound')).toBeOnTheScreen();
+});
+
 test('a planner sees no action and acknowledges nothing', async () => {
   const { sent } = openIncident({ role: 'planner' });
   await screen.findByText('Send traffic round by Sahil Yolu.');

@@ -8,6 +8,7 @@ import { useFormat } from '@/hooks/use-format';
 import { go } from '@/hooks/use-go';
 import { useNow } from '@/hooks/use-now';
 import { useRead } from '@/hooks/use-read';
+import { strategyIcons, strategyTones } from '@/utils/incident-look';
 import { contactLine, stateLooks } from '@/utils/junction-look';
 
 const SHOWN_AT_A_TIME = 8;
@@ -75,7 +76,7 @@ export function InForceNow({ bare, onLeave }: InForceNowProps) {
               {running.map(({ id, incidentId, type, road, state, userName, startedAt }) => (
                 <RecordCard
                   key={id}
-                  icon="options-outline"
+                  icon={strategyIcons[type]}
                   tone="info"
                   title={t(`incidents:strategy.names.${type}`)}
                   subtitle={[
@@ -85,7 +86,7 @@ export function InForceNow({ bare, onLeave }: InForceNowProps) {
                   ]
                     .filter(Boolean)
                     .join(' · ')}
-                  badge={{ label: t(state === 'active' ? 'inForce.active' : 'inForce.applying'), tone: 'info' }}
+                  badge={{ label: t(`incidents:strategy.states.${state}`), tone: strategyTones[state] }}
                   onPress={() => {
                     onLeave?.();
                     go('Incident', { id: incidentId });

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/shared';
 import { useJunctionStyles } from './styles/junction.styles';
 
-/** Roughly how many letters the whole bar holds on a small phone. */
-const LETTERS_ACROSS = 40;
+/** A green with less of the cycle than this has room for its seconds alone. */
+const NAMED_FROM_SHARE = 0.25;
 
 interface PlanBarProps {
   plan: SignalPlan;
@@ -27,13 +27,17 @@ export function PlanBar({ plan, greensSec, live }: PlanBarProps) {
         const greenSec = greensSec[phase]!;
         const isGreen = live?.stage === 'green' && live.phase === phase;
         const isClearing = live?.stage === 'clearance' && live.phase === (phase + 1) % plan.phases.length;
-        const letters = Math.floor((LETTERS_ACROSS * greenSec) / cycleSec) - 4;
-        const shortName = name.length <= letters ? name : letters >= 6 ? `${name.slice(0, letters - 1).trim()}…` : '';
+        const tone = isGreen ? 'onTone' : 'text';
         return (
           <Fragment key={phase}>
             <View style={[styles.green, isGreen && styles.greenNow, { flexGrow: greenSec }]}>
-              <Text variant="badge" tone={isGreen ? 'onTone' : 'text'} centered numberOfLines={1}>
-                {shortName ? `${shortName} · ${greenSec}` : greenSec}
+              {greenSec / cycleSec >= NAMED_FROM_SHARE && (
+                <Text variant="badge" tone={tone} numberOfLines={1}>
+                  {name}
+                </Text>
+              )}
+              <Text variant="badge" tone={tone} style={styles.greenSeconds}>
+                {greenSec}
               </Text>
             </View>
             <View style={[styles.clearance, isClearing && styles.clearanceNow, { flexGrow: clearancesSec[phase] }]} />

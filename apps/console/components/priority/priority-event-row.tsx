@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, RecordRow, Text } from '@/components/shared';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useNow } from '@/hooks/use-now';
 import { outcomeTones, vehicleIcons } from './appearance';
 
 const secondsBetween = (from: string, to: string) => Math.round((Date.parse(to) - Date.parse(from)) / 1000);
@@ -11,6 +12,7 @@ const secondsBetween = (from: string, to: string) => Math.round((Date.parse(to) 
 export function PriorityEventRow({ event }: { event: PriorityEvent }) {
   const { t } = useTranslation('vehicles');
   const format = useFormat();
+  const now = useNow();
   const { requestedAt, greenAt, releasedAt, cause } = event;
   const outcome = event.outcome ?? (releasedAt ? 'withdrawn' : 'waiting');
   const green = greenAt && t('greenAfter', { seconds: secondsBetween(requestedAt, greenAt) });
@@ -24,9 +26,7 @@ export function PriorityEventRow({ event }: { event: PriorityEvent }) {
         icon={vehicleIcons[event.vehicleKind]}
         tone="priority"
         title={event.callSign}
-        subtitle={[`${format.date(requestedAt)} ${format.timeWithSeconds(requestedAt)}`, green]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={[format.when(requestedAt, now, { withSeconds: true }), green].filter(Boolean).join(' · ')}
         badge={{ label: t(`outcomes.${outcome}`), tone: outcomeTones[outcome] }}
       />
       <Text variant="secondary">{[format.phrase(event.approachLabel), ending].filter(Boolean).join(' · ')}</Text>

@@ -31,7 +31,7 @@ function Estimates({ segment, traffic: { estimates, staleSinceMs } }: Props) {
       {staleSinceMs !== undefined && (
         <Notice icon="alert-circle-outline" text={t('segment.stale', { time: format.time(staleSinceMs) })} />
       )}
-      <Row spread align="flex-start">
+      <Row wrap spread align="flex-start">
         {estimates
           .filter(({ horizonMin }) => horizonMin > 0)
           .map(({ horizonMin, speedKmh, confidence }) => (

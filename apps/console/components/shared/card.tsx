@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { space, type Tone } from '@/constants/theme';
+import { useIsSmallPhone } from '@/hooks/use-theme';
 import { Badge, type BadgeProps } from './badge';
 import { Icon, IconDisc, type IconName } from './icon';
 import { Column, Divider, Row } from './layout';
@@ -46,14 +47,21 @@ export interface RecordRowProps {
 
 /** Icon disc, title over subtitle, and a badge. */
 export function RecordRow({ icon, tone, title, subtitle, badge, trailing }: RecordRowProps) {
+  // Beside the text, a badge would leave it a word to a line.
+  const badgeBelow = useIsSmallPhone();
   return (
     <Row gap={10}>
       <IconDisc name={icon} tone={tone} />
       <Column grow gap={0}>
         <Text variant="title">{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {badge && badgeBelow && (
+          <Row style={{ paddingTop: space.tight }}>
+            <Badge {...badge} />
+          </Row>
+        )}
       </Column>
-      {badge && <Badge {...badge} />}
+      {badge && !badgeBelow && <Badge {...badge} />}
       {trailing}
     </Row>
   );

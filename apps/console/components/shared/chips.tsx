@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { useIsDesk } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { useControlStyles } from './styles/control.styles';
 import { Text } from './text';
@@ -54,7 +55,7 @@ export function Chip({ label, selected = false, icon, role = 'button', disabled,
 }
 
 interface ChipsProps<Value> extends OneOfProps<Value> {
-  /** One line that scrolls sideways, in place of wrapping. */
+  /** One line that scrolls sideways, in place of wrapping. Not on the desk, where a mouse could not scroll it. */
   scroll?: boolean;
   /** More chips after the options, such as a ChoiceChip. */
   children?: ReactNode;
@@ -62,8 +63,10 @@ interface ChipsProps<Value> extends OneOfProps<Value> {
 
 export function Chips<Value>({ label, options, value, onChange, disabled, scroll, children }: ChipsProps<Value>) {
   const styles = useControlStyles();
+  const isDesk = useIsDesk();
+  const wraps = !scroll || isDesk;
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.chips, !scroll && styles.wrapping]}>
+    <View role="radiogroup" aria-label={label} style={[styles.chips, wraps && styles.wrapping]}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -77,7 +80,7 @@ export function Chips<Value>({ label, options, value, onChange, disabled, scroll
       {children}
     </View>
   );
-  if (!scroll) return chips;
+  if (wraps) return chips;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.chipScroller}>
       {chips}

@@ -42,9 +42,8 @@ export function FieldFrame({
         <Text variant="secondary" tone="danger" role="alert">
           {error}
         </Text>
-      ) : hint ? (
-        <Text variant="secondary">{hint}</Text>
       ) : null}
+      {hint && hint !== error ? <Text variant="secondary">{hint}</Text> : null}
     </Column>
   );
 }

@@ -32,6 +32,7 @@ interface LineChartProps {
 }
 
 const margin = { top: 8, right: 4, bottom: 22, left: 34 };
+const AXIS_LETTER_WIDTH = 6.5;
 
 export function LineChart({
   label,
@@ -54,6 +55,12 @@ export function LineChart({
   const up = (y: number) => floor - (Math.min(y, top) / top) * (floor - margin.top);
   const axis = { fontFamily: fonts.regular, fontSize: 11, fill: palette.quiet };
   const markFitsAxis = mark && across(mark.x) > margin.left + 60 && across(mark.x) < right - 60;
+
+  /** Under its line, or as near as the labels at the ends allow. */
+  function markLabelX({ x, label: text }: { x: number; label: string }) {
+    const room = (formatX(to).length + text.length / 2) * AXIS_LETTER_WIDTH;
+    return Math.min(Math.max(across(x), margin.left + room), right - room);
+  }
 
   function draw({ label: name, points: line, tone, dashed, filled }: ChartSeries) {
     return stretchesOf(line).map((stretch) => {
@@ -113,7 +120,7 @@ export function LineChart({
             </SvgText>
             {mark && <Line x1={across(mark.x)} x2={across(mark.x)} y1={margin.top} y2={floor} stroke={palette.quiet} />}
             {markFitsAxis && (
-              <SvgText {...axis} fontFamily={fonts.semibold} x={across(mark.x)} y={height - 4} textAnchor="middle">
+              <SvgText {...axis} fontFamily={fonts.semibold} x={markLabelX(mark)} y={height - 4} textAnchor="middle">
                 {mark.label}
               </SvgText>
             )}

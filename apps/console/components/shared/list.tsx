@@ -28,7 +28,11 @@ export function List<Item>({ read, items, keyOf, renderItem, empty, header, foot
       renderItem={({ item }) => <View style={[styles.reading, styles.listItem]}>{renderItem(item)}</View>}
       ListHeaderComponent={header ? <Column style={[styles.reading, styles.listItem]}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column style={styles.reading}>{footer}</Column> : null}
-      ListEmptyComponent={<Loaded read={read}>{() => <Empty {...empty} />}</Loaded>}
+      ListEmptyComponent={
+        <View style={styles.readingWidth}>
+          <Loaded read={read}>{() => <Empty {...empty} />}</Loaded>
+        </View>
+      }
       onEndReached={read.loadMore}
       // New records arrive at the top, where they must be seen rather than scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}

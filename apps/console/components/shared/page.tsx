@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/hooks/use-account';
-import { useIsDesk } from '@/hooks/use-theme';
+import { useIsDesk, useIsSmallPhone } from '@/hooks/use-theme';
 import { useTopInset } from '@/hooks/use-top-inset';
 import { useWayBack } from '@/hooks/use-go';
 import { IconButton } from './button';
@@ -14,7 +14,7 @@ import { usePageStyles } from './styles/page.styles';
 import { Text } from './text';
 
 /** More letters than this do not fit a phone's header at full size. */
-const LONG_TITLE = 14;
+const LONG_TITLE = { usual: 14, smallPhone: 10 };
 
 interface PageProps extends PageBodyProps {
   title: string;
@@ -29,6 +29,7 @@ export function Page({ title, eyebrow, actions, ...body }: PageProps) {
   const styles = usePageStyles();
   const { tenant } = useAccount();
   const isDesk = useIsDesk();
+  const longTitle = LONG_TITLE[useIsSmallPhone() ? 'smallPhone' : 'usual'];
   const { back } = useWayBack();
   return (
     <View style={[styles.page, { paddingTop: useTopInset() }]}>
@@ -43,7 +44,7 @@ export function Page({ title, eyebrow, actions, ...body }: PageProps) {
             variant="pageTitle"
             tone="onHeader"
             role="heading"
-            style={!isDesk && title.length > LONG_TITLE && styles.longTitle}
+            style={!isDesk && title.length > longTitle && styles.longTitle}
           >
             {title}
           </Text>

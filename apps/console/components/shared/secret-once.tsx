@@ -42,10 +42,10 @@ export function SecretSheet({ values, children, ...sheet }: SecretSheetProps) {
   return (
     <Sheet {...sheet} open={values !== undefined} dirty closeLabel={t('done')}>
       <Notice icon="key-outline" text={t('shownOnce')} />
+      {children}
       {values?.map((copyable) => (
         <CopyableValue key={copyable.label} {...copyable} />
       ))}
-      {children}
     </Sheet>
   );
 }

@@ -1,16 +1,21 @@
 // Toasts have to be drawn inside the topmost sheet, because a modal covers everything outside it.
 import { useEffect, useId } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { create } from 'zustand';
 import { radius, typeScale } from '@/constants/theme';
 import { usePalette, useScheme } from '@/hooks/use-theme';
 import { Icon } from './icon';
 
+/** Clear of Back, which is often the next tap, and of the desk's level switch and dock. */
+const BELOW_HEADER = 72;
+
 const useLayers = create<string[]>(() => []);
 
 export function Toasts() {
   const layer = useId();
   const palette = usePalette();
+  const { top } = useSafeAreaInsets();
   const scheme = useScheme();
   const topmost = useLayers((layers) => layers.at(-1) === layer);
 
@@ -24,7 +29,7 @@ export function Toasts() {
     <Toaster
       theme={scheme}
       position="top-center"
-      offset={12}
+      offset={top + BELOW_HEADER}
       icons={{
         success: <Icon name="checkmark-circle" tone="good" />,
         error: <Icon name="alert-circle" tone="danger" />,

@@ -1,7 +1,7 @@
 // The queue and the time to drive through it, now and when the strategy was applied.
 import type { StrategyAction } from '@traffic/contract/strategies';
 import { useTranslation } from 'react-i18next';
-import { Facts, LineChart, type Fact } from '@/components/shared';
+import { Facts, LineChart, Text, type Fact } from '@/components/shared';
 import { useFormat } from '@/hooks/use-format';
 
 const CHART_FROM_POINTS = 3;
@@ -35,19 +35,22 @@ export function MeasuredEffect({ measurements }: Pick<StrategyAction, 'measureme
         ]}
       />
       {measurements.length >= CHART_FROM_POINTS && (
-        <LineChart
-          label={t('strategy.queueChart')}
-          height={100}
-          formatX={format.time}
-          series={[
-            {
-              label: t('strategy.queue'),
-              tone: 'accent',
-              filled: true,
-              points: measurements.map(({ at, queueM }) => ({ x: Date.parse(at), y: queueM })),
-            },
-          ]}
-        />
+        <>
+          <Text variant="secondary">{t('strategy.queueChartTitle')}</Text>
+          <LineChart
+            label={t('strategy.queueChart')}
+            height={100}
+            formatX={format.time}
+            series={[
+              {
+                label: t('strategy.queue'),
+                tone: 'accent',
+                filled: true,
+                points: measurements.map(({ at, queueM }) => ({ x: Date.parse(at), y: queueM })),
+              },
+            ]}
+          />
+        </>
       )}
     </>
   );

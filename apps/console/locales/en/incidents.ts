@@ -160,6 +160,7 @@ export const incidents = {
     queue: 'Queue',
     travel: 'Travel time',
     was: '{{now}}, was {{before}}',
+    queueChartTitle: 'Queue since the start, m',
     queueChart: 'Queue length in metres since the strategy began',
     end: 'End strategy',
     endTitle: 'End this strategy?',

@@ -172,8 +172,6 @@ export const junctions = {
     title: 'In force now',
     none: 'No holds, strategies or faults.',
     since: 'since {{time}}',
-    active: 'Active',
-    applying: 'Applying',
     kinds: {
       hold: 'Manual',
       fault: 'Fault',

@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 export const junctions: Translation<typeof english> = {
   count_one: '{{count}} kavşak',
   count_other: '{{count}} kavşak',
-  needAttention_one: '{{count}} tanesi dikkat gerektiriyor',
-  needAttention_other: '{{count}} tanesi dikkat gerektiriyor',
+  needAttention_one: '{{count}} dikkat istiyor',
+  needAttention_other: '{{count}} dikkat istiyor',
   search: 'Kavşak ara',
   filterLabel: 'Durum',
   none: 'Henüz kavşak yok',
@@ -175,8 +175,6 @@ export const junctions: Translation<typeof english> = {
     title: 'Şu an yürürlükte',
     none: 'Bekletme, strateji ya da arıza yok.',
     since: 'başlangıç {{time}}',
-    active: 'Etkin',
-    applying: 'Uygulanıyor',
     kinds: {
       hold: 'Elle',
       fault: 'Arıza',

@@ -15,7 +15,7 @@ export const map: Translation<typeof english> = {
   staleSince: 'güncel değil, üretim saati {{time}}',
   noForecast: 'Henüz tahmin yok. Güncel bir dakikalık trafik verisi gerekiyor.',
   feedWaiting: 'İlk trafik verisi bekleniyor',
-  feedSilent: 'Saat {{time}} itibarıyla trafik verisi gelmiyor, olay algılama duraklatıldı',
+  feedSilent: 'Saat {{time}} itibarıyla trafik verisi gelmiyor, olay tespiti duraklatıldı',
   tilesFailed: 'Haritanın bir bölümü yüklenemedi. Yeniden deneniyor.',
   loadingRoads: 'Yollar yükleniyor',
   bearings: 'Merkez {{place}} · genişlik {{width}}',

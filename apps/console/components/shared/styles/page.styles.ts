@@ -15,7 +15,7 @@ export const usePageStyles = themedStyles((palette) => ({
     paddingTop: space.gutter,
     paddingBottom: space.between,
   },
-  longTitle: { fontSize: 22 },
+  longTitle: { fontSize: 22, lineHeight: 30 },
   surface: {
     flex: 1,
     overflow: 'hidden',
@@ -35,6 +35,7 @@ export const usePageStyles = themedStyles((palette) => ({
   },
   scrollContent: { paddingTop: space.card, paddingBottom: END_CLEARANCE },
   reading: { width: '100%', maxWidth: desk.readingWidth, paddingHorizontal: space.gutter },
+  readingWidth: { width: '100%', maxWidth: desk.readingWidth },
   stack: { gap: space.between },
   listContent: { paddingTop: space.card, paddingBottom: END_CLEARANCE },
   listItem: { paddingBottom: space.between },

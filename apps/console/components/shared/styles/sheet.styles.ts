@@ -31,7 +31,13 @@ export const useSheetStyles = themedStyles((palette) => ({
   content: { gap: space.between, paddingHorizontal: space.gutter, paddingVertical: 2 },
   actions: { gap: 10, paddingHorizontal: space.gutter },
 
-  slideTrack: { ...tinted(palette.accent), height: SLIDE_HEIGHT, justifyContent: 'center', borderRadius: radius.pill },
+  slideTrack: {
+    ...tinted(palette.accent),
+    height: SLIDE_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: SLIDE_HEIGHT,
+    borderRadius: radius.pill,
+  },
   slideDisabled: { opacity: 0.45 },
   slideHandle: { position: 'absolute', left: 0, width: SLIDE_HEIGHT, height: SLIDE_HEIGHT, padding: 5 },
   slideThumb: {
