@@ -100,8 +100,8 @@ export const messages = {
     tr: `${capital(direction.tr)} yeşili ${beforeSec} sn yerine ${afterSec} sn${wave ? `, devre ${wave.cycleSec} sn, ofset ${wave.offsetSec} sn` : ''}`,
   }),
   weightChange: (direction: Phrase, percent: number): Phrase => ({
-    en: `${percent < 100 ? 'Less' : 'More'} green ${direction.en}: its queue counts ${percent}%`,
-    tr: `${capital(direction.tr)} için daha ${percent < 100 ? 'az' : 'çok'} yeşil: kuyruğu %${percent} sayılır`,
+    en: `${percent < 100 ? 'Less' : 'More'} green ${direction.en} (weight ${percent}%)`,
+    tr: `${capital(direction.tr)} için daha ${percent < 100 ? 'az' : 'çok'} yeşil (ağırlık %${percent})`,
   }),
 
   meetQueueSlower: (limitKmh: number, postedKmh: number): Phrase => ({
