@@ -3,30 +3,40 @@
 import { MINUTE_MS } from '../time';
 import type { LearnedPart, MinuteFrame, TrafficMemory } from '../usual';
 import { horizonsMin, type CityForecast, type ForecastLayer } from './city-forecast';
-import { INPUTS, MedianRegression } from './median-regression';
+import { MedianRegression, type Inputs } from './median-regression';
 import { RecentLevels } from './recent-levels';
-import { BATCH, priorFirmness, priorWeights, REGIMES, Situations, SPREAD_CLASSES } from './situations';
+import { BATCH, priorFirmness, priorWeights, REGIMES, Situations } from './situations';
 
 /** Confidence is the chance of being this close. */
 const CLOSE_KMH = 10;
 const CONFIDENCE_MEMORY = 2000;
+/** Confidence is learned apart for roads whose readings scatter more or less widely. */
+const SPREAD_CLASSES = 6;
+const SPREAD_CLASS_KMH = 3;
 /** By spread class, before any forecast has been checked. It counts as PRIOR_CHECKS checks. */
 const PRIOR_CONFIDENCE = [0.9, 0.85, 0.75, 0.6, 0.5, 0.4];
 const PRIOR_CHECKS = 10;
 const MAX_KMH = 200;
-const CASES = horizonsMin.length * REGIMES;
+const HORIZONS = horizonsMin.length;
+const CASES = HORIZONS * REGIMES;
 /** The estimate for now is checked against the next reading, if that comes within this time. */
 const NEXT_READING_MIN = 5;
 
+/** One forecast, with all that it was made from. */
+interface Check {
+  segment: number;
+  regressionCase: number;
+  confidenceCell: number;
+  inputs: Inputs;
+  usualThenKmh: number;
+  forecastKmh: number;
+}
+
 /** A batch of forecasts at one horizon, waiting for the readings of a minute in the given range. */
-interface Checks extends Pick<
-  Situations,
-  'first' | 'stride' | 'inputs' | 'regimes' | 'spreadClasses' | 'usualThenKmh'
-> {
+interface Waiting {
   fromMinute: number;
   toMinute: number;
-  horizon: number;
-  forecastsKmh: Float32Array;
+  checks: Check[];
 }
 
 const emptyLayer = (count: number): ForecastLayer => ({
@@ -46,7 +56,9 @@ export class Forecaster {
     (_, index) => PRIOR_CONFIDENCE[index % SPREAD_CLASSES]!,
   );
   private readonly checkCounts = new Float64Array(CASES * SPREAD_CLASSES).fill(PRIOR_CHECKS);
-  private waiting: Checks[] = [];
+  /** The last batch, by horizon and then by row. */
+  private readonly predicted = emptyLayer(HORIZONS * BATCH);
+  private waiting: Waiting[] = [];
   private newestMinute = 0;
   private batchesChecked = 0;
 
@@ -59,8 +71,8 @@ export class Forecaster {
     this.levels.add(frame, this.memory.usual.at(minute));
     if (minute <= this.newestMinute) return;
     this.newestMinute = minute;
-    for (const checks of this.waiting)
-      if (minute >= checks.fromMinute && minute <= checks.toMinute) this.learn(checks, frame);
+    for (const batch of this.waiting)
+      if (minute >= batch.fromMinute && minute <= batch.toMinute) this.learn(batch, frame);
     this.waiting = this.waiting.filter(({ fromMinute }) => fromMinute > minute);
     this.putChecksAside(minute);
   }
@@ -68,13 +80,14 @@ export class Forecaster {
   forecast(minute: number): CityForecast {
     const { segmentCount } = this.memory.graph;
     const situations = this.situationsAt(minute);
-    const views = horizonsMin.map((horizonMin) => this.memory.usual.at(minute + horizonMin));
     const layers = horizonsMin.map(() => emptyLayer(segmentCount));
     for (let first = 0; first < segmentCount; first += BATCH) {
       situations.lookAt(first, 1);
-      views.forEach((usualThen, horizon) => {
-        situations.lookAhead(usualThen);
-        this.predictInto(layers[horizon]!, first, situations, horizon);
+      this.predict(situations);
+      layers.forEach(({ speedKmh, confidencePct }, horizon) => {
+        const [from, to] = [horizon * BATCH, horizon * BATCH + situations.count];
+        speedKmh.set(this.predicted.speedKmh.subarray(from, to), first);
+        confidencePct.set(this.predicted.confidencePct.subarray(from, to), first);
       });
     }
     return {
@@ -102,24 +115,57 @@ export class Forecaster {
   }
 
   private situationsAt(minute: number): Situations {
-    this.levels.resize(this.memory.graph.segmentCount);
-    return new Situations(this.memory.graph, this.levels, this.memory.usual.at(minute), minute);
+    const { graph, usual } = this.memory;
+    this.levels.resize(graph.segmentCount);
+    return new Situations(
+      graph,
+      this.levels,
+      horizonsMin.map((horizonMin) => usual.at(minute + horizonMin)),
+      minute,
+    );
   }
 
-  private predictInto(
-    { speedKmh, confidencePct }: ForecastLayer,
-    at: number,
-    situations: Situations,
-    horizon: number,
-  ): void {
-    const { count, inputs, regimes, spreadClasses, usualThenKmh } = situations;
+  /** Fills `predicted`, and `checks` by horizon if it is given. */
+  private predict(situations: Situations, checks?: Check[][]): void {
+    const { first, stride, count, usualKmh, spreadKmh, medianKmh, regimesNow } = situations;
     const { regression, confidence } = this;
-    const firstCase = horizon * REGIMES;
-    for (let row = 0; row < count; row++) {
-      const regressionCase = firstCase + regimes[row]!;
-      const kmh = usualThenKmh[row]! + regression.predict(regressionCase, inputs, row);
-      speedKmh[at + row] = kmh < 0 ? 0 : kmh > MAX_KMH ? MAX_KMH : kmh;
-      confidencePct[at + row] = (100 * confidence[regressionCase * SPREAD_CLASSES + spreadClasses[row]!]! + 0.5) | 0;
+    const { speedKmh, confidencePct } = this.predicted;
+    for (let row = 0, segment = first; row < count; row++, segment += stride) {
+      const last = situations.lastKmh[row]!;
+      const quick = situations.quickKmh[row]!;
+      const slow = situations.slowKmh[row]!;
+      const beside = situations.neighboursKmh[row]!;
+      const usualNowKmh = usualKmh[row]!;
+      const city = this.levels.cityOffset * usualNowKmh;
+      const spread = spreadKmh[row]!;
+      const dayKmh = medianKmh[segment]!;
+      const regimeNow = regimesNow[row]!;
+      for (let horizon = 0, at = row; horizon < HORIZONS; horizon++, at += BATCH) {
+        const usualThenKmh = usualKmh[at]!;
+        const fall = usualNowKmh - usualThenKmh;
+        const below = dayKmh - usualThenKmh;
+        // Speeds are skewed, so their median lies off the usual mean by some share of the spread.
+        const skew = spreadKmh[at]!;
+        const regressionCase =
+          horizon * REGIMES + regimeNow + +(usualThenKmh > 0.75 * dayKmh) + +(usualThenKmh > 0.94 * dayKmh);
+        const confidenceCell =
+          regressionCase * SPREAD_CLASSES + Math.min(SPREAD_CLASSES - 1, (skew / SPREAD_CLASS_KMH) | 0);
+        const kmh =
+          usualThenKmh +
+          regression.predict(regressionCase, last, quick, slow, beside, city, spread, fall, below, skew, 1);
+        speedKmh[at] = kmh < 0 ? 0 : kmh > MAX_KMH ? MAX_KMH : kmh;
+        confidencePct[at] = (100 * confidence[confidenceCell]! + 0.5) | 0;
+        if (!checks) continue;
+        const inputs: Inputs = [last, quick, slow, beside, city, spread, fall, below, skew, 1];
+        checks[horizon]!.push({
+          segment,
+          regressionCase,
+          confidenceCell,
+          inputs,
+          usualThenKmh,
+          forecastKmh: speedKmh[at]!,
+        });
+      }
     }
   }
 
@@ -128,39 +174,27 @@ export class Forecaster {
     const stride = Math.max(1, Math.ceil(this.memory.graph.segmentCount / BATCH));
     const situations = this.situationsAt(minute);
     situations.lookAt(this.batchesChecked++ % stride, stride);
-    horizonsMin.forEach((horizonMin, horizon) => {
-      situations.lookAhead(this.memory.usual.at(minute + horizonMin));
-      const { first, count, inputs, regimes, spreadClasses, usualThenKmh } = situations;
-      const layer = emptyLayer(count);
-      this.predictInto(layer, 0, situations, horizon);
-      this.waiting.push({
-        fromMinute: minute + Math.max(1, horizonMin),
-        toMinute: minute + (horizonMin || NEXT_READING_MIN),
-        horizon,
-        first,
-        stride,
-        inputs: inputs.slice(0, count * INPUTS),
-        regimes: regimes.slice(),
-        spreadClasses: spreadClasses.slice(),
-        usualThenKmh: usualThenKmh.slice(),
-        forecastsKmh: layer.speedKmh,
-      });
-    });
+    const batches = horizonsMin.map((horizonMin): Waiting => ({
+      fromMinute: minute + Math.max(1, horizonMin),
+      toMinute: minute + (horizonMin || NEXT_READING_MIN),
+      checks: [],
+    }));
+    this.predict(
+      situations,
+      batches.map(({ checks }) => checks),
+    );
+    this.waiting.push(...batches);
   }
 
-  private learn(checks: Checks, frame: MinuteFrame): void {
-    checks.forecastsKmh.forEach((forecastKmh, row) => {
-      const segment = checks.first + row * checks.stride;
-      if (frame.probes[segment] === 0) return;
+  private learn({ checks }: Waiting, frame: MinuteFrame): void {
+    for (const { segment, regressionCase, confidenceCell: cell, inputs, usualThenKmh, forecastKmh } of checks) {
+      if (frame.probes[segment] === 0) continue;
       const measuredKmh = frame.speedKmh[segment]!;
-      const regressionCase = checks.horizon * REGIMES + checks.regimes[row]!;
-      const inputs = checks.inputs.subarray(row * INPUTS, (row + 1) * INPUTS);
-      this.regression.learn(regressionCase, inputs, measuredKmh - checks.usualThenKmh[row]!);
+      this.regression.learn(regressionCase, inputs, measuredKmh - usualThenKmh);
 
-      const cell = regressionCase * SPREAD_CLASSES + checks.spreadClasses[row]!;
       if (this.checkCounts[cell]! < CONFIDENCE_MEMORY) this.checkCounts[cell]!++;
       const close = Number(Math.abs(measuredKmh - forecastKmh) <= CLOSE_KMH);
       this.confidence[cell]! += (close - this.confidence[cell]!) / this.checkCounts[cell]!;
-    });
+    }
   }
 }

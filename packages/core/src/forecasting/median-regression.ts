@@ -2,6 +2,7 @@
 
 /** The count is fixed so that a prediction can be written out, which is three times faster than a loop. */
 export const INPUTS = 10;
+export type Inputs = [number, number, number, number, number, number, number, number, number, number];
 /** Examples fade, so that a case follows the seasons. */
 const MEMORY_EXAMPLES = 30_000;
 const REFIT_EVERY = 50;
@@ -40,28 +41,20 @@ export class MedianRegression {
     this.refitAll();
   }
 
-  /** For one row of a table of inputs. */
-  predict(regressionCase: number, inputs: Float64Array, row: number): number {
+  /** The inputs are separate, so that a caller's loop can keep them in registers. */
+  // prettier-ignore
+  predict(regressionCase: number, a: number, b: number, c: number, d: number, e: number, f: number, g: number, h: number, i: number, j: number): number {
     const { weights } = this;
     const of = regressionCase * INPUTS;
-    const at = row * INPUTS;
     return (
-      weights[of]! * inputs[at]! +
-      weights[of + 1]! * inputs[at + 1]! +
-      weights[of + 2]! * inputs[at + 2]! +
-      weights[of + 3]! * inputs[at + 3]! +
-      weights[of + 4]! * inputs[at + 4]! +
-      weights[of + 5]! * inputs[at + 5]! +
-      weights[of + 6]! * inputs[at + 6]! +
-      weights[of + 7]! * inputs[at + 7]! +
-      weights[of + 8]! * inputs[at + 8]! +
-      weights[of + 9]! * inputs[at + 9]!
+      weights[of]! * a + weights[of + 1]! * b + weights[of + 2]! * c + weights[of + 3]! * d + weights[of + 4]! * e +
+      weights[of + 5]! * f + weights[of + 6]! * g + weights[of + 7]! * h + weights[of + 8]! * i + weights[of + 9]! * j
     );
   }
 
   /** Least squares in which each example counts by one over its error has its minimum at the median. */
-  learn(regressionCase: number, inputs: Float64Array, outcome: number): void {
-    const error = outcome - this.predict(regressionCase, inputs, 0);
+  learn(regressionCase: number, inputs: Inputs, outcome: number): void {
+    const error = outcome - this.predict(regressionCase, ...inputs);
     const weight = 1 / Math.max(MIN_ERROR, Math.abs(error));
     let cell = regressionCase * SUMS_PER_CASE;
     for (let row = 0; row < inputs.length; row++) {
