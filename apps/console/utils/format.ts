@@ -51,7 +51,7 @@ export function createFormat(language: Language, timezone: string) {
     return t('units.days', { value: Math.round(minutes / (24 * 60)) });
   }
 
-  const isSameDay = (one: Instant, other: Instant) => local(one).isSame(local(other), 'day');
+  const shareADate = (one: Instant, other: Instant) => local(one).isSame(local(other), 'day');
 
   return {
     phrase: (phrase: Phrase) => phrase[language],
@@ -81,7 +81,7 @@ export function createFormat(language: Language, timezone: string) {
     dateTime: (at: Instant) => local(at).format('D MMM HH:mm'),
     /** The time, and the day too unless it is today; `now` comes from useNow. */
     when: (at: Instant, now: number, { withSeconds = false } = {}) =>
-      local(at).format(`${isSameDay(at, now) ? '' : 'D MMM '}HH:mm${withSeconds ? ':ss' : ''}`),
+      local(at).format(`${shareADate(at, now) ? '' : 'D MMM '}HH:mm${withSeconds ? ':ss' : ''}`),
     /** The municipality's wall clock as DateInput holds it: "2026-10-05T08:14". The first ten characters are the day. */
     toWallTime: (at: Instant) => local(at).format('YYYY-MM-DDTHH:mm'),
     fromWallTime: (wallTime: string) => dayjs.tz(wallTime, timezone).toISOString(),
