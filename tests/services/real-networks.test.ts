@@ -13,7 +13,7 @@ describe.skipIf(!dataDir)('real extracts', () => {
     ['kadikoy.overpass.json', 884],
     ['eskisehir.osm.gz', 37],
     ['ankara-etlik.geojson', 363],
-  ])('%s is within 3 %% of %d km, and survives an export', async (name, expectedKm) => {
+  ])('%s is within 3 per cent of %d km, and survives an export', async (name, expectedKm) => {
     const network = await read(name);
     expect(Math.abs(totalsOf(network.graph).lengthKm / expectedKm - 1)).toBeLessThan(0.03);
     const again = await readNetworkFile(Buffer.from([...geoJsonChunksOf(network)].join('')));
