@@ -156,7 +156,6 @@ test('no conflict, no cut clearance and no starved approach; every override ends
       await standIn.restart(() => pass(index === 25 ? 3 : 70));
       const links = () =>
         Promise.all(stories.map(async ({ controller }) => (await controller.read()).link === 'online'));
-      // A device that reconnected before the server was ready is heard at its next heartbeat.
       await expect
         .poll(() => pass(1).then(links), { interval: 300, message: `restart at turn ${index}` })
         .toEqual(stories.map((story) => story.isConnected()));

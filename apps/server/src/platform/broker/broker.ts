@@ -8,7 +8,7 @@ export const deviceTopic = (tenantId: string, deviceId: string, direction: 'up' 
   `traffic/${tenantId}/${deviceId}/${direction}/${name}`;
 
 export interface TenantLink {
-  /** Whether this is the device's current secret; undefined until the keys are loaded. Only the embedded broker asks. */
+  /** Whether this is the device's current secret; undefined while the tenant is starting. Only the embedded broker asks. */
   verify(deviceId: string, secret: string): boolean | undefined;
   receive(topic: string, payload: Buffer): void;
 }
@@ -38,9 +38,10 @@ export type TenantBroker = ReturnType<typeof tenantBroker>['broker'];
 export function tenantBroker(shared: Broker, tenantId: string, holdsLease: () => boolean, log: Logger) {
   const arrivals = new EventEmitter<Record<`up/${string}`, [deviceId: string, payload: unknown]>>();
   let credentials: Credentials | undefined;
+  let started = false;
 
   const link: TenantLink = {
-    verify: (deviceId, secret) => credentials?.verify(deviceId, secret),
+    verify: (deviceId, secret) => (started ? credentials?.verify(deviceId, secret) : undefined),
     receive(topic, payload) {
       const [, , deviceId = '', , ...name] = topic.split('/');
       if (!credentials?.isAdmitted(deviceId) || payload.length > MAX_PAYLOAD_BYTES) return;
@@ -68,5 +69,7 @@ export function tenantBroker(shared: Broker, tenantId: string, holdsLease: () =>
     expel: (deviceId: string) => shared.expel?.(deviceId),
     hangUp: (deviceId: string) => shared.hangUp?.(deviceId),
   };
-  return { broker, link };
+  /** Once every module listens. A device let in sooner would lose its first status, and wait for its orders. */
+  const letDevicesIn = () => void (started = true);
+  return { broker, link, letDevicesIn };
 }

@@ -12,9 +12,11 @@ export function citiesIn<City>(services: ProcessServices, startModules: (context
   const held = new Map<string, { epoch: number; ready: Promise<RunningCity<City> & { stop(): Promise<void> }> }>();
 
   async function open(lease: Lease) {
-    const { context, stop } = await openTenantContext(services, lease);
+    const { context, letDevicesIn, stop } = await openTenantContext(services, lease);
     try {
-      return { city: await startModules(context), context, stop };
+      const city = await startModules(context);
+      letDevicesIn();
+      return { city, context, stop };
     } catch (error) {
       await stop();
       throw error;

@@ -62,7 +62,7 @@ export async function openTenantContext(services: ProcessServices, { tenant, epo
   const { settings, clock, database } = services;
   const log = services.log.child({ tenant: tenant.id });
   const stream = tenantStream();
-  const { broker, link } = tenantBroker(services.broker, tenant.id, isHeld, log);
+  const { broker, link, letDevicesIn } = tenantBroker(services.broker, tenant.id, isHeld, log);
   const detachBroker = await services.broker.attach(tenant.id, link);
   const cleanUps: (() => unknown)[] = [];
   const timers = new Set<Cancel>();
@@ -156,5 +156,5 @@ export async function openTenantContext(services: ProcessServices, { tenant, epo
     stream.close();
     detachBroker();
   }
-  return { context, stop };
+  return { context, letDevicesIn, stop };
 }
