@@ -59,6 +59,19 @@ test('when every device confirms, the strategy is active until the incident is r
   expect(await city.operator(strategyEndpoints.inForce)).toEqual([]);
 });
 
+test('an active strategy tells of the queue as the incident has it now, between two measurements too', async () => {
+  const { city, desk, becomes } = await accident();
+  await desk.apply();
+  await becomes('active');
+  const before = (await desk.detail()).queueM;
+  const body = { version: await desk.version(), queueM: before + 100 };
+  await city.operator(incidentEndpoints.correct, { params: desk.params, body });
+  expect(await desk.latest()).toMatchObject({ measurements: [{ queueM: before }], current: { queueM: before + 100 } });
+
+  await desk.end();
+  expect((await desk.latest()).current).toBeNull();
+});
+
 test('a nack fails the strategy at once and puts the other devices back', async () => {
   const { desk, near, far, becomes, alerts } = await accident();
   far.link.conduct = 'refuse';

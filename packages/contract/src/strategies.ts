@@ -96,6 +96,7 @@ export const strategyActionSchema = z.object({
   startedAt: instantSchema.nullable(),
   endedAt: instantSchema.nullable(),
   measurements: z.array(measurementSchema).describe('The queue and the time to drive through it, since it began'),
+  current: measurementSchema.nullable().describe('The same at this moment, while it is active'),
 });
 export type StrategyAction = z.infer<typeof strategyActionSchema>;
 

@@ -8,10 +8,10 @@ const CHART_FROM_POINTS = 3;
 /** Less than this is noise, and gets no colour. */
 const NOTABLE_CHANGE = 0.1;
 
-export function MeasuredEffect({ measurements }: Pick<StrategyAction, 'measurements'>) {
+export function MeasuredEffect({ measurements, current }: Pick<StrategyAction, 'measurements' | 'current'>) {
   const { t } = useTranslation('incidents');
   const format = useFormat();
-  const [first, last] = [measurements[0], measurements.at(-1)];
+  const [first, last] = [measurements[0], current ?? measurements.at(-1)];
 
   function fact(
     label: string,

@@ -51,7 +51,7 @@ export function RunningCard({ action, onOpen }: { action: StrategyAction; onOpen
       {dropouts.length > 0 && (
         <Notice tone="danger" icon="warning-outline" text={t('strategy.dropout', { names: dropouts.join(', ') })} />
       )}
-      {startedAt && <MeasuredEffect measurements={action.measurements} />}
+      {startedAt && <MeasuredEffect measurements={action.measurements} current={action.current} />}
 
       {listed.length > 0 && <Divider />}
       {listed.map((device) => (

@@ -5,6 +5,7 @@ import { and, desc, eq, gte, isNotNull, isNull, lt, or } from 'drizzle-orm';
 import { isoOf, type TenantContext, type Tx } from '../../../platform';
 import type { RoadAndRange } from '../../incidents';
 import type { Lower } from '../domain/lower';
+import { measure } from '../domain/measure';
 import { progressOfClaim } from '../domain/progress';
 import { strategyActions, strategyChoices, type ActionRecord, type Choice } from '../infrastructure/tables';
 
@@ -13,7 +14,8 @@ const MOST_SHOWN = 20;
 const FAILURE_SHOWN_MS = 3 * 60_000;
 const noChoice: Choice = { chosen: null, rejection: null };
 
-export async function openActionStore(context: TenantContext, { network, devices, signals, analysis }: Lower) {
+export async function openActionStore(context: TenantContext, lower: Lower) {
+  const { network, devices, incidents, signals, analysis } = lower;
   const failedSince = () => isoOf(context.clock.now() - FAILURE_SHOWN_MS);
   const stored = await context.transaction(async (tx) => ({
     live: await tx
@@ -60,8 +62,11 @@ export async function openActionStore(context: TenantContext, { network, devices
         );
       return devices.healthOf(deviceId)?.revertPending ? 'revert_pending' : 'reverted';
     };
+    const incident =
+      action.state === 'active' ? incidents.open().find(({ id }) => id === action.incidentId) : undefined;
     return {
       ...action,
+      current: incident ? measure(lower, incident, action.segments, context.clock.now()) : null,
       road: roadLabel(roadNameOf(network.graph, action.segments[0]!)),
       devices: action.devices.map((device) => ({
         ...device,

@@ -6,11 +6,11 @@ import { Refusal } from '@traffic/core/text';
 import { isoOf, type Actor, type TenantContext } from '../../../platform';
 import type { IncidentRecord } from '../../incidents';
 import type { Lower } from '../domain/lower';
+import { measure } from '../domain/measure';
 import { messages } from '../messages';
 import type { ActionStore } from './action-store';
 import type { Offer, Proposals } from './proposals';
 import type { Running } from './running';
-import { measure } from './watch';
 
 /** Travel time is measured from this far before the queue, so that a growing queue stays inside the stretch. */
 const MEASURED_BEYOND_TAIL_M = 500;

@@ -1,9 +1,9 @@
 // While a strategy is active: what it achieves, devices that drop out, and a reminder each hour.
-import { queueLengthM } from '@traffic/core/incidents';
 import { MINUTE_MS } from '@traffic/core/time';
 import { isoOf, type TenantContext } from '../../../platform';
-import { bySystem, type IncidentEdit, type IncidentRecord } from '../../incidents';
+import { bySystem, type IncidentEdit } from '../../incidents';
 import type { Lower } from '../domain/lower';
+import { measure } from '../domain/measure';
 import { namesOf } from '../domain/progress';
 import type { ActionRecord } from '../infrastructure/tables';
 import { messages } from '../messages';
@@ -14,15 +14,6 @@ const LOOK_EVERY_MS = 5_000;
 /** A device that reconnects within this time, as all do after a restart, is not worth an alert. */
 const DROPOUT_GRACE_MS = 20_000;
 const MOST_MEASUREMENTS = 180;
-
-export function measure({ network, traffic }: Lower, incident: IncidentRecord, stretch: number[], atMs: number) {
-  const { travelSec, measuredShare } = traffic.travelTime(stretch);
-  return {
-    at: isoOf(atMs),
-    queueM: incident.looksCleared ? 0 : queueLengthM(network.graph, incident.segments),
-    travelSec: measuredShare > 0 ? Math.round(travelSec) : null,
-  };
-}
 
 export function startWatch(context: TenantContext, store: ActionStore, lower: Lower): void {
   const { clock } = context;
