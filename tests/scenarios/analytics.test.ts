@@ -127,7 +127,12 @@ test('a corridor counts incidents from before the range, and compares a strategy
   expect(await report('2027-01-07')).toMatchObject({ incidentCount: 1, strategies: [] });
   expect(await report('2027-01-06', 'inbound')).toMatchObject({ name: { en: 'Sahil, inbound' }, incidentCount: 0 });
 
+  const input = { params, query: { from: '2027-01-06', to: '2027-01-06' } };
+  const csv = async () => Buffer.from(await city.planner(analyticsEndpoints.exportCsv, input)).toString();
+  expect(await csv()).toContain('"After, so far",36,');
+
   await city.clock.advance(15 * 60_000);
+  expect(await csv()).toContain(',30 min after,36,');
   const speedBefore = async () => (await report('2027-01-06')).strategies[0].before.measured.speedKmh;
   expect(await speedBefore()).toBe(12);
   await feedSpeeds(city, (_, minutesAgo) => (minutesAgo > 36 ? 18 : undefined), 51);

@@ -1,6 +1,6 @@
 // History for planning: a corridor or a segment over a range of days.
 import { languages, searchKey, type Language } from '@traffic/core/text';
-import { DAY_MS } from '@traffic/core/time';
+import { DAY_MS, MINUTE_MS } from '@traffic/core/time';
 import { z } from 'zod';
 import { instantSchema, phraseSchema } from './common';
 import { endpoint } from './endpoint';
@@ -9,6 +9,10 @@ import { strategyTypes } from './incidents';
 export const MAX_RANGE_DAYS = 90;
 export const BEFORE_STRATEGY_MIN = 15;
 export const AFTER_STRATEGY_MIN = 30;
+
+/** Until then a strategy's "after" covers only the minutes so far. */
+export const isAfterComplete = (startedAt: string, nowMs: number): boolean =>
+  nowMs - Date.parse(startedAt) >= AFTER_STRATEGY_MIN * MINUTE_MS;
 
 export const daysInRange = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 

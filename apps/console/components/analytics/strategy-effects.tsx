@@ -1,5 +1,10 @@
 // Before and after each applied strategy, beside the usual for that hour.
-import { AFTER_STRATEGY_MIN, BEFORE_STRATEGY_MIN, type StrategyEffect } from '@traffic/contract/analytics';
+import {
+  AFTER_STRATEGY_MIN,
+  BEFORE_STRATEGY_MIN,
+  isAfterComplete,
+  type StrategyEffect,
+} from '@traffic/contract/analytics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Divider, Label, RecordCard, Row, Text } from '@/components/shared';
@@ -31,9 +36,7 @@ export function StrategyEffects({ effects }: { effects: StrategyEffect[] }) {
   const [shown, setShown] = useState(PAGE_SIZE);
   const now = useNow(60_000);
   const afterLabel = (startedAt: string) =>
-    now - Date.parse(startedAt) < AFTER_STRATEGY_MIN * 60_000
-      ? t('afterSoFar')
-      : t('after', { minutes: AFTER_STRATEGY_MIN });
+    isAfterComplete(startedAt, now) ? t('after', { minutes: AFTER_STRATEGY_MIN }) : t('afterSoFar');
   return (
     <>
       <Column gap={space.tight}>

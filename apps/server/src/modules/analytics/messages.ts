@@ -29,4 +29,5 @@ export const csvPeriods = {
   day: { en: 'Whole day', tr: 'Tüm gün' },
   before: { en: `${BEFORE_STRATEGY_MIN} min before`, tr: `Önceki ${BEFORE_STRATEGY_MIN} dk` },
   after: { en: `${AFTER_STRATEGY_MIN} min after`, tr: `Sonraki ${AFTER_STRATEGY_MIN} dk` },
+  afterSoFar: { en: 'After, so far', tr: 'Sonrası (şimdilik)' },
 };

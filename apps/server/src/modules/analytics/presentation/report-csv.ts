@@ -1,5 +1,5 @@
 // The report as one table that Excel opens by double-click. Turkish Excel expects semicolons and decimal commas.
-import type { AnalyticsReport, TravelFigures } from '@traffic/contract/analytics';
+import { isAfterComplete, type AnalyticsReport, type TravelFigures } from '@traffic/contract/analytics';
 import { strategyNames } from '@traffic/core/incidents';
 import type { Language } from '@traffic/core/text';
 import { minuteAt, minuteToIso, wallMinuteOf } from '@traffic/core/time';
@@ -17,7 +17,7 @@ const cellsOf = (travel: TravelFigures) => [
   travel ? Math.round(travel.measuredShare * 100) : undefined,
 ];
 
-export function reportCsv(report: AnalyticsReport, language: Language, timezone: string): string {
+export function reportCsv(report: AnalyticsReport, language: Language, timezone: string, nowMs: number): string {
   const { delimiter, decimalMark, date } = dialects[language];
   const name = report.name[language];
 
@@ -29,8 +29,10 @@ export function reportCsv(report: AnalyticsReport, language: Language, timezone:
     const wallTime = minuteToIso(wallMinuteOf(minuteAt(Date.parse(strategy.startedAt)), timezone));
     return (['before', 'after'] as const).map((period) => {
       const { measured, usual } = strategy[period];
+      const label =
+        csvPeriods[period === 'after' && !isAfterComplete(strategy.startedAt, nowMs) ? 'afterSoFar' : period];
       return [
-        ...[name, date(wallTime.slice(0, 10)), csvPeriods[period][language], ...cellsOf(measured), ''],
+        ...[name, date(wallTime.slice(0, 10)), label[language], ...cellsOf(measured), ''],
         ...[strategyNames[strategy.type][language], wallTime.slice(11, 16), usual?.speedKmh, usual?.travelSec],
       ];
     });

@@ -8,6 +8,6 @@ export function analyticsRoutes(routes: Routes<{ analytics: Analytics }>): void 
   routes.handle(analyticsEndpoints.exportCsv, async ({ city, context, params, query }) => {
     const report = await city.analytics.report(params, query);
     const fileName = exportFileName(report, query.language);
-    return new Download(reportCsv(report, query.language, context.tenant.timezone), { fileName });
+    return new Download(reportCsv(report, query.language, context.tenant.timezone, context.clock.now()), { fileName });
   });
 }
