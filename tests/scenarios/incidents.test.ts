@@ -148,6 +148,25 @@ test('planned works need an end after their start, and leave the list when they 
   expect(await city.planner(worksEndpoints.list)).toEqual([]);
 });
 
+test('of two edits of the same planned works, the second is told who was first', async () => {
+  const { city, town } = await setUp();
+  const [startsAt, endsAt] = [1, 2].map((hours) => isoOf(city.clock.now() + hours * 3_600_000));
+  const draft = { title: 'Resurfacing', segmentId: town.eastboundAt(25), lengthM: 200, startsAt, endsAt };
+  const { id, version } = await city.operator(worksEndpoints.create, { body: draft });
+  const edit = (call, body) => call(worksEndpoints.update, { params: { id }, body: { ...draft, ...body } });
+
+  const outcomes = await Promise.allSettled([
+    edit(city.supervisor, { lengthM: 300, version }),
+    edit(city.operator, { title: 'Gas main', version }),
+  ]);
+  const [stored] = await city.planner(worksEndpoints.list);
+  expect(outcomes.filter(({ status }) => status === 'rejected')).toMatchObject([
+    { reason: { status: 409, message: expect.stringContaining(`${stored.enteredBy} has changed these works`) } },
+  ]);
+  expect(await edit(city.operator, { lengthM: 50, version: stored.version })).toMatchObject({ lengthM: 50 });
+  expect(await edit(city.operator, { lengthM: 150 })).toMatchObject({ lengthM: 150 });
+});
+
 test('a blockage of 100 minutes stays one incident, is never resolved by itself, and is not raised again', async () => {
   const own = await startStandIn({ startMs: Date.parse('2026-10-05T05:00:05Z') });
   try {

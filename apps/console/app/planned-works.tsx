@@ -11,6 +11,7 @@ export function PlannedWorksScreen() {
   const { t } = useTranslation('incidents');
   const read = useRead(worksEndpoints.list);
   const [editing, setEditing] = useState<{ works?: PlannedWorks }>();
+  const edited = read.data?.find(({ id }) => id === editing?.works?.id) ?? editing?.works;
   return (
     <Page fill title={t('works.title')} eyebrow={t('works.eyebrow')}>
       <List
@@ -24,7 +25,7 @@ export function PlannedWorksScreen() {
           <Button variant="outline" icon="add" label={t('works.add')} needsServer onPress={() => setEditing({})} />
         }
       />
-      {editing && <WorksSheet works={editing.works} onClose={() => setEditing(undefined)} />}
+      {editing && <WorksSheet works={edited} onClose={() => setEditing(undefined)} />}
     </Page>
   );
 }

@@ -196,6 +196,7 @@ export const plannedWorksSchema = placeSchema.extend({
   ...worksDraftSchema.omit({ segmentId: true }).shape,
   id: z.uuid(),
   enteredBy: z.string(),
+  version: versionSchema.describe('Changes with each edit, in no order'),
 });
 export type PlannedWorks = z.infer<typeof plannedWorksSchema>;
 
@@ -224,7 +225,7 @@ export const worksEndpoints = {
     path: '/works/:id',
     summary: 'Change planned works',
     params: idParams,
-    body: worksDraftSchema,
+    body: worksDraftSchema.extend({ version: versionSchema.optional() }),
     response: plannedWorksSchema,
   }),
   remove: endpoint({

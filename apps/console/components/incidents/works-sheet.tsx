@@ -6,6 +6,7 @@ import { Button, DateField, NumberField, Sheet, TextField } from '@/components/s
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { useSeenVersion } from '@/hooks/use-seen-version';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { PlaceField } from './place-field';
 
@@ -27,13 +28,15 @@ export function WorksSheet({ works, onClose }: { works?: PlannedWorks; onClose()
   const options = { form, success: t('works.saved'), onDone: onClose };
   const create = useAction(worksEndpoints.create, options);
   const update = useAction(worksEndpoints.update, options);
+  const withVersion = useSeenVersion(works?.version ?? 0);
   const submit = form.handleSubmit((values) => {
     const body = {
       ...values,
       startsAt: format.fromWallTime(values.startsAt),
       endsAt: format.fromWallTime(values.endsAt),
     };
-    return works ? update.run({ params: { id: works.id }, body }) : create.run({ body });
+    if (!works) return create.run({ body });
+    return withVersion((version) => update.run({ params: { id: works.id }, body: { ...body, version } }));
   });
 
   return (

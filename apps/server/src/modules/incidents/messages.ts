@@ -85,6 +85,10 @@ export const messages = {
     en: `Removed the planned works “${title}”`,
     tr: `“${title}” planlı çalışması kaldırıldı`,
   }),
+  worksChangedMeanwhile: (who: string): Phrase => ({
+    en: `${who} has changed these works since you looked. Saving again replaces that change.`,
+    tr: `${who} bu çalışmayı siz baktıktan sonra değiştirdi. Yeniden kaydederseniz o değişiklik silinir.`,
+  }),
   noSuchWorks: { en: 'These works are over or have been removed.', tr: 'Bu çalışma bitmiş ya da kaldırılmış.' },
   worksEndTooEarly: {
     en: 'The works must end after they start, and in the future.',

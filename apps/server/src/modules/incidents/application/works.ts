@@ -1,5 +1,6 @@
 // Planned works. They are not incidents: detection expects their queues, and detours keep away from them.
 import { EventEmitter } from 'node:events';
+import { crc32 } from 'node:zlib';
 import type { PlannedWorks, worksDraftSchema } from '@traffic/contract/incidents';
 import { mainWay } from '@traffic/core/incidents';
 import { Refusal, type Phrase } from '@traffic/core/text';
@@ -15,6 +16,10 @@ import { messages } from '../messages';
 
 type WorksDraft = z.output<typeof worksDraftSchema>;
 
+/** Follows from what an operator can change, so it needs no storing. */
+const versionOf = ({ title, segments, lengthM, startsAt, endsAt }: WorksRecord) =>
+  crc32(JSON.stringify([title, segments, lengthM, startsAt, endsAt]));
+
 export async function openWorks(
   context: TenantContext,
   { audit, network, analysis }: { audit: Audit; network: Network; analysis: Analysis },
@@ -24,7 +29,11 @@ export async function openWorks(
   const known = new Map(rows.map((row) => [row.id, row]));
   const events = new EventEmitter<{ changed: [] }>();
   const notOver = () => [...known.values()].filter(({ endsAt }) => endsAt > now());
-  const viewOf = (works: WorksRecord): PlannedWorks => ({ ...works, ...placeOf(network, works.segments) });
+  const viewOf = (works: WorksRecord): PlannedWorks => ({
+    ...works,
+    ...placeOf(network, works.segments),
+    version: versionOf(works),
+  });
 
   const tellDetection = () =>
     analysis.setKnownCauses(
@@ -77,10 +86,13 @@ export async function openWorks(
       change(actor, 'works.entered', messages.worksEntered, (tx) =>
         tx.insert(plannedWorks).values(valuesOf(actor, draft)).returning(),
       ),
-    update: (actor: Actor, id: string, draft: WorksDraft) =>
-      change(actor, 'works.changed', messages.worksChanged, (tx) =>
-        tx.update(plannedWorks).set(valuesOf(actor, draft)).where(eq(plannedWorks.id, id)).returning(),
-      ),
+    update: (actor: Actor, id: string, { version, ...draft }: WorksDraft & { version?: number }) =>
+      change(actor, 'works.changed', messages.worksChanged, async (tx) => {
+        const [before] = await tx.select().from(plannedWorks).where(eq(plannedWorks.id, id)).for('update');
+        if (before && version !== undefined && version !== versionOf(before))
+          throw new Refusal('conflict', messages.worksChangedMeanwhile(before.enteredBy));
+        return tx.update(plannedWorks).set(valuesOf(actor, draft)).where(eq(plannedWorks.id, id)).returning();
+      }),
     remove: (actor: Actor, id: string) =>
       change(actor, 'works.removed', messages.worksRemoved, (tx) =>
         tx.delete(plannedWorks).where(eq(plannedWorks.id, id)).returning(),
