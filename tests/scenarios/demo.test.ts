@@ -61,6 +61,17 @@ describe('traffic demo', SLOW, () => {
     expect((await incidents(again)).map((incident) => incident.id)).toContain(id);
   });
 
+  test('stops when only the npm that started it is told to', async () => {
+    const road = fileWith('short.geojson', JSON.stringify(straightRoad(300)));
+    const args = ['--port', '0', '--data', join(folder.path, 'by-npm'), '--network', road];
+    const npm = startCommand(args, { program: ['npm', 'start', '--'] });
+    running.add(npm);
+    const [, serverUrl] = await npm.printed(/running at (\S+)/);
+    // This waits for the output to close, which the demo shares with npm.
+    await npm.stop();
+    await expect(fetch(serverUrl)).rejects.toThrow();
+  });
+
   test('names what is wrong with a network file, runs one with no signals, and keeps to it', async () => {
     const refusal = (file: string) =>
       runCommand(['demo', '--port', '0', '--data', join(folder.path, 'own'), '--network', file]);

@@ -44,4 +44,8 @@ export function stopOnSignal(stop: () => Promise<unknown>): void {
     );
   };
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown).on('SIGHUP', shutDown);
+  // `npm start` runs this through a shell, which dies of a SIGTERM without passing it on.
+  const parent = process.ppid;
+  if (process.env.npm_lifecycle_script?.includes('bin/traffic.js'))
+    setInterval(() => process.ppid !== parent && shutDown(), 500).unref();
 }
