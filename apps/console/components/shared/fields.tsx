@@ -9,6 +9,7 @@ import { Chips, type Option } from './chips';
 import { Choice } from './choice';
 import { DateInput } from './date-input';
 import { Column } from './layout';
+import { revealBesideFocus } from './reveal';
 import { useFieldStyles } from './styles/field.styles';
 import { Text } from './text';
 import { Toggle } from './toggle';
@@ -39,7 +40,7 @@ export function FieldFrame({
       <Text variant="control">{label}</Text>
       {children}
       {error ? (
-        <Text variant="secondary" tone="danger" role="alert">
+        <Text variant="secondary" tone="danger" role="alert" ref={revealBesideFocus}>
           {error}
         </Text>
       ) : null}

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typeScale } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-format';
@@ -24,6 +25,7 @@ export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   tone?: keyof ReturnType<typeof useInks>;
   centered?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', tone, centered, style, ...rest }: TextProps) {
