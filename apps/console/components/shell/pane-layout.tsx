@@ -81,7 +81,7 @@ export function PaneLayout({ stack, render }: PaneLayoutProps) {
   const mapAt = panes.length - (detail ? 1 : 0);
   return (
     <View style={styles.desk}>
-      {isDesk && <Rail />}
+      {isDesk && <Rail mapCovered={!withMap} />}
       <View role="main" style={styles.panes}>
         {[...panes.slice(0, mapAt), isDesk && map, ...panes.slice(mapAt)]}
       </View>

@@ -24,11 +24,14 @@ const sectionIcons: Record<Section, IconName> = {
   More: 'ellipsis-horizontal-outline',
 };
 
-function SectionTabs({ inRail }: { inRail: boolean }) {
+function SectionTabs({ inRail, mapCovered }: { inRail: boolean; mapCovered?: boolean }) {
   const { t } = useTranslation();
   const styles = useShellStyles();
   const shown = sectionsInBar(useAccount().user.role, inRail);
-  const current = useOpenScreens(({ section }) => (shown.includes(section) ? section : 'More'));
+  // A page opened by its address lies over the Map, but belongs to More.
+  const current = useOpenScreens(({ section }) =>
+    shown.includes(section) && !(section === 'Map' && mapCovered) ? section : 'More',
+  );
   const unread = useRead(alertEndpoints.list).data?.unread ?? 0;
 
   return shown.map((section) => {
@@ -77,13 +80,13 @@ export function TabBar() {
   );
 }
 
-export function Rail() {
+export function Rail({ mapCovered }: { mapCovered: boolean }) {
   const { t } = useTranslation();
   const styles = useShellStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View role="tablist" aria-label={t('sections')} style={[styles.rail, { paddingTop: top + 14 }]}>
-      <SectionTabs inRail />
+      <SectionTabs inRail mapCovered={mapCovered} />
     </View>
   );
 }
