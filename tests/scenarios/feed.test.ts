@@ -61,10 +61,13 @@ test('an unusable or over-expanding body is refused, and the feed carries on', a
   const deliver = (file) => city.feed(feedEndpoints.deliver, { file });
   const megabyte = gzipSync(Buffer.alloc(1 << 20));
   await expect(deliver('')).rejects.toMatchObject({ status: 400, message: 'The readings file is empty.' });
+  const lastRefusal = async () => (await city.supervisor(trafficEndpoints.feedHealth)).lastRefusal;
+  expect((await lastRefusal()).message.en).toBe('The readings file is empty.');
   await expect(deliver(Buffer.concat(Array(8 * (MAX_FEED_BYTES >> 20)).fill(megabyte)))).rejects.toMatchObject({
     status: 413,
   });
   expect((await feedSpeeds(city, 30)).accepted).toBe(10);
+  expect(await lastRefusal()).toBeNull();
 });
 
 test('each stored minute is announced whole, and only a recent one is fresh or latest', async () => {

@@ -2,7 +2,8 @@ import { keyEndpoints } from '@traffic/contract/identity';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IssueKeySheet } from '@/components/network/issue-key-sheet';
-import { Button, ConfirmSheet, List, Page, RecordCard, Text } from '@/components/shared';
+import { LastDelivery } from '@/components/network/last-delivery';
+import { Button, Column, ConfirmSheet, List, Page, RecordCard, Text } from '@/components/shared';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
 import { useRead } from '@/hooks/use-read';
@@ -40,9 +41,12 @@ export function KeysScreen() {
         empty={{ icon: 'key-outline', title: t('keys.none'), hint: t('keys.noneHint') }}
         header={<Button icon="key-outline" label={t('keys.issue')} needsServer onPress={() => setIssuing(true)} />}
         footer={
-          <Text variant="secondary" centered>
-            {t('keys.deviceKeys')}
-          </Text>
+          <Column>
+            {read.data?.some(({ kind }) => kind === 'feed') && <LastDelivery />}
+            <Text variant="secondary" centered>
+              {t('keys.deviceKeys')}
+            </Text>
+          </Column>
         }
       />
       {issuing && <IssueKeySheet onClose={() => setIssuing(false)} />}

@@ -1,6 +1,6 @@
 // Measured traffic, as the console reads it.
 import { z } from 'zod';
-import { idParams, instantSchema } from './common';
+import { idParams, instantSchema, phraseSchema } from './common';
 import { endpoint, everyRole } from './endpoint';
 import { feedReceiptSchema } from './feed';
 
@@ -11,6 +11,10 @@ export const feedHealthSchema = z.object({
   latestMinute: instantSchema.nullable(),
   reportingSegments: z.number().describe('Segments with a reading in that minute'),
   lastDelivery: feedReceiptSchema.extend({ at: instantSchema }).nullable().describe('Since the server started'),
+  lastRefusal: z
+    .object({ at: instantSchema, message: phraseSchema })
+    .nullable()
+    .describe('Why the newest file was refused whole; null once a later one has been taken'),
 });
 export type FeedHealth = z.infer<typeof feedHealthSchema>;
 

@@ -147,4 +147,12 @@ export const network = {
     revokeHint: 'Whatever uses this key is refused from now on. This cannot be undone.',
     revoked: 'Key revoked',
   },
+  delivery: {
+    title: 'Last delivery of readings',
+    none: 'Nothing has arrived since the server started.',
+    accepted: 'Stored',
+    late: 'Late',
+    rejected: 'Refused',
+    lateHint: 'Late readings are over 3 minutes old. They fill history, and do not colour the map.',
+  },
 } as const;

@@ -150,4 +150,12 @@ export const network: Translation<typeof english> = {
     revokeHint: 'Bu anahtarı kullanan her şey artık reddedilir. Bu işlem geri alınamaz.',
     revoked: 'Anahtar geçersiz kılındı',
   },
+  delivery: {
+    title: 'Son ölçüm teslimi',
+    none: 'Sunucu başladığından beri ölçüm gelmedi.',
+    accepted: 'Kaydedilen',
+    late: 'Geç gelen',
+    rejected: 'Reddedilen',
+    lateHint: 'Geç gelen ölçümler 3 dakikadan eskidir. Geçmişe işlenir, haritayı renklendirmez.',
+  },
 };

@@ -38,6 +38,7 @@ export async function openFeed(context: TenantContext, { network, live, events, 
   let waitingBytes = 0;
   let latestMinute = await context.transaction(latestMinuteStored);
   let lastDelivery: FeedHealth['lastDelivery'] = null;
+  let lastRefusal: FeedHealth['lastRefusal'] = null;
 
   const recordDuration = metrics.duration('traffic_feed_delivery_seconds', 'Time to parse and store one delivery');
   metrics.gauge('traffic_feed_age_seconds', 'Age of the newest minute of readings; NaN before the first', () =>
@@ -83,6 +84,7 @@ export async function openFeed(context: TenantContext, { network, live, events, 
       problems,
     };
     lastDelivery = { ...receipt, at: isoOf(receivedAtMs) };
+    lastRefusal = null;
     return receipt;
   }
 
@@ -91,17 +93,25 @@ export async function openFeed(context: TenantContext, { network, live, events, 
       const [receivedAtMs, size] = [clock.now(), file.length];
       if (waitingBytes + size > MAX_WAITING_BYTES) throw new Refusal('too_many', messages.feedBusy);
       waitingBytes += size;
-      return oneAtATime.runExclusive(() => store(file, receivedAtMs)).finally(() => (waitingBytes -= size));
+      try {
+        return await oneAtATime.runExclusive(() => store(file, receivedAtMs));
+      } catch (error) {
+        if (error instanceof Refusal) lastRefusal = { at: isoOf(receivedAtMs), message: error.phrase };
+        throw error;
+      } finally {
+        waitingBytes -= size;
+      }
     },
 
     health(): FeedHealth {
       if (latestMinute === undefined)
-        return { state: 'waiting', latestMinute: null, reportingSegments: 0, lastDelivery };
+        return { state: 'waiting', latestMinute: null, reportingSegments: 0, lastDelivery, lastRefusal };
       return {
         state: isFresh(latestMinute, clock.now()) ? 'live' : 'silent',
         latestMinute: minuteToIso(latestMinute),
         reportingSegments: countRows(live.between(latestMinute, latestMinute)),
         lastDelivery,
+        lastRefusal,
       };
     },
   };
