@@ -205,8 +205,8 @@ test('after a restart in mid-priority, a vehicle standing in the queue gets its 
   const { ambulance, controller, events, alerts, mode, wait } = await street();
   await ambulance.report(-90, 0, east);
   await expect.poll(events).toMatchObject([{ outcome: 'granted' }]);
-  await standIn.restart();
-  await controller.link.disconnect();
+  await standIn.restart(() => controller.link.disconnect());
+  await ambulance.report(-85, 0, 0, 0);
   await controller.link.connect();
   await wait(3, mode);
   expect(await mode()).toBe('adaptive');

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { networkFromGeoJson } from '../network';
 import { draftPlan } from '../plan-drafts';
+import { seededRandom } from '../random';
 import { sampleNetwork, samplePoint, sampleRoad, sampleSignal, signalGrid } from '../sample-networks';
 import { PriorityControl, SignalMap, type Call } from '.';
 
@@ -143,6 +144,23 @@ describe('matching to the road', () => {
     expect(street.green()).toBe(EAST);
   });
 
+  test.each([
+    ['never sends speed or heading', { speedMps: undefined, headingDeg: undefined }],
+    ['sends them only while moving', {}],
+  ])('a noisy tracker that %s keeps one call through a queue, and a parked one starts none', (_, whileMoving) => {
+    for (let seed = 1; seed <= 100; seed++) {
+      const [street, random] = [streetWith(crossroads), seededRandom(seed)];
+      const near = (vehicle, eastM, more) =>
+        street.fix(vehicle, random.normal(eastM, 4), random.normal(0, 4), EAST, 14, more);
+      const unknown = { speedMps: undefined, headingDeg: undefined };
+      for (let eastM = -284; eastM <= -60; eastM += 14) street.wait(1, () => near('A', eastM, whileMoving));
+      street.wait(40, () => [near('A', -60, unknown), near('parked', -100, unknown)]);
+      expect(street.story(), `seed ${seed}`).toEqual(['A J0 open']);
+      for (let eastM = -56; eastM <= 60; eastM += 8) street.wait(1, () => near('A', eastM, whileMoving));
+      expect(street.story(), `seed ${seed}`).toEqual(['A J0 passed']);
+    }
+  });
+
   test('the junction behind the next one is prepared, and dropped when the vehicle turns', () => {
     const street = streetWith([
       through(eastWest(-600, 0, 150, 600)),
@@ -224,6 +242,45 @@ describe('several vehicles', () => {
     expect(street.green()).toBe(EAST);
     street.driveEast('B', -40, 20);
     expect(street.green()).toBeNull();
+  });
+});
+
+describe('after a restart', () => {
+  function restarted(options) {
+    const street = streetWith(crossroads, options);
+    const served = { vehicleId: 'A', junctionId: 'J0', headingDeg: EAST, wasServed: true };
+    street.control.resume([served, { ...served, vehicleId: 'B', headingDeg: NORTH, wasServed: false }], street.nowMs);
+    return { street, fromA: () => street.fix('A', -60, 0, 0, 0), fromB: () => street.fix('B', 0, -60, 0, 0) };
+  }
+
+  test('the vehicle that had the green gets it back, whoever is heard first', () => {
+    const { street, fromA, fromB } = restarted({ obstacle: 'no_contact' });
+    street.wait(3, () => [fromB(), fromA()]);
+    expect(street.story()).toEqual([]);
+    street.conditions.obstacle = null;
+    street.wait(2, () => [fromB(), fromA()]);
+    expect([street.green(), ...street.story()]).toEqual([EAST, 'A J0 open', 'B J0 open']);
+  });
+
+  test('the others wait only until it is seen to have gone, or has been silent for 15 s', () => {
+    const gone = restarted();
+    gone.fromB();
+    gone.street.fix('A', 80, 0, EAST);
+    gone.fromB();
+    expect(gone.street.green()).toBe(NORTH);
+
+    const { street } = restarted();
+    street.fix('new', 0, 100, SOUTH);
+    street.wait(14, () => street.fix('new', 0, 90, 0, 0));
+    expect(street.green()).toBeNull();
+    street.wait(1, () => street.fix('new', 0, 90, 0, 0));
+    expect(street.green()).toBe(SOUTH);
+  });
+
+  test('a controller that stays away denies the call after 15 s', () => {
+    const { street, fromA } = restarted({ obstacle: 'no_contact' });
+    street.wait(15, fromA);
+    expect(street.story()).toEqual(['A J0 no_contact']);
   });
 });
 

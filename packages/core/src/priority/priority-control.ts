@@ -2,9 +2,10 @@
 import { distanceM } from '../geo';
 import type { SegmentMatch } from '../graph';
 import { CallQueues, type Call, type DenialCause, type EndCause } from './call-queues';
-import { faultOf, isMoving, SILENCE_SEC, trackAfter, type Fix, type FixFault, type Track } from './fixes';
+import { faultOf, isMoving, SILENCE_SEC, trackAfter, WANDER_M, type Fix, type FixFault, type Track } from './fixes';
 import { arrivalSec, isTimeToCall, type ApproachConditions } from './green-timing';
 import { locate, segmentsReached } from './locate';
+import { Resumption, type CutCall } from './resumption';
 import type { SignalMap, StopAhead, StopLine } from './signal-map';
 
 /** Undefined for an approach whose signals the centre does not control. */
@@ -19,9 +20,10 @@ interface Vehicle {
   stops: StopAhead[];
   /** By junction. An ended call stays while the vehicle is near, so that it is not simply made again. */
   calls: Map<string, Call>;
+  /** The junctions that its last fix would have called, but for a restart. */
+  putOff: Set<string>;
 }
 
-const WANDER_M = 20;
 /** One stray fix does not cost a vehicle its green. */
 const STRAYING_SEC = 2;
 const STOP_LINE_SLACK_M = 15;
@@ -30,7 +32,7 @@ const CALL_AGAIN_SEC = 10;
 export class PriorityControl {
   readonly queues = new CallQueues();
   private readonly vehicles = new Map<string, Vehicle>();
-  private readonly interrupted = new Map<string, { headingDeg: number; untilMs: number }>();
+  private resumption = new Resumption();
   /** Denied calls whose junction has been seen out of order, so that its recovery is news. */
   private readonly obstructed = new WeakSet<Call>();
 
@@ -49,9 +51,9 @@ export class PriorityControl {
     return this.vehicles.get(vehicleId)?.track;
   }
 
-  /** A restart cut this vehicle's call. If it is standing in the queue, its next fix calls again all the same. */
-  resume(vehicleId: string, headingDeg: number, untilMs: number): void {
-    this.interrupted.set(vehicleId, { headingDeg, untilMs });
+  /** After a restart. These calls are made again in their turn, even by a vehicle that is standing in the queue. */
+  resume(cut: readonly CutCall[], nowMs: number): void {
+    this.resumption = new Resumption(cut, nowMs);
   }
 
   /** Null when the fix was used. */
@@ -61,12 +63,18 @@ export class PriorityControl {
     if (fault) return fault;
 
     const track = trackAfter(fix, known?.track, nowMs);
-    const interrupted = this.interrupted.get(vehicleId);
-    this.interrupted.delete(vehicleId);
-    const resumed = interrupted !== undefined && nowMs < interrupted.untilMs;
-    if (resumed) track.headingDeg ??= interrupted.headingDeg;
-    const underWay = resumed || isMoving(track);
-    const vehicle = known ?? { track, heardAtMs: nowMs, placed: track, match: undefined, stops: [], calls: new Map() };
+    const resumedDeg = this.resumption.headingOf(vehicleId, nowMs);
+    track.headingDeg ??= resumedDeg ?? null;
+    const underWay = resumedDeg !== undefined || isMoving(track);
+    const vehicle = known ?? {
+      track,
+      heardAtMs: nowMs,
+      placed: track,
+      match: undefined,
+      stops: [],
+      calls: new Map(),
+      putOff: new Set(),
+    };
     this.vehicles.set(vehicleId, Object.assign(vehicle, { track, heardAtMs: nowMs }));
     const travelledM = distanceM(vehicle.placed.location, track.location);
     if (underWay || travelledM > WANDER_M) {
@@ -75,9 +83,12 @@ export class PriorityControl {
       vehicle.stops = this.map.stopsAhead(track, vehicle.match);
     }
     this.followCalls(vehicle, travelledM, nowMs);
-    for (const stop of vehicle.stops) {
-      if (underWay || vehicle.calls.has(stop.junctionId)) this.callIfDue(vehicleId, vehicle, stop, nowMs);
-    }
+    const wanted = vehicle.stops.filter(
+      ({ junctionId }) => underWay || vehicle.calls.has(junctionId) || vehicle.putOff.has(junctionId),
+    );
+    vehicle.putOff.clear();
+    for (const stop of wanted) this.callIfDue(vehicleId, vehicle, stop, nowMs);
+    this.resumption.heard(vehicleId, vehicle.putOff);
     return null;
   }
 
@@ -128,6 +139,8 @@ export class PriorityControl {
     if (earlier && !earlier.ended) return;
     if (again && !this.mayCallAgain(earlier, conditions.obstacle, nowMs)) return;
     if (!isTimeToCall(stop, track, conditions)) return;
+    if (this.resumption.putsOff(vehicleId, stop.junctionId, conditions.obstacle, nowMs))
+      return void vehicle.putOff.add(stop.junctionId);
 
     // A turn that may never be taken is a guess, and must not keep a vehicle that is really coming waiting.
     const rivals = this.queues.at(stop.junctionId).filter((other) => other.stop.approach !== stop.approach);

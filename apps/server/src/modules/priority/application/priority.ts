@@ -26,7 +26,6 @@ interface Lower {
 export type Priority = Awaited<ReturnType<typeof startPriority>>;
 
 const SHOWN_FOR_MS = 60_000;
-const RESUME_WITHIN_MS = 60_000;
 const MOST_FIXES_A_SECOND = 20;
 
 const conditionsIn =
@@ -108,11 +107,15 @@ export async function startPriority(context: TenantContext, lower: Lower) {
     return reason;
   }
 
-  for (const { vehicleId, headingDeg, outcome, cause } of eventLog.recent) {
+  for (const { vehicleId, outcome } of eventLog.recent) {
     runs.moved(vehicleId, clock.now());
     if (outcome === 'granted') runs.isNews(vehicleId, 'granted');
-    if (cause === 'server_restart') control.resume(vehicleId, headingDeg, clock.now() + RESUME_WITHIN_MS);
   }
+  const cut = eventLog.recent.filter(({ cause }) => cause === 'server_restart');
+  control.resume(
+    cut.map((event) => ({ ...event, wasServed: event.outcome === 'granted' })),
+    clock.now(),
+  );
   network.events.on('changed', () => control.useMap(mapNow()));
   network.events.on('junctionsChanged', () => control.useMap(mapNow()));
   context.broker.onMessage(FIX_TOPIC, (vehicleId, payload) => takeFix(vehicleId, readMqttFix(payload, clock.now())));
