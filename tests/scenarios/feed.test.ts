@@ -13,6 +13,7 @@ import { cityWithRoad, HISTORY_START_MS, historyChecks, storedSpeeds } from '../
 import { importNetwork } from '../support/network';
 import { feedReadings, feedSpeeds } from '../support/readings';
 import { startStandIn } from '../support/stand-in';
+import { openStream } from '../support/stream';
 
 let standIn;
 let dataDir;
@@ -60,7 +61,10 @@ test('an unusable or over-expanding body is refused, and the feed carries on', a
   const city = await cityWithRoad(standIn);
   const deliver = (file) => city.feed(feedEndpoints.deliver, { file });
   const megabyte = gzipSync(Buffer.alloc(1 << 20));
+  const { socket, messages } = await openStream(city.url, city.supervisor.token);
   await expect(deliver('')).rejects.toMatchObject({ status: 400, message: 'The readings file is empty.' });
+  await expect.poll(() => messages.flatMap(({ topics }) => topics)).toContain('traffic');
+  socket.close();
   const lastRefusal = async () => (await city.supervisor(trafficEndpoints.feedHealth)).lastRefusal;
   expect((await lastRefusal()).message.en).toBe('The readings file is empty.');
   await expect(deliver(Buffer.concat(Array(8 * (MAX_FEED_BYTES >> 20)).fill(megabyte)))).rejects.toMatchObject({

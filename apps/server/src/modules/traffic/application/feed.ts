@@ -97,6 +97,7 @@ export async function openFeed(context: TenantContext, { network, live, events, 
         return await oneAtATime.runExclusive(() => store(file, receivedAtMs));
       } catch (error) {
         if (error instanceof Refusal) lastRefusal = { at: isoOf(receivedAtMs), message: error.phrase };
+        context.stream.changed('traffic');
         throw error;
       } finally {
         waitingBytes -= size;
