@@ -52,6 +52,20 @@ test('a refused change keeps the sheet and its reason', async () => {
   expect(screen.getByDisplayValue('Match day')).toBeOnTheScreen();
 });
 
+test.each([
+  ['manual', 1],
+  ['priority', 0],
+])('who waits for a hold is said only while it is in force: %s', async (mode, notices) => {
+  const hold = {
+    phase: 0,
+    endsAt: new Date(Date.now() + 60_000).toISOString(),
+    userName: 'Operator',
+    reason: 'Parade',
+  };
+  await open({ mode, state: mode, hold });
+  expect(screen.queryAllByText(/^Waiting on red/)).toHaveLength(notices);
+});
+
 test('a hold counts down', async () => {
   const hold = {
     phase: 0,

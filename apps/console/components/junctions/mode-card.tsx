@@ -29,7 +29,7 @@ function HoldCountdown({ junction, hold }: { junction: JunctionDetail; hold: Non
           {format.countdown(leftSec)}
         </Text>
       </Row>
-      <WaitingOnRed junction={junction} phase={hold.phase} />
+      {junction.mode === 'manual' && <WaitingOnRed junction={junction} phase={hold.phase} />}
     </>
   );
 }
