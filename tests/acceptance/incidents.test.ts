@@ -114,6 +114,25 @@ test('From alert to Apply in three actions, by keyboard, with the stream down', 
   expect(signs[0].text).not.toBeNull();
 });
 
+test('A refused place or date comes into view on a small screen', async ({ page, city, signIn }) => {
+  await buildIncidentTown(city);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn('operator', '/planned-works');
+  await button(page, 'Enter planned works').click();
+  const [title, error] = [page.getByLabel('What is being done'), page.getByRole('dialog').getByRole('alert')];
+  await title.fill('Resurfacing');
+  await button(page, 'Save').click();
+  await expect(error.filter({ hasText: 'Tap the road' })).toBeInViewport({ ratio: 0.9 });
+
+  await page.getByRole('searchbox').filter({ visible: true }).fill('1. cadde');
+  await button(page, '1. Cadde').click();
+  await page.getByRole('radio', { name: '1. Cadde, eastbound' }).click();
+  await page.getByLabel('Ends').fill('2020-01-01T08:00');
+  await title.click();
+  await button(page, 'Save').click();
+  await expect(error.filter({ hasText: 'must end after' })).toBeInViewport({ ratio: 0.9 });
+});
+
 test('A shift: report, correct, compare strategies, reject, resolve and plan works', async ({ page, city, signIn }) => {
   await townWithSigns(city);
   await signIn('operator', '/incidents');

@@ -29,8 +29,9 @@ export const feedback = {
       action: { label: openLabel, onClick },
     });
   },
-  error(message: string) {
+  /** A toast with the `id` of one on screen takes its place. */
+  error(message: string, options?: { id: string }) {
     vibrate(NotificationFeedbackType.Error);
-    toast.error(message, { duration: ERROR_SHOWN_MS });
+    toast.error(message, { ...options, duration: ERROR_SHOWN_MS });
   },
 };

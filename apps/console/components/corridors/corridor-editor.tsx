@@ -39,7 +39,7 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
   });
   const { control } = form;
   const {
-    field: { value: ids, onChange: setIds },
+    field: { ref, value: ids, onChange: setIds },
     fieldState,
   } = useController({ control, name: 'junctionIds' });
   const [sheet, setSheet] = useState<'add' | 'delete'>();
@@ -96,7 +96,12 @@ export function CorridorEditor({ corridor }: { corridor?: CorridorDetail }) {
       }}
     >
       <TextField control={control} name="name" label={t('setup.name')} />
-      <FieldFrame label={t('setup.junctions')} hint={t('setup.junctionsHint')} error={fieldState.error?.message}>
+      <FieldFrame
+        label={t('setup.junctions')}
+        hint={t('setup.junctionsHint')}
+        fieldRef={ref}
+        error={fieldState.error?.message}
+      >
         {members.length > 0 && <MemberList members={members} onChange={setIds} />}
       </FieldFrame>
       {followsNoRoad && <Notice text={t('setup.noRoad')} />}

@@ -59,7 +59,7 @@ export function PlaceField<Values extends FieldValues, Output>({
           <CityMap {...map} />
         </View>
       )}
-      <FieldFrame label={t('form.place')} hint={chosen ? undefined : hint} error={error}>
+      <FieldFrame label={t('form.place')} hint={chosen ? undefined : hint} fieldRef={field.ref} error={error}>
         <SearchBox label={t('form.searchRoad')} value={picker.search} onChange={picker.setSearch} />
         {roads?.length === 0 && <Text variant="secondary">{t('common:noMatches')}</Text>}
         {roads ? (

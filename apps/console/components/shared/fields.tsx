@@ -1,7 +1,7 @@
 // Form fields for react-hook-form. Each has a label above it and its error below.
-import { useState, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref, type RefObject } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps, type View } from 'react-native';
 import { space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-theme';
 import { parseDecimal } from '@/utils/parse-decimal';
@@ -9,7 +9,7 @@ import { Chips, type Option } from './chips';
 import { Choice } from './choice';
 import { DateInput } from './date-input';
 import { Column } from './layout';
-import { revealBesideFocus } from './reveal';
+import { reveal } from './reveal';
 import { useFieldStyles } from './styles/field.styles';
 import { Text } from './text';
 import { Toggle } from './toggle';
@@ -28,19 +28,36 @@ interface FieldProps<Values extends FieldValues, Output> extends FrameProps {
   name: Path<Values>;
 }
 
-export function FieldFrame({
-  label,
-  hint,
-  grow,
-  error,
-  children,
-}: FrameProps & { error?: string; children: ReactNode }) {
+interface FieldFrameProps extends FrameProps {
+  error?: string;
+  /** The field's `ref`, which the form focuses when this is the first field that it refuses. */
+  fieldRef?: Ref<{ focus(): void }>;
+  input?: RefObject<TextInput | null>;
+  children: ReactNode;
+}
+
+export function FieldFrame({ label, hint, grow, error, fieldRef, input, children }: FieldFrameProps) {
+  const frame = useRef<View>(null);
+  const [refusals, setRefusals] = useState(0);
+  const revealed = useRef(0);
+  useImperativeHandle(fieldRef, () => ({
+    focus() {
+      input?.current?.focus();
+      setRefusals((count) => count + 1);
+    },
+  }));
+  // The error is drawn only after the focus has come.
+  useEffect(() => {
+    if (!error || revealed.current === refusals) return;
+    revealed.current = refusals;
+    reveal(frame.current, error, input !== undefined);
+  }, [error, refusals, input]);
   return (
-    <Column gap={space.tight} grow={grow}>
+    <Column ref={frame} gap={space.tight} grow={grow}>
       <Text variant="control">{label}</Text>
       {children}
       {error ? (
-        <Text variant="secondary" tone="danger" role="alert" ref={revealBesideFocus}>
+        <Text variant="secondary" tone="danger" role="alert">
           {error}
         </Text>
       ) : null}
@@ -49,13 +66,14 @@ export function FieldFrame({
   );
 }
 
-type InputProps = FrameProps & TextInputProps & { error?: string; inputRef?(input: TextInput | null): void };
+type InputProps = FrameProps & TextInputProps & Pick<FieldFrameProps, 'error' | 'fieldRef'>;
 
-function Input({ label, hint, grow, error, inputRef, ...input }: InputProps) {
+function Input({ label, hint, grow, error, fieldRef, ...input }: InputProps) {
   const styles = useFieldStyles();
   const palette = usePalette();
+  const inputRef = useRef<TextInput>(null);
   return (
-    <FieldFrame label={label} hint={hint} grow={grow} error={error}>
+    <FieldFrame label={label} hint={hint} grow={grow} error={error} fieldRef={fieldRef} input={inputRef}>
       <TextInput
         ref={inputRef}
         aria-label={label}
@@ -79,7 +97,7 @@ export function TextField<Values extends FieldValues, Output>({
   return (
     <Input
       {...input}
-      inputRef={ref}
+      fieldRef={ref}
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
@@ -117,7 +135,7 @@ export function NumberField<Values extends FieldValues, Output>(
   return (
     <Input
       {...input}
-      inputRef={ref}
+      fieldRef={ref}
       keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
       value={typedStands ? typed.text : String(value ?? '')}
       onChangeText={type}
@@ -135,7 +153,7 @@ export function ChoiceField<Values extends FieldValues, Output>(
   const { field, fieldState } = useController({ control, name });
   const Picker = options.length > 0 && options.length <= MOST_CHIPS ? Chips : Choice;
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message}>
+    <FieldFrame {...frame} fieldRef={field.ref} error={fieldState.error?.message}>
       <Picker label={frame.label} options={options} value={field.value} onChange={field.onChange} />
     </FieldFrame>
   );
@@ -147,7 +165,7 @@ export function DateField<Values extends FieldValues, Output>(
   const { control, name, withTime, ...frame } = props;
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame {...frame} error={fieldState.error?.message}>
+    <FieldFrame {...frame} fieldRef={field.ref} error={fieldState.error?.message}>
       <DateInput label={frame.label} withTime={withTime} value={field.value ?? ''} onChange={field.onChange} />
     </FieldFrame>
   );

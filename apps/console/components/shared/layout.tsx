@@ -1,8 +1,10 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space } from '@/constants/theme';
 import { useCardStyles } from './styles/card.styles';
 
 interface BoxProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: number;
   /** Take the room that is left. */
   grow?: boolean;

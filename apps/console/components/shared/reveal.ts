@@ -1,4 +1,7 @@
-import type { Text } from 'react-native';
+import type { View } from 'react-native';
+import { feedback } from '@/services/feedback';
 
-/** A ref for a field's error. Only the web has a way to scroll any element into view. */
-export const revealBesideFocus: ((error: Text | null) => void) | undefined = undefined;
+/** Makes sure that a refused field's error is seen. A phone scrolls only to a field that has taken the focus. */
+export function reveal(_frame: View | null, error: string, hasFocus: boolean): void {
+  if (!hasFocus) feedback.error(error, { id: error });
+}

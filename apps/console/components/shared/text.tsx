@@ -1,4 +1,3 @@
-import type { Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typeScale } from '@/constants/theme';
 import { useLanguage } from '@/hooks/use-format';
@@ -25,7 +24,6 @@ export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   tone?: keyof ReturnType<typeof useInks>;
   centered?: boolean;
-  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', tone, centered, style, ...rest }: TextProps) {
