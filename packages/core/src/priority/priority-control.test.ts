@@ -144,6 +144,16 @@ describe('matching to the road', () => {
     expect(street.green()).toBe(EAST);
   });
 
+  test.each([3, 8, 14])('such a tracker loses its call within 60 m of turning off at %i m/s', (speedMps) => {
+    const street = streetWith([...crossroads, road([-150, 0], [-150, 300], { name: 'Lale Sokak' })]);
+    const at = (eastM, northM) =>
+      street.wait(1, () => street.fix('A', eastM, northM, 0, 0, { speedMps: undefined, headingDeg: undefined }));
+    for (let eastM = -290; eastM <= -150; eastM += speedMps) at(eastM, 0);
+    expect(street.green()).toBe(EAST);
+    for (let northM = speedMps; northM <= 60; northM += speedMps) at(-150, northM);
+    expect(street.story()).toEqual(['A J0 turned_off']);
+  });
+
   test.each([
     ['never sends speed or heading', { speedMps: undefined, headingDeg: undefined }],
     ['sends them only while moving', {}],
