@@ -1,6 +1,5 @@
 import { deviceKinds, type Device } from '@traffic/contract/devices';
 import { approachLabel } from '@traffic/core/graph';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MapWithPanel } from '@/components/network/map-with-panel';
 import { Button, ChoiceField, LeaveGuard, TextField } from '@/components/shared';
@@ -19,7 +18,6 @@ export function DeviceEditor({ device, junctionId }: { device?: Device; junction
   const { form, kind, isSign, junctions, site, segment, credential, action, placeAt, placeOn, save, finish } =
     useDeviceForm(device, junctionId);
   const { control } = form;
-  const placeError = useFormState({ control, name: 'segmentId' }).errors.segmentId?.message;
   const position = site?.location ?? segment?.geometry.coordinates[0];
   const approaches = (site?.approaches ?? []).map((approach, value) => ({
     value,
@@ -50,7 +48,7 @@ export function DeviceEditor({ device, junctionId }: { device?: Device; junction
       )}
       <TextField control={control} name="name" label={t('name')} />
       {isSign ? (
-        <SignPlace segment={segment} error={placeError} onChoose={placeOn} />
+        <SignPlace segment={segment} control={control} onChoose={placeOn} />
       ) : (
         <ChoiceField
           control={control}

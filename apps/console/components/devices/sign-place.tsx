@@ -1,25 +1,28 @@
 import type { Segment } from '@traffic/contract/network';
 import { approachLabel } from '@traffic/core/graph';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RoadFinder } from '@/components/network/road-finder';
 import { Button, FieldFrame, Sheet, Text } from '@/components/shared';
+import type { useDeviceForm } from '@/hooks/use-device-form';
 import { useFormat } from '@/hooks/use-format';
 
 interface SignPlaceProps {
   segment: Segment | undefined;
-  error?: string;
+  control: ReturnType<typeof useDeviceForm>['form']['control'];
   onChoose(segmentId: string): void;
 }
 
 /** A sign faces one direction of a road, so the direction is spelled out. */
-export function SignPlace({ segment, error, onChoose }: SignPlaceProps) {
+export function SignPlace({ segment, control, onChoose }: SignPlaceProps) {
   const { t } = useTranslation('devices');
   const format = useFormat();
+  const { field, fieldState } = useController({ control, name: 'segmentId' });
   const [finding, setFinding] = useState(false);
   return (
     <>
-      <FieldFrame label={t('road')} hint={t('roadHint')} error={error}>
+      <FieldFrame label={t('road')} hint={t('roadHint')} fieldRef={field.ref} error={fieldState.error?.message}>
         {segment && (
           <Text variant="title">
             {format.phrase(approachLabel({ name: segment.roadName, bearingDeg: segment.bearingDeg }))}
