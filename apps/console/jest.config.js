@@ -7,7 +7,6 @@ const publishedAsEsm = [
   '@react-navigation',
   '@shopify/flash-list',
   'standard-navigation',
-  'sonner-native',
   'cheap-ruler',
   'flatbush',
   'flatqueue',

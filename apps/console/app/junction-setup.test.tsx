@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { junctionEndpoints } from '@traffic/contract/junctions';
 import { junctionSiteEndpoints } from '@traffic/contract/network';
-import { toast } from 'sonner-native';
+import { toast } from 'react-hot-toast/headless';
 import { fill, press } from '@/testing/gestures';
 import { sampleSite } from '@/testing/network-samples';
 import { refusal, renderScreen } from '@/testing/render-screen';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { junctionSiteEndpoints, networkEndpoints, segmentEndpoints } from '@traffic/contract/network';
-import { toast } from 'sonner-native';
+import { toast } from 'react-hot-toast/headless';
 import { fill, press } from '@/testing/gestures';
 import { emptySummary, sampleSegment } from '@/testing/network-samples';
 import { renderScreen } from '@/testing/render-screen';

@@ -1,11 +1,8 @@
 // How the console tells the user that something worked or failed: a toast, and a tap on the phone.
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import type { ReactElement } from 'react';
+import { toast } from 'react-hot-toast/headless';
 import { Platform } from 'react-native';
-import { toast } from 'sonner-native';
-import type { SystemNotice } from './push/notifier.types';
-
-const ERROR_SHOWN_MS = 8_000;
-const ALERT_SHOWN_MS = 10_000;
 
 function vibrate(type: NotificationFeedbackType) {
   if (Platform.OS !== 'web') void notificationAsync(type);
@@ -16,22 +13,15 @@ export const feedback = {
     vibrate(NotificationFeedbackType.Success);
     if (message) toast.success(message);
   },
-  alert({ id, title, body, urgent, onOpen }: SystemNotice, openLabel: string) {
+  alert(content: ReactElement, id: string) {
     vibrate(NotificationFeedbackType.Warning);
-    const onClick = () => {
-      toast.dismiss(id);
-      onOpen();
-    };
-    toast[urgent ? 'warning' : 'info'](title, {
-      id,
-      description: body,
-      duration: ALERT_SHOWN_MS,
-      action: { label: openLabel, onClick },
-    });
+    toast.custom(content, { id });
   },
-  /** A toast with the `id` of one on screen takes its place. */
-  error(message: string, options?: { id: string }) {
+  error(message: string) {
     vibrate(NotificationFeedbackType.Error);
-    toast.error(message, { ...options, duration: ERROR_SHOWN_MS });
+    // The same refusal again takes the place of the first.
+    toast.error(message, { id: message });
   },
+  dismiss: (id: string) => toast.remove(id),
+  dismissAll: () => toast.removeAll(),
 };

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { useConnection } from '@/stores/connection';
 import { useSession, type Account } from '@/stores/session';
+import { feedback } from './feedback';
 import { ACCOUNT_PREFIX, storageKeys } from './storage/keys';
 import { tokenStore } from './storage/token-store';
 
@@ -48,6 +49,7 @@ export async function beginSession({ token, ...account }: TimedAccount & { token
 export async function forgetSession({ expired }: { expired: boolean }): Promise<void> {
   useSession.setState({ token: undefined, account: undefined, expired });
   useConnection.setState({ updatedAt: undefined });
+  feedback.dismissAll();
   await tokenStore.clear();
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(ACCOUNT_PREFIX)));

@@ -41,9 +41,9 @@ jest.mock('expo-secure-store', () => {
 });
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('@expo/vector-icons/Ionicons', () => ({ __esModule: true, default: 'Icon' }));
-jest.mock('sonner-native', () => ({
-  Toaster: () => null,
-  toast: { success: jest.fn(), error: jest.fn(), info: jest.fn(), warning: jest.fn(), dismiss: jest.fn() },
+jest.mock('react-hot-toast/headless', () => ({
+  ...jest.requireActual('react-hot-toast/headless'),
+  toast: { success: jest.fn(), error: jest.fn(), custom: jest.fn(), remove: jest.fn(), removeAll: jest.fn() },
 }));
 
 // FlashList draws nothing until it has measured itself.

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { publicationEndpoints } from '@traffic/contract/publication';
-import { toast } from 'sonner-native';
+import { toast } from 'react-hot-toast/headless';
 import { PublicationScreen } from '@/app/publication';
 import { refusal, renderScreen } from '@/testing/render-screen';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { keyEndpoints, userEndpoints } from '@traffic/contract/identity';
-import { toast } from 'sonner-native';
+import { toast } from 'react-hot-toast/headless';
 import { z } from 'zod';
 import { useAction } from '@/hooks/use-action';
 import { useRead } from '@/hooks/use-read';

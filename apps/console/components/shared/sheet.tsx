@@ -67,7 +67,7 @@ export function Sheet({ title, open, onClose, dirty, actions, closeLabel, wide, 
             </View>
           </Animated.View>
         </KeyboardAvoidingView>
-        <Toasts />
+        <Toasts overSheet />
       </GestureHandlerRootView>
     </SheetModal>
   );

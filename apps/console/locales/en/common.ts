@@ -4,6 +4,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  dismiss: 'Dismiss',
   confirm: 'Confirm',
   copy: 'Copy',
   copied: 'Copied',

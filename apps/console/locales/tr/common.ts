@@ -7,6 +7,7 @@ export const common: Translation<typeof english> = {
   back: 'Geri',
   cancel: 'Vazgeç',
   close: 'Kapat',
+  dismiss: 'Gizle',
   confirm: 'Onayla',
   copy: 'Kopyala',
   copied: 'Kopyalandı',

@@ -2,8 +2,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { alertEndpoints, type OperatorAlert } from '@traffic/contract/alerts';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { AlertToast } from '@/components/alerts/alert-toast';
 import { openAlert } from '@/components/alerts/open-alert';
 import { feedback } from '@/services/feedback';
 import { notifier } from '@/services/push/notifier';
@@ -40,7 +40,6 @@ function usePushRegistration() {
 }
 
 export function useAlertDelivery(): void {
-  const { t } = useTranslation('alerts');
   const format = useFormat();
   const openRecordId = useOpenRecordId();
   const alerts = useRead(alertEndpoints.list, undefined, { inBackground: true }).data?.items;
@@ -58,7 +57,7 @@ export function useAlertDelivery(): void {
       onOpen: () => openAlert(alert),
     };
     if (interrupts(alert) || AppState.currentState !== 'active') void notifier.show(notice);
-    if (interrupts(alert) && alert.refId !== openRecordId) feedback.alert(notice, t('open'));
+    if (interrupts(alert) && alert.refId !== openRecordId) feedback.alert(<AlertToast {...notice} />, alert.id);
   });
   useEffect(() => pushChannel.onAlert((alert) => announce(alert)), []);
 
