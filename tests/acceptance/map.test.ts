@@ -129,6 +129,18 @@ test('the desk keeps list, map and detail side by side, and search finds a road 
   await expect(page.getByRole('button', { name: 'İnönü Caddesi', exact: true })).toBeInViewport();
 });
 
+test('pins show and open while the roads have still not arrived', async ({ page, city, signIn }) => {
+  const { junctions } = await importNetwork(city, signalGrid({ rows: 1, columns: 1 }));
+  await page.route('**/map/roads/**', () => {});
+  await signIn('operator');
+
+  const pin = page.getByRole('button', { name: `${junctions[0].name}, Normal` });
+  await expect(pin).toBeVisible();
+  await expect(page.getByText(/^Loading.*roads/)).toBeVisible();
+  await pin.click();
+  await expect(page).toHaveURL(`${city.url}/junctions/${junctions[0].id}`);
+});
+
 test('without WebGL the roads are drawn on a plain background, and still open', async ({ page, city, signIn }) => {
   await importNetwork(city, street);
   await feedSpeeds(city, 18);

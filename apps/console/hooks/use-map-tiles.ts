@@ -70,6 +70,8 @@ export function useMapTiles({ view, size, horizonMin, level, saved, asleep = fal
   return {
     tiles,
     failed,
+    /** The first roads are still on their way. */
+    awaited: tiles.length === 0 && !failed,
     streets: useMemo(() => streetsOf(roads), [roads]),
     runs: useMemo(() => (misleading ? [] : colourRunsOf(tiles, minuteEndMs)), [misleading, tiles, minuteEndMs]),
   };

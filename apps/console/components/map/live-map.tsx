@@ -136,9 +136,7 @@ export function LiveMap({ asleep = false, coveredRightPx = 0, lent }: LiveMapPro
           </View>
           {horizonMin > 0 && <ForecastNotice horizonMin={horizonMin} />}
           {summary && summary.segments > 0 && <FeedNotice />}
-          {roads.tiles.length === 0 && !roads.failed && !isEmpty && (
-            <MapNotice tone="info" icon="hourglass-outline" text={t('loadingRoads')} />
-          )}
+          {roads.awaited && !isEmpty && <MapNotice tone="info" icon="hourglass-outline" text={t('loadingRoads')} />}
           {roads.failed && !offline && <MapNotice tone="danger" icon="alert-circle-outline" text={t('tilesFailed')} />}
           {live.hasNoCorridors && !isEmpty && <MapNotice tone="info" text={t('noCorridors')} />}
         </View>

@@ -74,6 +74,7 @@ export function MapCanvas(props: MapCanvasProps) {
           view={view}
           destination={destination}
           onViewChange={camera.setView}
+          awaitingRoads={roads.awaited}
           streets={roads.streets}
           runs={roads.runs}
           underlines={allUnderlines}

@@ -3,7 +3,7 @@ import { mapEndpoints } from '@traffic/contract/map';
 import type { LonLat } from '@traffic/core/graph';
 import type { FeatureCollection } from 'geojson';
 import { Marker, type GeoJSONSource, type Map as MapLibre, type StyleSpecification } from 'maplibre-gl';
-import { memo, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { usePalette } from '@/hooks/use-theme';
 import { useRead } from '@/hooks/use-read';
@@ -15,6 +15,7 @@ import { PlainSurface } from './plain-surface';
 import type { SurfaceProps } from './surface-props';
 
 const GLIDE_MS = 900;
+const LONGEST_PIN_WAIT_MS = 700;
 
 /** `styled` is another object each time that a style has loaded, whose sources then need their data again. */
 function useLineSource(styled: { map: MapLibre } | undefined, name: LineSourceName, lines: MapLine[]) {
@@ -54,6 +55,16 @@ function useStyledMap(opened: OpenMap | undefined) {
     return () => [loaded, failed].forEach((listener) => listener.unsubscribe());
   }, [opened, palette, styleUrl]);
   return styled;
+}
+
+/** A hundred pins would hold up the first roads, so they are drawn while MapLibre's workers are busy with those. */
+function usePinsDue(awaitingRoads: boolean): boolean {
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    const wait = setTimeout(() => setDue(true), awaitingRoads ? LONGEST_PIN_WAIT_MS : 0);
+    return () => clearTimeout(wait);
+  }, [awaitingRoads]);
+  return due;
 }
 
 const PlacedPin = memo(function PlacedPin({ map, marker }: { map: MapLibre; marker: MapMarker }) {
@@ -138,13 +149,12 @@ export function MapSurface(props: SurfaceProps) {
   useLineSource(styled, 'underlines', underlines);
   useLineSource(styled, 'lines', lines);
 
-  // A hundred pins are drawn in slices, between which the roads can load.
-  const pinned = useDeferredValue(working);
+  const pinsDue = usePinsDue(props.awaitingRoads);
 
   if (attempt === 'unsupported') return <PlainSurface {...props} />;
   return (
     <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }}>
-      {pinned && markers.map((marker) => <PlacedPin key={marker.id} map={pinned} marker={marker} />)}
+      {working && pinsDue && markers.map((marker) => <PlacedPin key={marker.id} map={working} marker={marker} />)}
     </div>
   );
 }

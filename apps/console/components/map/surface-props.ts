@@ -16,6 +16,7 @@ export interface SurfaceProps {
   onViewChange(view: MapView): void;
   streets: Run[];
   runs: Run[];
+  awaitingRoads: boolean;
   /** Wide and pale, under the roads. */
   underlines: MapLine[];
   lines: MapLine[];

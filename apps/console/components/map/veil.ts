@@ -10,6 +10,7 @@ const SCREEN_PIXEL_RATIO = null as never;
 
 export interface Veil {
   lift(): void;
+  /** The first roads are on screen. */
   lifted: Promise<void>;
 }
 
@@ -18,7 +19,13 @@ export function veilUntilWhole(map: MapLibre, roads: RoadSources): Veil {
     map.getCanvas().style.opacity = String(opacity);
     for (const layer of roadLayers) if (map.getLayer(layer)) map.setPaintProperty(layer, 'line-opacity', opacity);
   }
-  const listeners = [map.on('style.load', () => setOpacity(0)), map.on('render', () => roads.areLoaded() && lift())];
+  const liftIfWhole = () => roads.areLoaded() && lift();
+  const listeners = [
+    map.on('style.load', () => setOpacity(0)),
+    map.on('sourcedata', ({ tile }) => tile !== undefined && liftIfWhole()),
+    // A tile that fails, or is no longer wanted, sends no data.
+    map.on('render', liftIfWhole),
+  ];
   let announce!: () => void;
   const lifted = new Promise<void>((resolve) => (announce = resolve));
 
@@ -27,7 +34,7 @@ export function veilUntilWhole(map: MapLibre, roads: RoadSources): Veil {
     for (const listener of listeners.splice(0)) listener.unsubscribe();
     setOpacity(1);
     map.setPixelRatio(SCREEN_PIXEL_RATIO);
-    announce();
+    void map.once('idle', () => announce());
   }
   return { lift, lifted };
 }
