@@ -70,6 +70,19 @@ test('an order is renewed without a gap, and never past its end', () => {
   expect(sent.length).toBeLessThan(8);
 });
 
+test('an order whose end moves on each second is renewed halfway, in time to repeat a lost renewal', () => {
+  const priority: Order = { type: 'control', planVersion: null, request: { kind: 'priority', approach: 0 } };
+  for (let lostSecond = 1; lostSecond < 45; lostSecond++) {
+    const { channel, sent, sign, passSecond, showing } = wiredSign();
+    for (let second = 0; second < 60; second++) {
+      channel.want(priority, sign.nowMs, { untilMs: sign.nowMs + 15_000 });
+      passSecond(second === lostSecond ? 'commands' : undefined);
+      expect(showing()).toEqual(priority);
+    }
+    expect(sent.length).toBeLessThan(10);
+  }
+});
+
 test('whatever is lost, dropped or forgotten, a device ends up showing what is wanted', () => {
   const event = fc.oneof(
     fc.constantFrom(30, 50, null).map((limitKmh) => ({ wanted: limit(limitKmh) })),

@@ -165,8 +165,8 @@ export class OrderChannel {
     const ageMs = nowMs - latest.sentAtMs;
     if (answer?.accepted === false) return ageMs >= REPEAT_REFUSED_MS;
     if (!answer || this.awaitingAnswer.has(latest.commandId)) return ageMs >= REPEAT_UNANSWERED_MS;
-    const lapsesSoon = latest.expiresAtMs - nowMs <= leaseMsOf(order) / 2;
-    return lapsesSoon && latest.expiresAtMs < untilMs && !isIdle(order);
+    const isHalfSpent = latest.expiresAtMs - nowMs <= ageMs;
+    return isHalfSpent && latest.expiresAtMs < untilMs && !isIdle(order);
   }
 
   private sendIfDue(intent: Intent, nowMs: number): void {
